@@ -1,0 +1,31 @@
+const preset = require('@react-native/jest-preset');
+
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  '@react-native',
+  '@react-navigation',
+  '@openspacelabs',
+  '@reduxjs',
+  'immer',
+  'react-native',
+  'react-redux',
+];
+
+const createPlatformProject = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {...preset.haste, defaultPlatform: platform},
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGE_PREFIXES.join('|')}))`,
+  ],
+});
+
+// A zone behind UTC exposes code that parses a date-only string as an instant.
+process.env.TZ = 'America/Vancouver';
+
+module.exports = {
+  projects: ['ios', 'android'].map(createPlatformProject),
+  testTimeout: 60_000,
+};

@@ -1,0 +1,3 @@
+module riverpost/server
+
+go 1.26.8

@@ -1,0 +1,57 @@
+import ApiError from './ApiError';
+
+/** @typedef {import('./schema').components['schemas']['File']} ServerFile */
+
+export const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
+export const UPLOAD_STALL_TIMEOUT_MS = 15_000;
+
+/**
+ * Uploads `part`, the result of `services.files.createUploadPart`. The upload
+ * may take any time, and times out only when it stops making progress.
+ *
+ * @returns {Promise<ServerFile>}
+ */
+export const uploadFile = async (client, part, {onProgress, signal} = {}) => {
+  const formData = new FormData();
+  formData.append('fileName', part.name);
+  formData.append('file', part);
+
+  const controller = new AbortController();
+  const abortUpload = () => controller.abort();
+  let stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+  signal?.addEventListener('abort', abortUpload);
+  if (signal?.aborted) {
+    abortUpload();
+  }
+
+  const handleUploadProgress = ({progress = 0}) => {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+    onProgress?.(progress);
+  };
+
+  try {
+    const response = await client.post('/files', formData, {
+      headers: {'Content-Type': 'multipart/form-data'},
+      onUploadProgress: handleUploadProgress,
+      signal: controller.signal,
+      timeout: 0,
+    });
+    return response.data;
+  } catch (error) {
+    if (controller.signal.aborted && !signal?.aborted) {
+      throw new ApiError({
+        code: 'timeout',
+        message: `upload made no progress for ${UPLOAD_STALL_TIMEOUT_MS} ms`,
+      });
+    }
+    throw error;
+  } finally {
+    clearTimeout(stallTimer);
+    signal?.removeEventListener('abort', abortUpload);
+  }
+};
+
+/** @returns {Promise<ServerFile>} */
+export const getFileMetadata = async (client, path) =>
+  (await client.get(`${path}/metadata`)).data;

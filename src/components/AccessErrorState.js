@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import EmptyState from './EmptyState';
+
+/** Explains a 401, 403 or 404. subject is the user's word for the record. */
+const AccessErrorState = ({status, subject}) => {
+  const navigation = useNavigation();
+
+  if (status === 401) {
+    return (
+      <EmptyState
+        icon="account-circle-outline"
+        title="Please sign in"
+        message={`Sign in to see this ${subject}.`}
+        actionLabel="Sign in"
+        onAction={() => navigation.navigate('SignIn')}
+      />
+    );
+  }
+
+  const explanation =
+    status === 403
+      ? {
+          icon: 'lock-outline',
+          title: `You don’t have access to this ${subject}`,
+          message: 'Ask the band office if you think you should.',
+        }
+      : {
+          icon: 'file-hidden',
+          title: `This ${subject} is no longer available`,
+          message: 'It may have been removed, or it isn’t shared with you.',
+        };
+  return (
+    <EmptyState
+      {...explanation}
+      tone="neutral"
+      actionLabel={navigation.canGoBack() ? 'Go back' : undefined}
+      onAction={() => navigation.goBack()}
+    />
+  );
+};
+
+export default AccessErrorState;

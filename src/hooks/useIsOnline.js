@@ -1,0 +1,8 @@
+import {onlineManager} from '@tanstack/react-query';
+import {useSyncExternalStore} from 'react';
+
+const subscribeToOnlineState = listener => onlineManager.subscribe(listener);
+const getIsOnline = () => onlineManager.isOnline();
+
+export const useIsOnline = () =>
+  useSyncExternalStore(subscribeToOnlineState, getIsOnline);

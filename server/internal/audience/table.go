@@ -1,0 +1,74 @@
+package audience
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"riverpost/server/internal/apperror"
+	"riverpost/server/internal/database"
+)
+
+// Table describes a table whose rows have an audience. The names must not come from a request.
+type Table struct {
+	// Name is the table with the columns id and audience, such as "items".
+	Name string
+	// GroupTable is the join table with the columns ForeignKey and group_id, such as "item_groups".
+	GroupTable string
+	// ForeignKey is the column of GroupTable that refers to Name, such as "item_id".
+	ForeignKey string
+}
+
+// BuildVisibleCondition returns the SQL condition for the rows of t that viewer may see.
+func (t Table) BuildVisibleCondition(viewer Viewer) clause.Expr {
+	condition := fmt.Sprintf(
+		"(%[1]s.audience IN ? OR (%[1]s.audience = 'groups' AND EXISTS "+
+			"(SELECT FROM %[2]s WHERE %[2]s.%[3]s = %[1]s.id AND %[2]s.group_id = ANY(?))))",
+		t.Name, t.GroupTable, t.ForeignKey)
+	return gorm.Expr(condition, viewer.Audiences, viewer.GroupIDs)
+}
+
+// LoadSelection returns the Selection of the row with rowID.
+// The error satisfies database.IsNotFound if the row does not exist.
+func (t Table) LoadSelection(ctx context.Context, db *database.DB, rowID uuid.UUID) (Selection, error) {
+	var row struct {
+		Audience Audience
+		GroupIDs database.UUIDArray
+	}
+	columns := fmt.Sprintf("audience, ARRAY(SELECT group_id FROM %s WHERE %s = %s.id ORDER BY group_id) AS group_ids",
+		t.GroupTable, t.ForeignKey, t.Name)
+	if err := db.Session(ctx).Table(t.Name).Select(columns).Where("id = ?", rowID).Take(&row).Error; err != nil {
+		return Selection{}, fmt.Errorf("load audience of %s row %s: %w", t.Name, rowID, err)
+	}
+	return Selection{Audience: row.Audience, GroupIDs: row.GroupIDs}, nil
+}
+
+// ReplaceGroups stores the groups of selection for the row with rowID. Call it in the transaction
+// that writes the row's audience column. It returns an error for the field "groupIds" if the
+// audience is Groups and the list is empty or contains an unknown group.
+func (t Table) ReplaceGroups(ctx context.Context, db *database.DB, rowID uuid.UUID, selection Selection) error {
+	if selection.Audience == Groups && len(selection.GroupIDs) == 0 {
+		return apperror.InvalidField("groupIds", "required", "audience %q requires at least one group", Groups)
+	}
+	deletion := fmt.Sprintf("DELETE FROM %s WHERE %s = ?", t.GroupTable, t.ForeignKey)
+	if err := db.Session(ctx).Exec(deletion, rowID).Error; err != nil {
+		return fmt.Errorf("delete from %s: %w", t.GroupTable, err)
+	}
+	if selection.Audience != Groups {
+		return nil
+	}
+
+	insertion := fmt.Sprintf("INSERT INTO %s (%s, group_id) SELECT DISTINCT ?::uuid, unnest(?::uuid[])",
+		t.GroupTable, t.ForeignKey)
+	err := db.Session(ctx).Exec(insertion, rowID, database.UUIDArray(selection.GroupIDs)).Error
+	if database.IsForeignKeyViolation(err) {
+		return apperror.InvalidField("groupIds", "invalid", "value contains the id of a group that does not exist")
+	}
+	if err != nil {
+		return fmt.Errorf("insert into %s: %w", t.GroupTable, err)
+	}
+	return nil
+}

@@ -1,0 +1,7 @@
+package migration
+
+import "gorm.io/gorm"
+
+func migrateTickets(tx *gorm.DB) error {
+	return createTables(tx, nil)
+}

@@ -1,0 +1,72 @@
+// Package text normalizes, measures and folds the text that users enter.
+package text
+
+import (
+	"strings"
+	"unicode"
+	"unicode/utf8"
+
+	"golang.org/x/text/cases"
+	"golang.org/x/text/unicode/norm"
+
+	"riverpost/server/internal/apperror"
+)
+
+var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+
+// Normalize returns value in Unicode normalization form C.
+func Normalize(value string) string {
+	return norm.NFC.String(value)
+}
+
+// CountCharacters returns the number of code points in value after Normalize. The app counts alike.
+func CountCharacters(value string) int {
+	return utf8.RuneCountInString(Normalize(value))
+}
+
+// Truncate returns value if it has at most maxLength code points, and otherwise a prefix with an
+// ellipsis that together fit in maxLength. It never separates a letter from its combining marks.
+func Truncate(value string, maxLength int) string {
+	codePoints := []rune(value)
+	if len(codePoints) <= maxLength {
+		return value
+	}
+	end := max(maxLength-1, 0)
+	for end > 0 && unicode.IsMark(codePoints[end]) {
+		end--
+	}
+	return strings.TrimRightFunc(string(codePoints[:end]), unicode.IsSpace) + "…"
+}
+
+// RequireNonBlank returns value without surrounding white space, or a field error if that is empty.
+func RequireNonBlank(field, value string) (string, error) {
+	trimmed := strings.TrimSpace(value)
+	if trimmed == "" {
+		return "", apperror.InvalidField(field, "required", "value must not be blank")
+	}
+	return trimmed, nil
+}
+
+// Fold returns the form of value that searches compare: no case, no accents, one kind of apostrophe
+// and single spaces. Modifier letters become plain ones, so "kw" matches "kʷ".
+func Fold(value string) string {
+	decomposed := cases.Fold().String(norm.NFKD.String(value))
+	return strings.Join(strings.Fields(strings.Map(foldCodePoint, decomposed)), " ")
+}
+
+// BuildContainsPattern returns a LIKE pattern that matches folded text containing query.
+// "%" and "_" in query match only themselves.
+func BuildContainsPattern(query string) string {
+	return "%" + likeEscaper.Replace(Fold(query)) + "%"
+}
+
+func foldCodePoint(codePoint rune) rune {
+	switch {
+	case unicode.Is(unicode.Mn, codePoint):
+		return -1
+	case codePoint == '‘', codePoint == '’', codePoint == 'ʼ':
+		return '\''
+	default:
+		return codePoint
+	}
+}

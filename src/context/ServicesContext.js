@@ -1,0 +1,10 @@
+import {createContext, useContext} from 'react';
+
+const ServicesContext = createContext(null);
+
+export const ServicesProvider = ({services, children}) => (
+  <ServicesContext value={services}>{children}</ServicesContext>
+);
+
+/** Returns the adapters over native modules that the entry point handed in. */
+export const useServices = () => useContext(ServicesContext);

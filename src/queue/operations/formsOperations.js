@@ -1,0 +1,2 @@
+/** @type {import('.').QueueOperation[]} */
+export default [];

@@ -1,0 +1,25 @@
+import createServices from '../../../src/services/createServices';
+import createFakeModules from '../createFakeModules';
+import browserHost from './browserHost';
+import openPersistentStore from './openPersistentStore';
+
+/**
+ * Returns the real services over fake modules whose data survives a page
+ * reload, for the browser preview.
+ */
+const createBrowserServices = async ({
+  config,
+  initialUrl = null,
+  platform = 'android',
+}) => {
+  const {modules, controls} = createFakeModules({
+    platform,
+    initialUrl,
+    store: await openPersistentStore(),
+    host: browserHost,
+  });
+
+  return {services: createServices({modules, config}), controls};
+};
+
+export default createBrowserServices;

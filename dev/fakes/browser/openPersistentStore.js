@@ -1,0 +1,23 @@
+import {createStore, del, entries, set} from 'idb-keyval';
+
+/** Returns a Map-like store that reads from memory and writes to IndexedDB. */
+const openPersistentStore = async () => {
+  const database = createStore('riverpost-preview', 'device');
+  const values = new Map(await entries(database));
+
+  return {
+    get: key => values.get(key),
+    has: key => values.has(key),
+    keys: () => values.keys(),
+    set: (key, value) => {
+      values.set(key, value);
+      return set(key, value, database);
+    },
+    delete: key => {
+      values.delete(key);
+      return del(key, database);
+    },
+  };
+};
+
+export default openPersistentStore;

@@ -1,0 +1,5 @@
+import {serverUrl} from './app.json';
+import registerApp from './src/registerApp';
+import createNativeServices from './src/services/createNativeServices';
+
+registerApp(createNativeServices({serverUrl}));

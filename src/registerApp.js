@@ -1,0 +1,14 @@
+import {AppRegistry} from 'react-native';
+import {name as appName} from '../app.json';
+import App from './App';
+
+/**
+ * Registers everything that the operating system can start. It runs outside
+ * React, because a background launch mounts no component.
+ */
+const registerApp = services => {
+  const Root = () => <App services={services} />;
+  AppRegistry.registerComponent(appName, () => Root);
+};
+
+export default registerApp;

@@ -1,0 +1,80 @@
+import observeNotificationPresses from './notificationPresses';
+
+const ANDROID_ICON = {smallIcon: 'ic_notification', color: '#0066CC'};
+
+/** Notifications in the system tray, over react-native-notify-kit. */
+const createSystemNotificationsService = notifyKit => {
+  const {
+    default: notifee,
+    AndroidImportance,
+    AndroidStyle,
+    AndroidVisibility,
+    AuthorizationStatus,
+  } = notifyKit;
+
+  const generalChannel = {
+    id: 'general',
+    name: 'Posts and messages',
+    importance: AndroidImportance.DEFAULT,
+    visibility: AndroidVisibility.PRIVATE,
+    sound: 'default',
+  };
+  const emergencyChannel = {
+    id: 'emergency',
+    name: 'Emergency alerts',
+    importance: AndroidImportance.HIGH,
+    visibility: AndroidVisibility.PUBLIC,
+    sound: 'default',
+  };
+
+  const toPermission = ({authorizationStatus}) => {
+    if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
+      return 'undetermined';
+    }
+    return authorizationStatus === AuthorizationStatus.DENIED
+      ? 'denied'
+      : 'granted';
+  };
+
+  const getPermission = async () =>
+    toPermission(await notifee.getNotificationSettings());
+
+  const displayNotification = async ({id, title, body, data, isEmergency}) => {
+    if ((await getPermission()) !== 'granted') {
+      return;
+    }
+    const channel = isEmergency ? emergencyChannel : generalChannel;
+    await notifee.createChannels([generalChannel, emergencyChannel]);
+    // The library rejects an undefined body and an empty expanded text.
+    await notifee.displayNotification({
+      id,
+      title,
+      body: body ?? '',
+      data: data ?? {},
+      android: {
+        ...ANDROID_ICON,
+        channelId: channel.id,
+        importance: channel.importance,
+        visibility: channel.visibility,
+        pressAction: {id: 'default'},
+        showTimestamp: true,
+        ...(body && {style: {type: AndroidStyle.BIGTEXT, text: body}}),
+      },
+      ios: {
+        sound: 'default',
+        interruptionLevel: isEmergency ? 'timeSensitive' : 'active',
+      },
+    });
+  };
+
+  return {
+    getPermission,
+    requestPermission: async () =>
+      toPermission(await notifee.requestPermission()),
+    displayNotification,
+    subscribeToPresses: observeNotificationPresses(notifyKit),
+    cancelAllNotifications: () => notifee.cancelAllNotifications(),
+  };
+};
+
+export default createSystemNotificationsService;

@@ -36,7 +36,10 @@ const createServices = ({modules, config}) => {
     sharing: createSharingService(modules, files),
     storage: createStorageService(modules.asyncStorage),
     svgExport: createSvgExportService(modules.svgRenderer),
-    systemNotifications: createSystemNotificationsService(modules.notifyKit),
+    systemNotifications: createSystemNotificationsService(
+      modules.notifyKit,
+      device,
+    ),
     views: {
       DateTimePicker: createDateTimePicker(modules.DateTimePickerModal),
       PdfView: createPdfView(modules.Pdf),

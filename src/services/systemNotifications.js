@@ -2,8 +2,11 @@ import observeNotificationPresses from './notificationPresses';
 
 const ANDROID_ICON = {smallIcon: 'ic_notification', color: '#0066CC'};
 
+const escapeHtml = text =>
+  text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/\n/g, '<br>');
+
 /** Notifications in the system tray, over react-native-notify-kit. */
-const createSystemNotificationsService = notifyKit => {
+const createSystemNotificationsService = (notifyKit, device) => {
   const {
     default: notifee,
     AndroidImportance,
@@ -39,6 +42,10 @@ const createSystemNotificationsService = notifyKit => {
   const getPermission = async () =>
     toPermission(await notifee.getNotificationSettings());
 
+  // On Android the library parses every text as HTML.
+  const formatText = text =>
+    device.getPlatform() === 'android' ? escapeHtml(text) : text;
+
   const displayNotification = async ({id, title, body, data, isEmergency}) => {
     if ((await getPermission()) !== 'granted') {
       return;
@@ -48,8 +55,8 @@ const createSystemNotificationsService = notifyKit => {
     // The library rejects an undefined body and an empty expanded text.
     await notifee.displayNotification({
       id,
-      title,
-      body: body ?? '',
+      title: formatText(title),
+      body: formatText(body ?? ''),
       data: data ?? {},
       android: {
         ...ANDROID_ICON,
@@ -58,7 +65,9 @@ const createSystemNotificationsService = notifyKit => {
         visibility: channel.visibility,
         pressAction: {id: 'default'},
         showTimestamp: true,
-        ...(body && {style: {type: AndroidStyle.BIGTEXT, text: body}}),
+        ...(body && {
+          style: {type: AndroidStyle.BIGTEXT, text: formatText(body)},
+        }),
       },
       ios: {
         sound: 'default',

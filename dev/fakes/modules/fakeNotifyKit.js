@@ -15,6 +15,13 @@ const toSettings = permission => ({
   authorizationStatus: AUTHORIZATION_STATUSES[permission],
 });
 
+const convertHtmlToText = html =>
+  html
+    .replace(/<br>/g, '\n')
+    .replace(/<[^>]*>/g, '')
+    .replace(/&lt;/g, '<')
+    .replace(/&amp;/g, '&');
+
 /** Fake of react-native-notify-kit, and the control that presses an entry. */
 export const createFakeNotifyKit = ({platform, deviceState}) => {
   const channelIds = new Set();
@@ -22,11 +29,20 @@ export const createFakeNotifyKit = ({platform, deviceState}) => {
   let hasLaunched = false;
   let initialNotification = null;
 
+  const renderText = text =>
+    platform === 'android' ? convertHtmlToText(text) : text;
+
   const displayNotification = async ({id, title, body, data, android}) => {
     const {channelId} = android;
     // Android drops a notification whose channel does not exist.
     if (platform === 'ios' || channelIds.has(channelId)) {
-      const notification = {id, title, body, data, channelId};
+      const notification = {
+        id,
+        title: renderText(title),
+        body: renderText(body),
+        data,
+        channelId,
+      };
       deviceState.removeRecord('notifications', id);
       deviceState.appendRecord('notifications', notification);
     }

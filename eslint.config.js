@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const globals = require('globals');
 
 const NATIVE_ONLY_MODULES = [
   '@bam.tech/react-native-image-resizer',
@@ -49,6 +50,7 @@ module.exports = [
   },
   ...reactNativeConfig,
   {
+    languageOptions: {globals: {TextEncoder: 'readonly'}},
     rules: {
       'no-console': 'error',
       'no-empty': 'error',
@@ -70,5 +72,13 @@ module.exports = [
   {
     files: ['src/services/createNativeServices.js'],
     rules: restrictImports(devPattern),
+  },
+  {
+    files: ['*.config.js', 'bench/**', 'dev/**', 'e2e/**', '**/*.test.js'],
+    languageOptions: {globals: {...globals.node, ...globals.browser}},
+  },
+  {
+    files: ['bench/**', 'dev/scripts/**'],
+    rules: {'no-console': 'off'},
   },
 ];

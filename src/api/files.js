@@ -1,4 +1,4 @@
-import ApiError from './ApiError';
+import {ApiError} from './ApiError';
 
 /** @typedef {import('./schema').components['schemas']['File']} ServerFile */
 
@@ -13,7 +13,6 @@ export const UPLOAD_STALL_TIMEOUT_MS = 15_000;
  */
 export const uploadFile = async (client, part, {onProgress, signal} = {}) => {
   const formData = new FormData();
-  formData.append('fileName', part.name);
   formData.append('file', part);
 
   const controller = new AbortController();

@@ -78,10 +78,11 @@ const PickerField = ({
         <DateTimePicker
           isVisible={isPickerVisible}
           mode={mode}
-          date={initialDate}
+          label={fieldProps.label}
+          value={initialDate}
           minimumDate={minimumDate}
-          isDarkModeEnabled={isDark}
-          themeVariant={isDark ? 'dark' : 'light'}
+          isDark={isDark}
+
           onConfirm={handleConfirm}
           onCancel={() => setIsPickerVisible(false)}
         />

@@ -1,30 +1,29 @@
 import {useEffect, useState} from 'react';
 
 /**
- * Returns a function that asks an infinite query for its next page. The fetch
- * waits for a refetch in progress, which it would otherwise cancel; dropping
- * the request instead would stall, as a list reports reaching its end only once.
+ * Returns a function that asks an infinite query for its next page. The request
+ * stands until that page has loaded, because a list reports reaching its end
+ * only once, and a refetch can be in progress or can cancel the fetch.
  */
-export const useNextPageRequest = query => {
-  const {
-    fetchNextPage,
-    fetchStatus,
-    hasNextPage,
-    isFetchingNextPage,
-    isFetchNextPageError,
-  } = query;
-  const [isRequested, setIsRequested] = useState(false);
+export const useNextPageRequest = ({
+  data,
+  fetchNextPage,
+  fetchStatus,
+  isFetchNextPageError,
+}) => {
+  const [requestedCursor, setRequestedCursor] = useState(null);
+  const nextCursor = data?.pages?.at(-1).nextCursor;
+  const shouldFetch =
+    Boolean(nextCursor) &&
+    nextCursor === requestedCursor &&
+    fetchStatus === 'idle' &&
+    !isFetchNextPageError;
 
   useEffect(() => {
-    if (isRequested && fetchStatus === 'idle') {
-      setIsRequested(false);
+    if (shouldFetch) {
       fetchNextPage();
     }
-  }, [isRequested, fetchStatus, fetchNextPage]);
+  }, [shouldFetch, fetchNextPage]);
 
-  return () => {
-    if (hasNextPage && !isFetchingNextPage && !isFetchNextPageError) {
-      setIsRequested(true);
-    }
-  };
+  return () => setRequestedCursor(nextCursor ?? null);
 };

@@ -29,6 +29,19 @@ const getDayOffset = (value, now) =>
 /** "2027-02-03" */
 export const toDateOnly = value => formatPattern(value, 'yyyy-MM-dd');
 
+/** Returns the YYYY-MM-DD date at instant in the IANA zone timeZone. */
+export const getDateInTimeZone = (instant, timeZone) => {
+  const parts = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  }).formatToParts(parseDate(instant));
+  return ['year', 'month', 'day']
+    .map(type => parts.find(part => part.type === type).value)
+    .join('-');
+};
+
 /** "7:40 a.m." */
 export const formatTime = value => formatPattern(value, 'h:mm aaaa');
 

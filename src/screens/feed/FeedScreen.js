@@ -1,0 +1,78 @@
+import {useState} from 'react';
+import ChipGroup from '../../components/ChipGroup';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import {useCommunity} from '../../hooks/useCommunity';
+import {useFeed} from '../../hooks/useFeed';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import {useLikesQuery} from '../../hooks/useLikes';
+import {CATEGORIES} from '../../utils/categories';
+import ApprovalPendingNotice from './ApprovalPendingNotice';
+import EmergencyBanner from './EmergencyBanner';
+import FeedEmptyState from './FeedEmptyState';
+import ItemList from './ItemList';
+
+const CATEGORY_OPTIONS = [
+  {value: undefined, label: 'All, newest first'},
+  ...CATEGORIES.map(({value, pluralLabel}) => ({value, label: pluralLabel})),
+];
+
+const FeedScreen = ({navigation}) => {
+  const [category, setCategory] = useState();
+  const {data: community} = useCommunity();
+  const isOnline = useIsOnline();
+  const {query, pinnedItems, items} = useFeed(category);
+  // Makes the Liked tab readable offline, without delaying the feed.
+  useLikesQuery({enabled: query.isSuccess});
+
+  const renderBanner = item => (
+    <EmergencyBanner
+      key={item.id}
+      title={item.title}
+      expiresAt={item.expiresAt}
+      onPress={() => navigation.navigate('ItemDetail', {itemId: item.id})}
+    />
+  );
+
+  return (
+    <Screen
+      isTab
+      title="Feed"
+      subtitle={community?.name}
+      query={query}
+      actions={
+        <IconButton
+          icon="magnify"
+          label="Search"
+          onPress={() => navigation.navigate('Search')}
+        />
+      }>
+      <ItemList
+        query={query}
+        items={items}
+        header={
+          <>
+            <ChipGroup
+              isScrollable
+              label="Category"
+              options={CATEGORY_OPTIONS}
+              value={category}
+              onChange={setCategory}
+            />
+            {pinnedItems.map(renderBanner)}
+            <ApprovalPendingNotice />
+          </>
+        }
+        emptyState={
+          <FeedEmptyState
+            category={category}
+            onShowAll={() => setCategory(undefined)}
+            onRefresh={isOnline ? query.refetch : undefined}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default FeedScreen;

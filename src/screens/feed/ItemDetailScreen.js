@@ -1,0 +1,48 @@
+import {useEffect} from 'react';
+import QueryView from '../../components/QueryView';
+import QueueStatus from '../../components/QueueStatus';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import {useItem} from '../../hooks/useItems';
+import {useNewItems} from '../../hooks/useNewItems';
+import {useSession} from '../../hooks/useSession';
+import {LIKE_OPERATION} from '../../queue/operations/feedOperations';
+import {getCategory} from '../../utils/categories';
+import {hasDisplayableData} from '../../utils/queries';
+import ItemContent from './ItemContent';
+import LikeButton from './LikeButton';
+
+const ItemDetailScreen = ({route}) => {
+  const {itemId} = route.params;
+  const query = useItem(itemId);
+  const {isSignedIn} = useSession();
+  const {markItemOpened} = useNewItems();
+  const isLoaded = hasDisplayableData(query);
+  const item = isLoaded ? query.data : undefined;
+
+  // Runs again after sign-in, because a member has their own opened items.
+  useEffect(() => {
+    if (isLoaded) {
+      markItemOpened(itemId);
+    }
+  }, [isLoaded, isSignedIn, itemId, markItemOpened]);
+
+  return (
+    <Screen
+      title={item?.isEmergency ? 'Alert' : getCategory(item?.category).label}
+      query={query}
+      actions={item && <LikeButton item={item} />}>
+      <QueryView query={query} subject="post">
+        {() => (
+          <ScreenScrollView key={itemId} onRefresh={query.refetch}>
+            <ItemContent item={item}>
+              <QueueStatus type={LIKE_OPERATION} recordId={itemId} />
+            </ItemContent>
+          </ScreenScrollView>
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default ItemDetailScreen;

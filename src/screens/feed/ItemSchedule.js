@@ -1,0 +1,42 @@
+import ListRow from '../../components/ListRow';
+import ListSection from '../../components/ListSection';
+import {useCommunityDate} from '../../hooks/useCommunityDate';
+import {formatWeekdayDate} from '../../utils/dates';
+import {formatEventTimes, formatJobClosing, isJobClosed} from './itemLabels';
+
+/** An event's time and location, or a job's closing date. */
+const ItemSchedule = ({item}) => {
+  const {eventStart, eventLocation, jobClosesAt} = item;
+  const today = useCommunityDate();
+  const isClosed = isJobClosed(jobClosesAt, today);
+
+  return (
+    <ListSection>
+      {Boolean(eventStart) && (
+        <ListRow
+          icon="calendar-clock"
+          tone="purple"
+          title={formatWeekdayDate(eventStart)}
+          subtitle={formatEventTimes(item)}
+        />
+      )}
+      {Boolean(eventLocation) && (
+        <ListRow icon="map-marker" tone="purple" title={eventLocation} />
+      )}
+      {Boolean(jobClosesAt) && (
+        <ListRow
+          icon="briefcase-clock"
+          tone={isClosed ? 'neutral' : 'success'}
+          title={formatJobClosing(jobClosesAt, today, formatWeekdayDate)}
+          subtitle={
+            isClosed
+              ? 'No longer taking applications'
+              : 'Apply by the end of the day'
+          }
+        />
+      )}
+    </ListSection>
+  );
+};
+
+export default ItemSchedule;

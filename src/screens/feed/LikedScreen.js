@@ -1,0 +1,33 @@
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import {useCommunity} from '../../hooks/useCommunity';
+import {usePrefetchItems} from '../../hooks/useItems';
+import {useLikedItems} from '../../hooks/useLikes';
+import ItemList from './ItemList';
+
+const LikedScreen = ({navigation}) => {
+  const {data: community} = useCommunity();
+  const {query, items} = useLikedItems();
+  usePrefetchItems(query.items);
+
+  return (
+    <Screen isTab title="Liked" subtitle={community?.name} query={query}>
+      <ItemList
+        query={query}
+        items={items}
+        emptyState={
+          <EmptyState
+            icon="heart-outline"
+            tone="danger"
+            title="No liked posts yet"
+            message="Tap the heart on a post to keep it here"
+            actionLabel="Go to the feed"
+            onAction={() => navigation.navigate('Feed')}
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default LikedScreen;

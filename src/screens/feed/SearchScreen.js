@@ -1,0 +1,45 @@
+import {useState} from 'react';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import SearchField from '../../components/SearchField';
+import Toolbar from '../../components/Toolbar';
+import {useFeedSearch} from '../../hooks/useFeed';
+import ItemList from './ItemList';
+
+const SearchScreen = () => {
+  const [searchText, setSearchText] = useState('');
+  const query = useFeedSearch(searchText);
+
+  return (
+    <Screen title="Search" query={query}>
+      <Toolbar>
+        <SearchField autoFocus label="Search posts" onSearch={setSearchText} />
+      </Toolbar>
+      {searchText === '' ? (
+        <ScreenScrollView>
+          <EmptyState
+            icon="magnify"
+            title="Find a post"
+            message="Type a word or two, like “clinic” or “summer job”."
+          />
+        </ScreenScrollView>
+      ) : (
+        <ItemList
+          key={searchText}
+          query={query}
+          emptyState={
+            <EmptyState
+              icon="magnify-close"
+              tone="neutral"
+              title="No posts found"
+              message={`Nothing matches “${searchText}”. Check the spelling or try another word.`}
+            />
+          }
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default SearchScreen;

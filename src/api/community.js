@@ -3,3 +3,7 @@
 /** @returns {Promise<Schemas['Community']>} */
 export const getCommunity = async client =>
   (await client.get('/community')).data;
+
+/** @returns {Promise<Schemas['Community']>} */
+export const updateCommunity = async (client, changes) =>
+  (await client.patch('/admin/community', changes)).data;

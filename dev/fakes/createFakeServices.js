@@ -2,6 +2,7 @@ import {Platform} from 'react-native';
 import createServices from '../../src/services/createServices';
 import {toFileUri} from '../../src/services/filePaths';
 import createFakeModules from './createFakeModules';
+import createFakePushGateway from './createFakePushGateway';
 import {createFakePdf} from './modules/fakePdf';
 
 const ONE_PIXEL_PNG =
@@ -34,7 +35,10 @@ const createFakeServices = ({
   });
 
   return {
-    services: createServices({modules, config}),
+    services: {
+      ...createServices({modules, config}),
+      pushGateway: createFakePushGateway(),
+    },
     modules,
     controls: {
       ...controls,

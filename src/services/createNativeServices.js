@@ -14,6 +14,7 @@ import * as notifyKit from 'react-native-notify-kit';
 import Pdf from 'react-native-pdf';
 import print from 'react-native-print';
 import share from 'react-native-share';
+import EventSource from 'react-native-sse';
 import createServices from './createServices';
 import {toFileUri} from './filePaths';
 
@@ -24,6 +25,7 @@ const modules = {
   calendarEvents,
   DateTimePickerModal,
   deviceInfo,
+  EventSource,
   fileSystem,
   imagePicker,
   imageResizer,
@@ -34,6 +36,7 @@ const modules = {
   Pdf,
   print,
   share,
+  WebSocket,
   // React Native's Image and FormData read a local file through its URI.
   fileReferences: {
     createUri: toFileUri,

@@ -8,6 +8,7 @@ import createLinksService from './links';
 import createPdfView from './pdfView';
 import createPickersService from './pickers';
 import createPrintingService from './printing';
+import createPushGateway from './pushGateway/createPushGateway';
 import createSecureStorageService from './secureStorage';
 import createSharingService from './sharing';
 import createStorageService from './storage';
@@ -32,6 +33,7 @@ const createServices = ({modules, config}) => {
     links: createLinksService(modules.linking),
     pickers: createPickersService(modules, files),
     printing: createPrintingService(modules, {files, device}),
+    pushGateway: createPushGateway(modules, config.serverUrl),
     secureStorage: createSecureStorageService(modules),
     sharing: createSharingService(modules, files),
     storage: createStorageService(modules.asyncStorage),

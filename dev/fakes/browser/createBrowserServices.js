@@ -1,3 +1,4 @@
+import EventSource from 'react-native-sse';
 import createServices from '../../../src/services/createServices';
 import createFakeModules from '../createFakeModules';
 import browserHost from './browserHost';
@@ -19,7 +20,22 @@ const createBrowserServices = async ({
     host: browserHost,
   });
 
-  return {services: createServices({modules, config}), controls};
+  const services = createServices({
+    modules: {...modules, EventSource, WebSocket},
+    config,
+  });
+
+  let liveConnectionCount = 0;
+  services.pushGateway.onLiveEvent(({type}) => {
+    if (type === 'connected') {
+      liveConnectionCount += 1;
+    }
+  });
+
+  return {
+    services,
+    controls: {...controls, getLiveConnectionCount: () => liveConnectionCount},
+  };
 };
 
 export default createBrowserServices;

@@ -1,2 +1,15 @@
+import {useUnreadCount} from '../../hooks/useNotifications';
+import InboxScreen from './InboxScreen';
+
 /** @type {import('../../navigation/routes').Route[]} */
-export default [];
+export default [
+  {
+    name: 'Inbox',
+    component: InboxScreen,
+    path: 'inbox',
+    access: 'member',
+    title: 'Inbox',
+    signInMessage: 'Sign in to see alerts and replies from the band office.',
+    useBadgeCount: useUnreadCount,
+  },
+];

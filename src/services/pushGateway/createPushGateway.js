@@ -28,7 +28,7 @@ import {
  *
  * @returns {PushGateway}
  */
-const createPushGateway = ({serverUrl, WebSocket, EventSource}) => {
+const createPushGateway = ({WebSocket, EventSource}, serverUrl) => {
   const transports = [
     createWebSocketTransport(serverUrl, WebSocket),
     createEventStreamTransport(serverUrl, EventSource),

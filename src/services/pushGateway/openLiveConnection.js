@@ -1,14 +1,14 @@
+import {getBackoffDelayMs} from '../../utils/backoff';
+
 const HTTP_UNAUTHORIZED = 401;
-const INITIAL_RETRY_DELAY_MS = 2000;
-export const MAX_RETRY_DELAY_MS = 60000;
-export const CONNECT_TIMEOUT_MS = 15000;
+export const MAX_RETRY_DELAY_MS = 60_000;
+export const CONNECT_TIMEOUT_MS = 15_000;
 /** Longer than two of the server's 25-second heartbeat intervals. */
-export const HEARTBEAT_TIMEOUT_MS = 60000;
+export const HEARTBEAT_TIMEOUT_MS = 60_000;
 
 /** Full jitter spreads the reconnects of all phones after a server restart. */
 const getRetryDelayMs = failureCount =>
-  Math.random() *
-  Math.min(MAX_RETRY_DELAY_MS, INITIAL_RETRY_DELAY_MS * 2 ** failureCount);
+  Math.random() * getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS);
 
 /**
  * Keeps one connection open for `token` until `close` is called or the server
@@ -46,8 +46,8 @@ const openLiveConnection = ({transports, token, onFrame, onRejected}) => {
       } else if (!hasReceivedFrame && transportIndex + 1 < transports.length) {
         connect(transportIndex + 1);
       } else {
-        restartTimer(() => connect(0), getRetryDelayMs(failureCount));
         failureCount += 1;
+        restartTimer(() => connect(0), getRetryDelayMs(failureCount));
       }
     };
 

@@ -1,0 +1,60 @@
+import {focusManager} from '@tanstack/react-query';
+import {useCallback, useEffect, useState} from 'react';
+import {Subscription} from 'rxjs';
+import {useServices} from '../context/ServicesContext';
+import {
+  displaySystemNotification,
+  fetchMissedPushes,
+} from '../notifications/missedPushes';
+import {claimNewPushes} from '../notifications/shownPushes';
+import {runBestEffort} from '../utils/bestEffort';
+
+const selectBannerPush = (currentPush, newPush) =>
+  currentPush?.isEmergency && !newPush.isEmergency ? currentPush : newPush;
+
+/**
+ * Receives live pushes, and missed ones after each reconnect. In the background
+ * they go to the system tray; in the foreground one becomes `bannerPush`.
+ */
+export const useIncomingPush = () => {
+  const services = useServices();
+  const [bannerPush, setBannerPush] = useState(null);
+  const dismissBanner = useCallback(() => setBannerPush(null), []);
+
+  useEffect(() => {
+    const subscriptions = new Subscription();
+
+    const showPush = async push => {
+      if (subscriptions.closed) {
+        return;
+      }
+      if (focusManager.isFocused()) {
+        setBannerPush(currentPush => selectBannerPush(currentPush, push));
+      } else {
+        await displaySystemNotification(services, push);
+      }
+    };
+
+    const showPushes = loadPushes =>
+      runBestEffort(async () => {
+        for (const push of await loadPushes()) {
+          await showPush(push);
+        }
+      });
+
+    const handleMessage = push =>
+      showPushes(() => claimNewPushes(services, [push]));
+
+    const handleLiveEvent = ({type}) => {
+      if (type === 'connected') {
+        showPushes(() => fetchMissedPushes(services));
+      }
+    };
+
+    subscriptions.add(services.pushGateway.onMessage(handleMessage));
+    subscriptions.add(services.pushGateway.onLiveEvent(handleLiveEvent));
+    return () => subscriptions.unsubscribe();
+  }, [services]);
+
+  return {bannerPush, dismissBanner};
+};

@@ -38,7 +38,7 @@ func createNotificationTables(tx *gorm.DB) error {
 		Title            string     `gorm:"not null"`
 		Body             string     `gorm:"not null"`
 		Route            string     `gorm:"not null"`
-		ItemID           *uuid.UUID `gorm:"type:uuid;index"`
+		ItemID           *uuid.UUID `gorm:"type:uuid REFERENCES items ON DELETE CASCADE;index"`
 		SubjectUserID    *uuid.UUID `gorm:"type:uuid REFERENCES users ON DELETE CASCADE;index"`
 		IncludesVisitors bool       `gorm:"not null"`
 		CreatedAt        time.Time  `gorm:"not null"`
@@ -52,6 +52,7 @@ func createNotificationTables(tx *gorm.DB) error {
 	return createTables(tx, []any{&Notification{}, &NotificationLog{}},
 		`CREATE INDEX idx_notifications_visitors ON notifications (created_at) WHERE includes_visitors`,
 		`CREATE INDEX idx_notification_logs_order ON notification_logs (user_id, created_at, notification_id)`,
+		`CREATE INDEX idx_notification_logs_unread ON notification_logs (user_id) WHERE read_at IS NULL`,
 	)
 }
 
@@ -61,7 +62,7 @@ func createDeviceTables(tx *gorm.DB) error {
 		SessionID       *uuid.UUID `gorm:"type:uuid REFERENCES sessions ON DELETE CASCADE;index"`
 		Platform        string     `gorm:"not null;check:platform IN ('ios', 'android')"`
 		Topics          string     `gorm:"type:text[];not null"`
-		TopicsChangedAt time.Time  `gorm:"not null"`
+		TopicAddedAt time.Time  `gorm:"not null"`
 		CreatedAt       time.Time  `gorm:"not null"`
 		UpdatedAt       time.Time  `gorm:"not null"`
 	}

@@ -1,5 +1,7 @@
 import {AxiosError} from 'axios';
 
+const NETWORK_ERROR_CODES = ['offline', 'timeout'];
+
 const CODES_BY_AXIOS_CODE = {
   [AxiosError.ERR_CANCELED]: 'cancelled',
   [AxiosError.ECONNABORTED]: 'timeout',
@@ -21,7 +23,7 @@ export class ApiError extends Error {
     this.status = status;
     this.fieldErrors = fieldErrors;
     this.retryAfterSeconds = retryAfterSeconds;
-    this.isNetworkError = code === 'offline' || code === 'timeout';
+    this.isNetworkError = status === null && NETWORK_ERROR_CODES.includes(code);
     this.isRetryable = this.isNetworkError || status === 429 || status >= 500;
   }
 }

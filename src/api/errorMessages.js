@@ -14,7 +14,7 @@ import supportMessages from '../screens/support/errorMessages';
 import {formatWaitTime} from '../utils/waitTime';
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
-const DEFAULT_FIELD_MESSAGE = 'Check this and try again.';
+const DEFAULT_FIELD_MESSAGE = 'Check this and try again';
 const SERVER_FAILURE_MESSAGE =
   'Riverpost is having trouble right now. Please try again in a few minutes.';
 
@@ -29,10 +29,18 @@ const MESSAGES_BY_STATUS = {
 };
 
 const MESSAGES_BY_CODE = {
-  offline: "You're offline. Check your connection and try again.",
+  offline: 'You’re offline. Check your connection and try again.',
   timeout: 'The connection is too slow right now. Please try again.',
   local_file_missing:
     'An attachment is no longer on this phone. Please add it again.',
+  idempotency_key_reused:
+    'The band office already received a different version of this.',
+  admin_required: 'Only admins can do this.',
+  last_admin:
+    'There must be at least one admin. Make someone else an admin first.',
+  required: 'Please fill this in',
+  too_long: 'This is too long',
+  too_short: 'This is too short',
   ...accountMessages,
   ...adminMessages,
   ...documentsMessages,

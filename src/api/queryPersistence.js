@@ -2,7 +2,10 @@ import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persist
 import {persistQueryClient} from '@tanstack/react-query-persist-client';
 import {getUserStorageKey} from '../store/storageKeys';
 import {runBestEffort} from '../utils/bestEffort';
+import {hasDisplayableData} from '../utils/queries';
 import {CACHE_MAX_AGE_MS} from './queryClient';
+
+const CACHE_NAME = 'queryCache';
 
 /** Increment when the shape of a persisted response changes. */
 const CACHE_VERSION = '1';
@@ -17,8 +20,7 @@ const getResourceName = query => query.queryKey[0];
 const shouldPersistQuery = query =>
   query.meta?.persist === true &&
   !getResourceName(query).startsWith('admin') &&
-  query.state.data !== undefined &&
-  (query.state.error === null || query.state.error.isRetryable === true);
+  hasDisplayableData(query.state);
 
 const truncatePages = data =>
   data?.pageParams
@@ -77,7 +79,7 @@ const serializeWithinLimit = ({clientState, ...metadata}) => {
 export const startQueryPersistence = async ({queryClient, storage, userId}) => {
   const persister = createAsyncStoragePersister({
     storage,
-    key: getUserStorageKey(userId, 'queryCache'),
+    key: getUserStorageKey(userId, CACHE_NAME),
     serialize: serializeWithinLimit,
   });
   const [stopSaving, restoration] = persistQueryClient({
@@ -99,4 +101,11 @@ export const startQueryPersistence = async ({queryClient, storage, userId}) => {
   };
 
   return {stopSaving, removeCache};
+};
+
+/** Removes every persisted query cache. Drafts and queue entries stay. */
+export const removeAllQueryCaches = async storage => {
+  const keys = await storage.getAllKeys();
+  const cacheKeys = keys.filter(key => key.endsWith(`/${CACHE_NAME}`));
+  await Promise.all(cacheKeys.map(key => storage.removeItem(key)));
 };

@@ -12,12 +12,7 @@ import {useServices} from './ServicesContext';
 
 const RuntimeContext = createContext(null);
 
-const RuntimeScope = ({
-  hasSessionExpired,
-  onSessionEnded,
-  fallback,
-  children,
-}) => {
+const RuntimeScope = ({hasSessionExpired, onSessionEnded, children}) => {
   const services = useServices();
   const [runtime] = useState(() => ({
     ...createRuntime({services, onSessionEnded}),
@@ -37,7 +32,7 @@ const RuntimeScope = ({
     throw startError;
   }
   if (!isStarted) {
-    return fallback;
+    return null;
   }
   return (
     <RuntimeContext value={runtime}>
@@ -56,7 +51,7 @@ const recordSessionEnd = ({count}, reason) => ({count: count + 1, reason});
  * Renders `children` once the runtime has read the phone's storage, and
  * remounts them with a new runtime whenever a session ends.
  */
-export const RuntimeProvider = ({fallback = null, children}) => {
+export const RuntimeProvider = ({children}) => {
   const [sessionEnd, handleSessionEnded] = useReducer(recordSessionEnd, {
     count: 0,
     reason: null,
@@ -66,8 +61,7 @@ export const RuntimeProvider = ({fallback = null, children}) => {
     <RuntimeScope
       key={sessionEnd.count}
       hasSessionExpired={sessionEnd.reason === 'expired'}
-      onSessionEnded={handleSessionEnded}
-      fallback={fallback}>
+      onSessionEnded={handleSessionEnded}>
       {children}
     </RuntimeScope>
   );

@@ -22,3 +22,9 @@ export const useRecordEntries = (type, recordId) =>
 /** Returns the newest unsent entry of one record, if it has any. */
 export const useQueueEntry = (type, recordId) =>
   useRecordEntries(type, recordId).at(-1);
+
+export const useFailedEntryCount = () =>
+  useSelector(
+    state =>
+      selectEntries(state).filter(({status}) => status === 'failed').length,
+  );

@@ -1,6 +1,7 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useApiClient} from '../context/RuntimeContext';
+import {flattenPages} from '../utils/queries';
 
 /**
  * Reads a list whose pages are `{items, nextCursor}`. Takes the options of
@@ -17,10 +18,7 @@ export const usePagedQuery = ({fetchPage, ...options}) => {
     getNextPageParam: page => page.nextCursor,
     ...options,
   });
-  const items = useMemo(
-    () => query.data?.pages.flatMap(page => page.items) ?? [],
-    [query.data],
-  );
+  const items = useMemo(() => flattenPages(query.data), [query.data]);
 
   return {...query, items};
 };

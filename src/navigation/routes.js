@@ -20,6 +20,7 @@ import supportRoutes from '../screens/support/routes';
  * @property {string} [path] The link path, such as `items/:itemId`.
  * @property {string} [title] The header title while access is denied.
  * @property {string} [signInMessage] Tells a visitor why to sign in.
+ * @property {object} [initialParams] Defaults for the route's parameters.
  * @property {object} [options] Stack screen options.
  * @property {() => number} [useBadgeCount] A hook that gives a tab its count.
  */

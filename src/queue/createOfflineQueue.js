@@ -41,6 +41,11 @@ export const createOfflineQueue = ({
     });
   };
 
+  const findIdleEntry = entryId => {
+    const entry = selectEntry(getState(), entryId);
+    return entry?.status === 'sending' ? undefined : entry;
+  };
+
   const requeueEntry = ({id}) =>
     dispatch(entryUpdated({id, changes: {status: 'queued', error: null}}));
 
@@ -118,20 +123,21 @@ export const createOfflineQueue = ({
 
     /** Sends an entry now, with the same Idempotency-Key. */
     retry: async entryId => {
-      const entry = selectEntry(getState(), entryId);
-      if (entry && entry.status !== 'sending') {
+      const entry = findIdleEntry(entryId);
+      if (entry) {
         requeueEntry(entry);
         await scheduler.runRecord(entry);
       }
     },
 
-    /** Removes an entry, unless its request is in progress. */
+    /** Resolves with false if the entry is being sent or was already sent. */
     discard: async entryId => {
-      const entry = selectEntry(getState(), entryId);
-      if (entry && entry.status !== 'sending') {
+      const entry = findIdleEntry(entryId);
+      if (entry) {
         await removeEntry(entryId);
         scheduler.runRecord(entry);
       }
+      return Boolean(entry);
     },
 
     /** Starts sending, with the attempts that a restart interrupted. */

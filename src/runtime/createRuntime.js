@@ -123,8 +123,8 @@ export const createRuntime = ({
       predicate: ({queryKey}) => queryKey[0] !== 'community',
     });
     queryClient.setQueryData(PROFILE_QUERY_KEY, session.user);
-    await restoreQueryCache(session.user.id);
     startUserSync();
+    await restoreQueryCache(session.user.id);
   };
 
   const endSession = async reason => {

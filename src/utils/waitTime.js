@@ -5,3 +5,7 @@ export const formatWaitTime = seconds =>
   seconds <= 60
     ? formatCount(seconds, 'second')
     : formatCount(Math.ceil(seconds / 60), 'minute');
+
+/** Formats a duration as "2:05". */
+export const formatCountdown = seconds =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;

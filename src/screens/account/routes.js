@@ -1,2 +1,31 @@
+import {useFailedEntryCount} from '../../hooks/useOfflineQueue';
+import MoreScreen from './MoreScreen';
+import SettingsScreen from './settings/SettingsScreen';
+import SignInScreen from './signIn/SignInScreen';
+import WaitingToSendScreen from './WaitingToSendScreen';
+
 /** @type {import('../../navigation/routes').Route[]} */
-export default [];
+export default [
+  {
+    name: 'More',
+    component: MoreScreen,
+    path: 'more',
+    access: 'visitor',
+    useBadgeCount: useFailedEntryCount,
+  },
+  {name: 'SignIn', component: SignInScreen, path: 'sign-in', access: 'visitor'},
+  {
+    name: 'Settings',
+    component: SettingsScreen,
+    path: 'settings',
+    access: 'visitor',
+  },
+  {
+    name: 'WaitingToSend',
+    component: WaitingToSendScreen,
+    path: 'waiting-to-send',
+    access: 'member',
+    title: 'Waiting to send',
+    signInMessage: 'Anything you haven’t sent yet goes out once you sign in.',
+  },
+];

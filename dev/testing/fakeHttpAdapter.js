@@ -1,0 +1,59 @@
+import {AxiosError} from 'axios';
+
+class HttpError extends Error {
+  constructor(response) {
+    super(`HTTP status ${response.status}`);
+    this.response = response;
+  }
+}
+
+/** A handler throws this to send an error response. */
+export const createHttpError = (
+  status,
+  code,
+  {fieldErrors, retryAfterSeconds} = {},
+) =>
+  new HttpError({
+    status,
+    data: {code, message: `fake server answered ${code}`, fieldErrors},
+    headers: retryAfterSeconds
+      ? {'retry-after': String(retryAfterSeconds)}
+      : {},
+  });
+
+/** A handler throws this to lose the request or its response. */
+export const createNetworkError = () =>
+  new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+
+/** A handler throws this to exceed the client's timeout. */
+export const createTimeoutError = () =>
+  new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
+
+const parseRequest = config => ({
+  method: config.method.toUpperCase(),
+  path: config.url,
+  query: config.params ?? {},
+  headers: config.headers.toJSON(),
+  body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+});
+
+/** Creates an axios adapter that responds with what `handleRequest` returns. */
+export const createFakeHttpAdapter = handleRequest => async config => {
+  try {
+    const body = await handleRequest(parseRequest(config));
+    const data = typeof body === 'string' ? body : JSON.stringify(body);
+    return {status: body === undefined ? 204 : 200, data, headers: {}, config};
+  } catch (error) {
+    if (error instanceof HttpError) {
+      const {message, response} = error;
+      throw new AxiosError(
+        message,
+        AxiosError.ERR_BAD_RESPONSE,
+        config,
+        null,
+        response,
+      );
+    }
+    throw error;
+  }
+};

@@ -1,0 +1,94 @@
+import {TEST_COMMUNITY} from './accounts';
+import {createFakeHttpAdapter, createHttpError} from './fakeHttpAdapter';
+
+export {
+  createHttpError,
+  createNetworkError,
+  createTimeoutError,
+} from './fakeHttpAdapter';
+
+export const TEST_SIGN_IN_CODE = '004217';
+
+/** Returns the path parameters if `request` matches "PUT /items/:id", else null. */
+const matchRoute = (route, {method, path}) => {
+  const pattern = new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
+  const match = pattern.exec(`${method} ${path}`);
+  return match && {...match.groups};
+};
+
+/**
+ * Creates an in-memory server that knows the account routes. Each value of
+ * `handlers` is a response body, or a function from
+ * `{params, query, body, headers}` to one. Other routes give 404.
+ */
+export const createFakeServer = (handlers = {}) => {
+  const requests = [];
+  const sessions = [];
+  let routes = [];
+
+  const getSessionUser = ({headers}) => {
+    const session = sessions.find(
+      ({token}) => headers.Authorization === `Bearer ${token}`,
+    );
+    if (!session) {
+      throw createHttpError(401, 'unauthenticated');
+    }
+    return session.user;
+  };
+
+  const verifyCode = ({body}) => {
+    const session = sessions.find(({user}) => user.email === body.email);
+    if (!session || body.code !== TEST_SIGN_IN_CODE) {
+      throw createHttpError(401, 'invalid_code');
+    }
+    return session;
+  };
+
+  const addRoutes = newHandlers => {
+    routes = [...Object.entries(newHandlers), ...routes];
+  };
+
+  const handleRequest = request => {
+    requests.push(request);
+    for (const [route, handler] of routes) {
+      const params = matchRoute(route, request);
+      if (params) {
+        return typeof handler === 'function'
+          ? handler({...request, params})
+          : handler;
+      }
+    }
+    throw createHttpError(404, 'not_found');
+  };
+
+  addRoutes({
+    'GET /healthz': undefined,
+    'GET /community': TEST_COMMUNITY,
+    'POST /auth/code': undefined,
+    'POST /auth/verify': verifyCode,
+    'DELETE /auth/session': undefined,
+    'GET /me': getSessionUser,
+    'PATCH /me': request =>
+      Object.assign(getSessionUser(request), request.body),
+  });
+  addRoutes(handlers);
+
+  return {
+    httpAdapter: createFakeHttpAdapter(handleRequest),
+
+    /** Adds a handler, which takes precedence over the earlier ones. */
+    on: (route, handler) => addRoutes({[route]: handler}),
+
+    /** Lets `user` sign in with TEST_SIGN_IN_CODE, and returns their token. */
+    addUser: user => {
+      const token = `token-${user.id}`;
+      sessions.unshift({token, user: {...user}});
+      return token;
+    },
+
+    getRequests: route =>
+      requests
+        .map(request => ({...request, params: matchRoute(route, request)}))
+        .filter(({params}) => params),
+  };
+};

@@ -1,0 +1,101 @@
+import Badge from '../../components/Badge';
+import ListRow from '../../components/ListRow';
+import ListSection from '../../components/ListSection';
+import Screen from '../../components/Screen';
+import {useCommunity} from '../../hooks/useCommunity';
+import {
+  useFailedEntryCount,
+  useQueueEntries,
+} from '../../hooks/useOfflineQueue';
+import {useSession} from '../../hooks/useSession';
+import AccountCard from './AccountCard';
+
+const QueueBadge = () => {
+  const entryCount = useQueueEntries().length;
+  const failedCount = useFailedEntryCount();
+
+  if (failedCount > 0) {
+    return (
+      <Badge
+        label={`${failedCount} not sent`}
+        icon="alert-circle-outline"
+        tone="danger"
+      />
+    );
+  }
+  if (entryCount > 0) {
+    return (
+      <Badge
+        label={`${entryCount} waiting`}
+        icon="cloud-upload-outline"
+        tone="teal"
+      />
+    );
+  }
+  return null;
+};
+
+const MENU_ENTRIES = [
+  {
+    routeName: 'Documents',
+    title: 'Documents',
+    subtitle: 'Requests to sign and your downloads',
+    icon: 'file-document-outline',
+    tone: 'warning',
+  },
+  {
+    routeName: 'TicketList',
+    title: 'Support',
+    subtitle: 'Get help with using the app',
+    icon: 'lifebuoy',
+    tone: 'info',
+  },
+  {
+    routeName: 'WaitingToSend',
+    title: 'Waiting to send',
+    subtitle: 'Saved while offline',
+    icon: 'cloud-upload-outline',
+    tone: 'teal',
+    trailing: <QueueBadge />,
+  },
+  {
+    routeName: 'Settings',
+    title: 'Settings',
+    subtitle: 'Notifications, text size and dark mode',
+    icon: 'cog-outline',
+    tone: 'neutral',
+  },
+];
+
+const ADMIN_ENTRY = {
+  routeName: 'AdminHome',
+  title: 'Admin',
+  subtitle: 'Posts, forms, documents and people',
+  icon: 'shield-account-outline',
+  tone: 'purple',
+};
+
+const MoreScreen = ({navigation}) => {
+  const {isAdmin} = useSession();
+  const {data: community} = useCommunity();
+  const {routeNames} = navigation.getParent().getState();
+
+  const renderEntry = ({routeName, ...rowProps}) =>
+    routeNames.includes(routeName) && (
+      <ListRow
+        key={routeName}
+        onPress={() => navigation.navigate(routeName)}
+        {...rowProps}
+      />
+    );
+
+  return (
+    <Screen title="More" subtitle={community?.name} isTab isScrollable>
+      <AccountCard />
+      {isAdmin && <ListSection>{renderEntry(ADMIN_ENTRY)}</ListSection>}
+      <ListSection>{MENU_ENTRIES.map(renderEntry)}</ListSection>
+    </Screen>
+  );
+};
+
+export default MoreScreen;

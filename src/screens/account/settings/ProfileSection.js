@@ -1,0 +1,40 @@
+import ListRow from '../../../components/ListRow';
+import ListSection from '../../../components/ListSection';
+import {
+  NAME_FIELD_PROPS,
+  PHONE_FIELD_PROPS,
+} from '../../../utils/profileFields';
+import ProfileFieldRow from './ProfileFieldRow';
+
+const ProfileSection = ({user}) => {
+  const groupNames = user.groups.map(group => group.name).join(', ');
+
+  return (
+    <ListSection title="Profile">
+      <ProfileFieldRow
+        {...NAME_FIELD_PROPS}
+        icon="account-outline"
+        sheetTitle="Your name"
+        help="The band office sees it on the forms and messages you send."
+        autoComplete="name"
+        savedValue={user.displayName}
+      />
+      <ProfileFieldRow
+        {...PHONE_FIELD_PROPS}
+        icon="cellphone"
+        sheetTitle="Your phone number"
+        help="Optional. Only you and admins see it, so they can call you in an emergency."
+        autoComplete="tel"
+        savedValue={user.phone ?? ''}
+      />
+      <ListRow icon="email-outline" title="Email" subtitle={user.email} />
+      <ListRow
+        icon="account-group-outline"
+        title="Groups"
+        subtitle={groupNames || 'None yet. The band office adds you to groups.'}
+      />
+    </ListSection>
+  );
+};
+
+export default ProfileSection;

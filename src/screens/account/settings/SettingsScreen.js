@@ -1,0 +1,22 @@
+import Screen from '../../../components/Screen';
+import {useSession} from '../../../hooks/useSession';
+import AccountCard from '../AccountCard';
+import AboutSection from './AboutSection';
+import DisplaySection from './DisplaySection';
+import ProfileSection from './ProfileSection';
+import SignOutButton from './SignOutButton';
+
+const SettingsScreen = () => {
+  const {user, isSignedIn} = useSession();
+
+  return (
+    <Screen title="Settings" isScrollable>
+      {isSignedIn ? <ProfileSection user={user} /> : <AccountCard />}
+      <DisplaySection />
+      <AboutSection />
+      {isSignedIn && <SignOutButton />}
+    </Screen>
+  );
+};
+
+export default SettingsScreen;

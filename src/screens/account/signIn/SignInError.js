@@ -1,0 +1,26 @@
+import {getErrorMessage} from '../../../api/errorMessages';
+import Notice from '../../../components/Notice';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {formatCountdown} from '../../../utils/waitTime';
+
+/** Shows a failed request. A rate limit counts down and then disappears. */
+const SignInError = ({error, waitSeconds}) => {
+  // Announced once, not every second.
+  useAnnouncement(error && waitSeconds > 0 && getErrorMessage(error));
+
+  if (waitSeconds > 0) {
+    return (
+      <Notice
+        tone="warning"
+        icon="timer-sand"
+        message={`Too many tries. Try again in ${formatCountdown(waitSeconds)}.`}
+      />
+    );
+  }
+  if (error && !error.retryAfterSeconds) {
+    return <Notice tone="danger" message={getErrorMessage(error)} />;
+  }
+  return null;
+};
+
+export default SignInError;

@@ -1,0 +1,55 @@
+import {StyleSheet, View} from 'react-native';
+import {verticalScale} from 'react-native-size-matters';
+import AppText from '../../../components/AppText';
+import Logo from '../../../components/Logo';
+import SignInBackground from '../../../components/SignInBackground';
+import {useStyles} from '../../../context/ThemeContext';
+import {useCommunity} from '../../../hooks/useCommunity';
+
+const LOGO_SIZE = Math.round(verticalScale(56));
+
+const SignInHero = () => {
+  const styles = useStyles(createStyles);
+  const {data: community} = useCommunity();
+
+  return (
+    <View style={styles.hero}>
+      <SignInBackground />
+      <View style={styles.logoRing}>
+        <Logo size={LOGO_SIZE} />
+      </View>
+      <AppText
+        variant="pageTitle"
+        color="onPrimary"
+        allowFontScaling={false}
+        style={styles.wordmark}>
+        Riverpost
+      </AppText>
+      {Boolean(community?.name) && (
+        <AppText color="onPrimary" align="center">
+          {community.name}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+const createStyles = theme =>
+  StyleSheet.create({
+    hero: {
+      flexGrow: 1,
+      alignItems: 'center',
+      paddingHorizontal: theme.spacing.lg,
+      paddingTop: verticalScale(24),
+      paddingBottom: theme.radius.sheet + theme.spacing.lg,
+    },
+    logoRing: {
+      marginBottom: theme.spacing.xs,
+      padding: 3,
+      borderRadius: theme.radius.pill,
+      backgroundColor: theme.colors.onPrimary,
+    },
+    wordmark: {fontSize: 30, lineHeight: 38},
+  });
+
+export default SignInHero;

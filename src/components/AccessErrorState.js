@@ -1,16 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
+import {useSession} from '../hooks/useSession';
 import EmptyState from './EmptyState';
 
 /** Explains a 401, 403 or 404. subject is the user's word for the record. */
 const AccessErrorState = ({status, subject}) => {
   const navigation = useNavigation();
+  const {isSignedIn} = useSession();
 
-  if (status === 401) {
+  // The server answers 404 to a visitor for a record that members can see.
+  if (!isSignedIn) {
     return (
       <EmptyState
         icon="account-circle-outline"
         title="Please sign in"
-        message={`Sign in to see this ${subject}.`}
+        message={`This ${subject} is for members only, or it has been removed.`}
         actionLabel="Sign in"
         onAction={() => navigation.navigate('SignIn')}
       />

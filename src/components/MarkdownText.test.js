@@ -1,0 +1,54 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Image} from 'react-native';
+import {renderScreen} from '../../dev/testing/render';
+import MarkdownText from './MarkdownText';
+
+const renderMarkdown = source => renderScreen(<MarkdownText source={source} />);
+
+test.each([
+  'https://example.org/jobs',
+  'http://example.org',
+  'mailto:office@example.org',
+  'tel:2505550100',
+])('a link to %s opens', async url => {
+  const {controls} = await renderMarkdown(`[Contact us](${url})`);
+
+  fireEvent.press(screen.getByRole('link', {name: 'Contact us'}));
+
+  await waitFor(() => expect(controls.getState().openedUrls).toEqual([url]));
+});
+
+test.each(['riverpost://admin', 'intent://scan', 'sms:2505550100', '/files/1'])(
+  'a link to %s is plain text',
+  async url => {
+    await renderMarkdown(`[Contact us](${url})`);
+
+    expect(screen.getByText('Contact us')).toBeOnTheScreen();
+    expect(screen.queryByRole('link')).not.toBeOnTheScreen();
+  },
+);
+
+test('a bare address becomes a link', async () => {
+  await renderMarkdown('Write to office@example.org today.');
+
+  expect(screen.getByRole('link')).toHaveTextContent('office@example.org');
+});
+
+test('a remote image is replaced by its alternative text', async () => {
+  await renderMarkdown('![The new hall](https://example.org/hall.png)');
+
+  expect(screen.getByText('The new hall')).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryByType(Image)).toBeNull();
+});
+
+test('HTML stays text', async () => {
+  await renderMarkdown('<b>Closed</b>');
+
+  expect(screen.getByText('<b>Closed</b>')).toBeOnTheScreen();
+});
+
+test('an ordered list counts from its first number', async () => {
+  await renderMarkdown('3. Boil\n4. Cool');
+
+  expect(screen.getByText('4.')).toBeOnTheScreen();
+});

@@ -1,0 +1,19 @@
+import {formatEventTimes, formatJobClosing} from './itemLabels';
+
+test.each([
+  ['2027-01-29', 'Closes Jan 29'],
+  ['2027-01-08', 'Closes today'],
+  ['2027-01-07', 'Closed Jan 7'],
+])('on January 8 a closing date of %s reads "%s"', (closesAt, expected) => {
+  expect(formatJobClosing(closesAt, '2027-01-08')).toBe(expected);
+});
+
+test.each([
+  [undefined, '11:00 a.m.'],
+  ['2027-01-23T15:00', '11:00 a.m. to 3:00 p.m.'],
+  ['2027-01-24T15:00', '11:00 a.m. to Sunday, January 24 at 3:00 p.m.'],
+])('an event that ends at %s reads "%s"', (eventEnd, expected) => {
+  expect(formatEventTimes({eventStart: '2027-01-23T11:00', eventEnd})).toBe(
+    expected,
+  );
+});

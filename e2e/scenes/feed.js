@@ -66,7 +66,7 @@ const publishGallery = async admin => {
       'ᓀᐦᐃᔭᐍᐏᐣ and Nəxʷsƛ̕ay̓əmúcən teachers sign a five-year agreement to bring language classes to every school',
     body: '',
     imagePaths: await Promise.all(
-      ['dawn', 'dusk', 'summer', 'winter'].map(uploadPhoto),
+      ['dawn', 'autumn', 'night', 'winter'].map(uploadPhoto),
     ),
     publishAt: subDays(new Date(), 9),
   });

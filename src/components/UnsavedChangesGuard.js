@@ -9,6 +9,7 @@ import ConfirmDialog from './ConfirmDialog';
 const UnsavedChangesGuard = ({
   hasUnsavedChanges,
   message = 'What you entered here will be lost.',
+  onDiscard,
   ref,
 }) => {
   const navigation = useNavigation();
@@ -29,6 +30,11 @@ const UnsavedChangesGuard = ({
     }
   });
 
+  const handleDiscard = () => {
+    onDiscard?.();
+    navigation.dispatch(blockedAction);
+  };
+
   return (
     <ConfirmDialog
       isVisible={blockedAction !== null}
@@ -37,7 +43,7 @@ const UnsavedChangesGuard = ({
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={handleDiscard}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -7,6 +7,7 @@ import {useFeed} from '../../hooks/useFeed';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLikesQuery} from '../../hooks/useLikes';
 import {CATEGORIES} from '../../utils/categories';
+import NotificationPrompt from '../inbox/NotificationPrompt';
 import ApprovalPendingNotice from './ApprovalPendingNotice';
 import EmergencyBanner from './EmergencyBanner';
 import FeedEmptyState from './FeedEmptyState';
@@ -61,6 +62,7 @@ const FeedScreen = ({navigation}) => {
             />
             {pinnedItems.map(renderBanner)}
             <ApprovalPendingNotice />
+            <NotificationPrompt />
           </>
         }
         emptyState={

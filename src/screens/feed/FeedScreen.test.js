@@ -4,14 +4,13 @@ import {FlatList, RefreshControl} from 'react-native';
 import {
   createFakeServer,
   createHttpError,
-  createTestUser,
 } from '../../../dev/testing/fakeServer';
 import {
   createFeedPage,
   createItemRoutes,
   createTestItem,
 } from '../../../dev/testing/items';
-import {renderApp} from '../../../dev/testing/render';
+import {createTestUser, renderApp} from '../../../dev/testing/render';
 
 const HOUR_MS = 3_600_000;
 

@@ -2,14 +2,13 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {
   createFakeServer,
   createHttpError,
-  createTestUser,
 } from '../../../dev/testing/fakeServer';
 import {
   createFeedPage,
   createItemRoutes,
   createTestItem,
 } from '../../../dev/testing/items';
-import {renderApp} from '../../../dev/testing/render';
+import {createTestUser, renderApp} from '../../../dev/testing/render';
 
 const item = createTestItem({title: 'Elders lunch'});
 

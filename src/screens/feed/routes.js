@@ -1,2 +1,23 @@
-/** @type {import('../../navigation/routes').Route[]} */
-export default [];
+import FeedScreen from './FeedScreen';
+import ItemDetailScreen from './ItemDetailScreen';
+import LikedScreen from './LikedScreen';
+import SearchScreen from './SearchScreen';
+
+export default [
+  {name: 'Feed', component: FeedScreen, path: 'feed', access: 'visitor'},
+  {name: 'Search', component: SearchScreen, path: 'search', access: 'visitor'},
+  {
+    name: 'ItemDetail',
+    component: ItemDetailScreen,
+    path: 'items/:itemId',
+    access: 'visitor',
+  },
+  {
+    name: 'Liked',
+    component: LikedScreen,
+    path: 'liked',
+    access: 'member',
+    title: 'Liked',
+    signInMessage: 'Sign in to keep the posts you like.',
+  },
+];

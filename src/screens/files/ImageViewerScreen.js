@@ -9,7 +9,7 @@ import ImagePage from './ImagePage';
 import ShareImageButton from './ShareImageButton';
 
 const ImageViewerScreen = ({route}) => {
-  const {paths, initialIndex = 0, title = 'Picture'} = route.params;
+  const {paths, initialIndex = 0, title = 'Photo'} = route.params;
   const {textScale} = useTheme();
   const [index, setIndex] = useState(initialIndex);
   const {data: file} = useFileMetadata(paths[index]);
@@ -28,7 +28,7 @@ const ImageViewerScreen = ({route}) => {
       <IconButton
         icon="chevron-left"
         tone="neutral"
-        label="Previous picture"
+        label="Previous photo"
         disabled={!hasImageAtOffset(-1)}
         onPress={() => moveByOffset(-1)}
       />
@@ -38,7 +38,7 @@ const ImageViewerScreen = ({route}) => {
       <IconButton
         icon="chevron-right"
         tone="neutral"
-        label="Next picture"
+        label="Next photo"
         disabled={!hasImageAtOffset(1)}
         onPress={() => moveByOffset(1)}
       />
@@ -54,7 +54,7 @@ const ImageViewerScreen = ({route}) => {
         <ImagePage
           key={index}
           path={paths[index]}
-          label={`Picture ${position}`}
+          label={`Photo ${position}`}
           onSwipe={moveByOffset}
         />
       </Screen>

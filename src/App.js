@@ -1,10 +1,13 @@
 import AppProviders from './AppProviders';
 import RootNavigator from './navigation/RootNavigator';
 import routes from './navigation/routes';
+import PushReceiver from './screens/inbox/PushReceiver';
 
 const App = ({services}) => (
   <AppProviders services={services}>
-    <RootNavigator routes={routes} />
+    <RootNavigator routes={routes}>
+      <PushReceiver />
+    </RootNavigator>
   </AppProviders>
 );
 

@@ -1,3 +1,4 @@
+import uuid from 'react-native-uuid';
 import {TEST_COMMUNITY} from './accounts';
 import {createFakeHttpAdapter, createHttpError} from './fakeHttpAdapter';
 
@@ -17,8 +18,8 @@ const matchRoute = (route, {method, path}) => {
 };
 
 /**
- * Creates an in-memory server that knows the account routes. Each value of
- * `handlers` is a response body, or a function from
+ * Creates an in-memory server that answers what the app requests at start-up
+ * and sign-in. Each value of `handlers` is a response body, or a function from
  * `{params, query, body, headers}` to one. Other routes give 404.
  */
 export const createFakeServer = (handlers = {}) => {
@@ -67,6 +68,11 @@ export const createFakeServer = (handlers = {}) => {
     'POST /auth/code': undefined,
     'POST /auth/verify': verifyCode,
     'DELETE /auth/session': undefined,
+    'PUT /devices': ({body}) => ({token: uuid.v4(), ...body}),
+    'POST /devices/unregister': undefined,
+    'GET /devices/pushes': {items: []},
+    'GET /notifications': {items: [], nextCursor: null, unreadCount: 0},
+    'GET /feed': {pinnedItems: [], items: [], nextCursor: null},
     'GET /me': getSessionUser,
     'PATCH /me': request =>
       Object.assign(getSessionUser(request), request.body),
@@ -92,3 +98,11 @@ export const createFakeServer = (handlers = {}) => {
         .filter(({params}) => params),
   };
 };
+
+/** Returns a handler that throws `error`. */
+export const failWith = error => () => {
+  throw error;
+};
+
+/** A handler whose response never arrives. */
+export const withholdResponse = () => new Promise(() => {});

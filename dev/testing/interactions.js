@@ -1,4 +1,5 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+/* global jest */
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {TEST_SIGN_IN_CODE} from './fakeServer';
 
 export const pressButton = async name =>
@@ -17,4 +18,18 @@ export const enterCode = async code =>
 export const signInAs = async user => {
   await requestCode(user.email);
   await enterCode(TEST_SIGN_IN_CODE);
+};
+
+/** Needs fake timers. */
+export const advanceSeconds = seconds =>
+  act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+
+/**
+ * Presses a button of the open dialog, whose action runs once the closing
+ * animation has ended. Needs fake timers.
+ */
+export const confirmDialog = async name => {
+  await advanceSeconds(1);
+  await fireEventAsync.press(screen.getAllByRole('button', {name}).at(-1));
+  await advanceSeconds(1);
 };

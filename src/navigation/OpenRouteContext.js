@@ -3,6 +3,7 @@ import {useServices} from '../context/ServicesContext';
 
 const OpenRouteContext = createContext(null);
 const PendingRouteContext = createContext(null);
+export const IsRouteOpenContext = createContext(null);
 
 /**
  * Holds the route that a link or a notification asked for until a navigator is
@@ -26,6 +27,9 @@ export const OpenRouteProvider = ({children}) => {
 
 /** Returns `openRoute(route)`, which takes "/tickets/12" or a riverpost:// URL. */
 export const useOpenRoute = () => useContext(OpenRouteContext);
+
+/** Returns `isRouteOpen(route)`. Only children of RootNavigator have it. */
+export const useIsRouteOpen = () => useContext(IsRouteOpenContext);
 
 /** Calls `navigateToRoute` once for each requested route, when `isReady`. */
 export const usePendingRoute = (navigateToRoute, isReady) => {

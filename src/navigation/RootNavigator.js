@@ -3,18 +3,18 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {useCallback, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useRuntime} from '../context/RuntimeContext';
 import {useTheme} from '../context/ThemeContext';
 import {usePreferences} from '../hooks/usePreferences';
 import {useSession} from '../hooks/useSession';
 import NotFoundScreen from '../screens/fallback/NotFoundScreen';
-import {createLinkAction, resolveLink} from './linking';
 import {createNavigationTheme} from './navigationTheme';
-import {usePendingRoute} from './OpenRouteContext';
+import {IsRouteOpenContext} from './OpenRouteContext';
 import TabNavigator from './TabNavigator';
 import {isTabRoute} from './tabs';
+import {useLinkNavigation} from './useLinkNavigation';
 import {withAccessGate} from './withAccessGate';
 
 const Stack = createStackNavigator();
@@ -30,8 +30,8 @@ const useInitialState = () => {
   return {routes: [{name: 'Tabs'}, ...(opensSignIn ? [{name: 'SignIn'}] : [])]};
 };
 
-/** @param {{routes: import('./routes').Route[]}} props */
-const RootNavigator = ({routes}) => {
+/** Renders `routes` behind their access gates, and `children` above them all. */
+const RootNavigator = ({routes, children}) => {
   const theme = useTheme();
   const navigationRef = useNavigationContainerRef();
   const initialState = useInitialState();
@@ -42,18 +42,7 @@ const RootNavigator = ({routes}) => {
     [routes],
   );
 
-  const navigateToLink = useCallback(
-    link => {
-      const target = resolveLink(link, routes);
-      if (target) {
-        navigationRef.dispatch(
-          createLinkAction(target, navigationRef.getCurrentRoute()),
-        );
-      }
-    },
-    [navigationRef, routes],
-  );
-  usePendingRoute(navigateToLink, isReady);
+  const isRouteOpen = useLinkNavigation({navigationRef, routes, isReady});
 
   return (
     <NavigationContainer
@@ -83,6 +72,7 @@ const RootNavigator = ({routes}) => {
           ))}
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
+      <IsRouteOpenContext value={isRouteOpen}>{children}</IsRouteOpenContext>
     </NavigationContainer>
   );
 };

@@ -1,9 +1,4 @@
-import {
-  CommonActions,
-  getStateFromPath,
-  StackActions,
-} from '@react-navigation/native';
-import {shallowEqual} from 'react-redux';
+import {getStateFromPath, StackActions} from '@react-navigation/native';
 import {isTabRoute} from './tabs';
 
 const URL_PREFIX_PATTERN = /^(riverpost:)?\/*/i;
@@ -38,17 +33,18 @@ export const resolveLink = (link, routes) => {
     : {name: 'NotFound'};
 };
 
-/** Returns the action that shows `target` while `currentRoute` is displayed. */
-export const createLinkAction = (target, currentRoute) => {
-  if (isTabRoute(target)) {
-    return StackActions.popTo('Tabs', {screen: target.name});
-  }
-  const isDisplayed =
-    target.name === currentRoute.name &&
-    shallowEqual(target.params, currentRoute.params);
-  // `navigate` would reuse a screen of the same name that shows another record,
-  // with whatever was typed into it.
-  return isDisplayed
-    ? CommonActions.navigate(target.name, target.params)
+/** Compares the link's parameters only, since a screen may have been given more. */
+export const isSameRoute = (target, currentRoute) =>
+  target.name === currentRoute?.name &&
+  Object.entries(target.params ?? {}).every(
+    ([name, value]) => currentRoute.params?.[name] === value,
+  );
+
+/**
+ * Returns the action that shows `target`. `navigate` would reuse a screen of
+ * the same name that shows another record, with whatever was typed into it.
+ */
+export const createLinkAction = target =>
+  isTabRoute(target)
+    ? StackActions.popTo('Tabs', {screen: target.name})
     : StackActions.push(target.name, target.params);
-};

@@ -1,5 +1,6 @@
 import Screen from '../../../components/Screen';
 import {useSession} from '../../../hooks/useSession';
+import NotificationSettings from '../../inbox/NotificationSettings';
 import AccountCard from '../AccountCard';
 import AboutSection from './AboutSection';
 import DisplaySection from './DisplaySection';
@@ -13,6 +14,7 @@ const SettingsScreen = () => {
     <Screen title="Settings" isScrollable>
       {isSignedIn ? <ProfileSection user={user} /> : <AccountCard />}
       <DisplaySection />
+      <NotificationSettings />
       <AboutSection />
       {isSignedIn && <SignOutButton />}
     </Screen>

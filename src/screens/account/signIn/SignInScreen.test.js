@@ -1,9 +1,11 @@
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {
   createFakeServer,
   createHttpError,
+  failWith,
 } from '../../../../dev/testing/fakeServer';
 import {
+  advanceSeconds,
   enterCode,
   pressButton,
   requestCode,
@@ -24,9 +26,6 @@ const launchWithAccount = (user = mary) => {
   server.addUser(user);
   return renderApp({server, isFirstLaunch: true});
 };
-
-const advanceSeconds = seconds =>
-  act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 
 const findMoreTab = () => screen.findByRole('tab', {name: 'More'});
 
@@ -72,9 +71,10 @@ describe('email step', () => {
 
   test('a mail failure is explained and the address is kept', async () => {
     const {server} = await launchWithAccount();
-    server.on('POST /auth/code', () => {
-      throw createHttpError(503, 'mail_unavailable');
-    });
+    server.on(
+      'POST /auth/code',
+      failWith(createHttpError(503, 'mail_unavailable')),
+    );
 
     await requestCode(mary.email);
 
@@ -87,9 +87,10 @@ describe('email step', () => {
   describe('after a 429', () => {
     beforeEach(async () => {
       const {server} = await launchWithAccount();
-      server.on('POST /auth/code', () => {
-        throw createHttpError(429, 'rate_limited', {retryAfterSeconds: 90});
-      });
+      server.on(
+        'POST /auth/code',
+        failWith(createHttpError(429, 'rate_limited', {retryAfterSeconds: 90})),
+      );
       await requestCode(mary.email);
     });
 

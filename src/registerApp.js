@@ -5,7 +5,7 @@ import {displayMissedPushes} from './notifications/missedPushes';
 
 /**
  * Registers everything that the operating system can start. It runs outside
- * React, because a background launch mounts no component.
+ * React, because Android's background launch mounts no component.
  */
 const registerApp = services => {
   const Root = () => <App services={services} />;

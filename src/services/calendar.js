@@ -23,11 +23,18 @@ const createCalendarService = calendarEvents => {
     return (primaryCalendar ?? writableCalendars[0]).id;
   };
 
-  // Android reports success for an update of a deleted event.
-  const hasEvent = async eventId =>
-    Boolean(eventId && (await calendarEvents.findEventById(eventId)));
+  // Android reports success for an update of a deleted event, and gives the
+  // same id to an unrelated event after its calendar data has been reset.
+  const hasEvent = async (eventId, url) => {
+    const event = eventId && (await calendarEvents.findEventById(eventId));
+    const notes = event?.notes ?? event?.description ?? '';
+    return notes.includes(url);
+  };
 
-  /** Updates the event `eventId` if it still exists, else creates one. */
+  /**
+   * Updates the event `eventId` if it still exists, else creates one. `url` is
+   * appended to the notes, where it marks the event as this app's.
+   */
   const saveEvent = async ({
     eventId,
     title,
@@ -35,8 +42,10 @@ const createCalendarService = calendarEvents => {
     endAt,
     location,
     notes,
+    url,
   }) => {
-    const isUpdate = await hasEvent(eventId);
+    const notesWithUrl = notes ? `${notes}\n\n${url}` : url;
+    const isUpdate = await hasEvent(eventId, url);
     const target = isUpdate
       ? {id: eventId}
       : {calendarId: await findWritableCalendarId()};
@@ -48,8 +57,8 @@ const createCalendarService = calendarEvents => {
       // An empty string clears the previous value; an omitted key keeps it.
       location: location ?? '',
       // iOS reads `notes` and Android reads `description`.
-      notes: notes ?? '',
-      description: notes ?? '',
+      notes: notesWithUrl,
+      description: notesWithUrl,
     });
     return {eventId: savedEventId, isUpdate};
   };

@@ -18,7 +18,7 @@ import EventSource from 'react-native-sse';
 import createServices from './createServices';
 import {toFileUri} from './filePaths';
 
-const modules = {
+export const nativeModules = {
   asyncStorage,
   backgroundFetch,
   blobUtil,
@@ -52,6 +52,7 @@ const modules = {
 };
 
 /** Returns the services of a real phone. */
-const createNativeServices = config => createServices({modules, config});
+const createNativeServices = config =>
+  createServices({modules: nativeModules, config});
 
 export default createNativeServices;

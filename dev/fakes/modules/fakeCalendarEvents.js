@@ -6,6 +6,7 @@ const CALENDARS = [
   {id: '2', title: 'Personal', allowsModifications: true, isPrimary: true},
 ];
 const DEFAULT_CALENDAR_IDS = {android: '1', ios: '2'};
+const NOTES_KEYS = {android: 'description', ios: 'notes'};
 
 /** Fake of react-native-calendar-events. */
 export const createFakeCalendarEvents = ({platform, deviceState}) => {
@@ -17,11 +18,12 @@ export const createFakeCalendarEvents = ({platform, deviceState}) => {
 
   const findEventById = async id => {
     assertPermission();
-    return deviceState.findRecord('calendarEvents', id) ?? null;
+    const event = deviceState.findRecord('calendarEvents', id);
+    return event ? {id, [NOTES_KEYS[platform]]: event.notes} : null;
   };
 
-  const updateEvent = async (id, fields) => {
-    const event = await findEventById(id);
+  const updateEvent = (id, fields) => {
+    const event = deviceState.findRecord('calendarEvents', id);
     if (event) {
       deviceState.removeRecord('calendarEvents', id);
       deviceState.appendRecord('calendarEvents', {...event, ...fields});
@@ -43,7 +45,7 @@ export const createFakeCalendarEvents = ({platform, deviceState}) => {
     if (!DATE_PATTERN.test(startDate) || !DATE_PATTERN.test(endDate)) {
       throw new Error(`Unparseable date: "${startDate}" or "${endDate}"`);
     }
-    const notes = platform === 'ios' ? details.notes : details.description;
+    const notes = details[NOTES_KEYS[platform]];
     const fields = {title, startDate, endDate, location, notes};
     return id ? updateEvent(id, fields) : createEvent(fields, calendarId);
   };

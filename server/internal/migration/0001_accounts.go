@@ -76,7 +76,7 @@ func createSignInTables(tx *gorm.DB) error {
 		EmailHash          []byte `gorm:"not null;index"`
 		CodeHash           []byte `gorm:"not null"`
 		FailedAttemptCount int    `gorm:"not null"`
-		UsedAt             *time.Time
+		InvalidatedAt      *time.Time
 		CreatedAt          time.Time `gorm:"not null;index"`
 	}
 	type Session struct {

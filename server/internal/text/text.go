@@ -47,11 +47,21 @@ func RequireNonBlank(field, value string) (string, error) {
 	return trimmed, nil
 }
 
+// RequireSingleLine is RequireNonBlank for a name or a title: it also applies CollapseSpaces.
+func RequireSingleLine(field, value string) (string, error) {
+	return RequireNonBlank(field, CollapseSpaces(value))
+}
+
+// CollapseSpaces trims value and replaces each run of white space, line breaks included, with one space.
+func CollapseSpaces(value string) string {
+	return strings.Join(strings.Fields(value), " ")
+}
+
 // Fold returns the form of value that searches compare: no case, no accents, one kind of apostrophe
 // and single spaces. Modifier letters become plain ones, so "kw" matches "kʷ".
 func Fold(value string) string {
 	decomposed := cases.Fold().String(norm.NFKD.String(value))
-	return strings.Join(strings.Fields(strings.Map(foldCodePoint, decomposed)), " ")
+	return CollapseSpaces(strings.Map(foldCodePoint, decomposed))
 }
 
 // BuildContainsPattern returns a LIKE pattern that matches folded text containing query.

@@ -31,7 +31,7 @@ func NormalizeEmail(email string) (string, error) {
 // NormalizePhone returns phone with single spaces, or nil if it is blank.
 // It returns an error for the field "phone" unless that can be dialled.
 func NormalizePhone(phone string) (*string, error) {
-	normalized := strings.Join(strings.Fields(phone), " ")
+	normalized := text.CollapseSpaces(phone)
 	if normalized == "" {
 		return nil, nil //nolint:nilnil // nil is the column value of an absent phone number.
 	}

@@ -1,0 +1,4 @@
+package api
+
+// AdminHomeHandler serves the summary on Admin home.
+type AdminHomeHandler struct{}

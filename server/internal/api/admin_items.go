@@ -1,0 +1,4 @@
+package api
+
+// AdminItemHandler serves the items that admins write.
+type AdminItemHandler struct{}

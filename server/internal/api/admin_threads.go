@@ -1,0 +1,4 @@
+package api
+
+// AdminThreadHandler serves messages and approvals between admins.
+type AdminThreadHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// AuditHandler serves the audit log.
+type AuditHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// CheckInHandler serves emergency check-ins.
+type CheckInHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// DeviceHandler serves device registration.
+type DeviceHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// DocumentHandler serves document requests.
+type DocumentHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// EmergencyHandler serves emergency alerts.
+type EmergencyHandler struct{}

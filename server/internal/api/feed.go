@@ -1,0 +1,4 @@
+package api
+
+// FeedHandler serves the feed and its items.
+type FeedHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// FileHandler serves uploads and downloads.
+type FileHandler struct{}

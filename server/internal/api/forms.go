@@ -1,0 +1,4 @@
+package api
+
+// FormHandler serves forms.
+type FormHandler struct{}

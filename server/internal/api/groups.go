@@ -1,0 +1,4 @@
+package api
+
+// GroupHandler serves groups.
+type GroupHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// LikeHandler serves likes.
+type LikeHandler struct{}

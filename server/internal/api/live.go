@@ -1,0 +1,4 @@
+package api
+
+// LiveHandler serves the WebSocket and the event stream.
+type LiveHandler struct{}

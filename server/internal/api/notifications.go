@@ -1,0 +1,4 @@
+package api
+
+// NotificationHandler serves the Inbox.
+type NotificationHandler struct{}

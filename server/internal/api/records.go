@@ -1,0 +1,4 @@
+package api
+
+// RecordHandler serves printable records.
+type RecordHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// ReviewHandler serves the review of submissions.
+type ReviewHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// RosterHandler serves the roster import.
+type RosterHandler struct{}

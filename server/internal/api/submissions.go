@@ -1,0 +1,4 @@
+package api
+
+// SubmissionHandler serves a member's own submissions.
+type SubmissionHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// TicketHandler serves support tickets.
+type TicketHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// UserHandler serves the administration of accounts.
+type UserHandler struct{}

@@ -1,0 +1,8 @@
+package application
+
+// SupportServices holds the services for tickets and admin threads.
+type SupportServices struct{}
+
+func (a *Application) wireSupport() error {
+	return nil
+}

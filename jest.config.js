@@ -1,6 +1,7 @@
 const preset = require('@react-native/jest-preset');
 
 const UNTRANSPILED_PACKAGE_PREFIXES = [
+  '@dr.pogodin',
   '@react-native',
   '@react-navigation',
   '@openspacelabs',

@@ -1,6 +1,6 @@
 import {AppRegistry} from 'react-native';
 import {name as appName} from '../../app.json';
-import App from '../../src/App';
+import registerApp from '../../src/registerApp';
 import createBrowserServices from '../fakes/browser/createBrowserServices';
 import {seedDevice} from '../testing/seedDevice';
 import {parsePhoneUrl} from './phoneUrl';
@@ -29,14 +29,14 @@ const startApp = async () => {
   }
   if (startState && !startState.isFirstLaunch) {
     await seedDevice(services, startState);
+    controls.setPermission('notifications', 'granted');
   }
 
   window.previewControls = controls;
   parent.dispatchEvent(new CustomEvent('phonestart', {detail: controls}));
 
-  AppRegistry.registerComponent(appName, () => App);
+  registerApp(services);
   AppRegistry.runApplication(appName, {
-    initialProps: {services},
     rootTag: document.getElementById('root'),
   });
 };

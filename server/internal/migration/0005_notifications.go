@@ -58,13 +58,13 @@ func createNotificationTables(tx *gorm.DB) error {
 
 func createDeviceTables(tx *gorm.DB) error {
 	type DeviceToken struct {
-		Token           string     `gorm:"primaryKey"`
-		SessionID       *uuid.UUID `gorm:"type:uuid REFERENCES sessions ON DELETE CASCADE;index"`
-		Platform        string     `gorm:"not null;check:platform IN ('ios', 'android')"`
-		Topics          string     `gorm:"type:text[];not null"`
+		Token        string     `gorm:"primaryKey"`
+		SessionID    *uuid.UUID `gorm:"type:uuid REFERENCES sessions ON DELETE CASCADE;index"`
+		Platform     string     `gorm:"not null;check:platform IN ('ios', 'android')"`
+		Topics       string     `gorm:"type:text[];not null"`
 		TopicAddedAt time.Time  `gorm:"not null"`
-		CreatedAt       time.Time  `gorm:"not null"`
-		UpdatedAt       time.Time  `gorm:"not null"`
+		CreatedAt    time.Time  `gorm:"not null"`
+		UpdatedAt    time.Time  `gorm:"not null"`
 	}
 	type LiveBroadcast struct {
 		ID        int64

@@ -58,7 +58,8 @@ func DecodeCursor[K Key](encoded string) (Cursor[K], error) {
 	case *string:
 		*key = keyText
 	}
-	if err != nil || !utf8.ValidString(keyText) || strings.ContainsRune(keyText, 0) {
+	isStorable := utf8.ValidString(keyText) && !strings.ContainsRune(keyText, 0)
+	if err != nil || !isStorable || EncodeCursor(cursor) != encoded {
 		return Cursor[K]{}, ErrInvalidCursor
 	}
 	return cursor, nil

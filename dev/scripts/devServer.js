@@ -3,13 +3,13 @@ const {once} = require('node:events');
 const path = require('node:path');
 const readline = require('node:readline');
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-const BINARY_PATH = path.join(PROJECT_DIRECTORY, 'build/dev-server');
+const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+const BINARY_PATH = path.resolve(__dirname, '../../build/dev-server');
 const READY_LINE_PATTERN = /^listening on (\S+)/;
 
 const buildDevServer = () =>
-  execFileSync('go', ['-C', 'server', 'build', '-o', BINARY_PATH, './dev'], {
-    cwd: PROJECT_DIRECTORY,
+  execFileSync('go', ['build', '-o', BINARY_PATH, './dev'], {
+    cwd: SERVER_DIRECTORY,
     stdio: 'inherit',
   });
 
@@ -19,7 +19,10 @@ const buildDevServer = () =>
  */
 const startDevServer = ({args, env, onOutput}) =>
   new Promise((resolve, reject) => {
-    const child = spawn(BINARY_PATH, args, {env: {...process.env, ...env}});
+    const child = spawn(BINARY_PATH, args, {
+      cwd: SERVER_DIRECTORY,
+      env: {...process.env, ...env},
+    });
     const closed = once(child, 'close');
     const stop = () => {
       child.kill('SIGTERM');
@@ -35,10 +38,10 @@ const startDevServer = ({args, env, onOutput}) =>
         onOutput(line);
       }
     });
-    closed.then(
-      ([exitCode]) => reject(new Error(`server exited with code ${exitCode}`)),
-      reject,
-    );
+    closed.then(([exitCode]) => {
+      const error = new Error(`server exited with code ${exitCode}`);
+      reject(Object.assign(error, {exitCode}));
+    }, reject);
   });
 
-module.exports = {PROJECT_DIRECTORY, buildDevServer, startDevServer};
+module.exports = {buildDevServer, startDevServer};

@@ -1,2 +1,35 @@
+import CommunitySettingsScreen from '../community/CommunitySettingsScreen';
+import ComposeScreen from './ComposeScreen';
+import PostListScreen from './PostListScreen';
+import PostPreviewScreen from './PostPreviewScreen';
+
 /** @type {import('../../navigation/routes').Route[]} */
-export default [];
+export default [
+  {
+    name: 'PostList',
+    component: PostListScreen,
+    path: 'admin/items',
+    access: 'admin',
+    title: 'Posts',
+  },
+  {
+    name: 'Compose',
+    component: ComposeScreen,
+    path: 'admin/compose',
+    access: 'admin',
+    title: 'New post',
+  },
+  {
+    name: 'PostPreview',
+    component: PostPreviewScreen,
+    access: 'admin',
+    title: 'Preview',
+  },
+  {
+    name: 'CommunitySettings',
+    component: CommunitySettingsScreen,
+    path: 'admin/community',
+    access: 'admin',
+    title: 'Community settings',
+  },
+];

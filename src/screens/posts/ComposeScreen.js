@@ -1,0 +1,36 @@
+import {useState} from 'react';
+import QueryFallback from '../../components/QueryFallback';
+import Screen from '../../components/Screen';
+import Skeleton from '../../components/Skeleton';
+import {useAdminItem} from '../../hooks/useAdminItems';
+import PostEditor from './PostEditor';
+
+const ComposeScreen = ({route}) => {
+  const itemId = route.params?.itemId;
+  // A link's parameters are strings.
+  const isEmergency = String(route.params?.isEmergency) === 'true';
+  const itemQuery = useAdminItem(itemId);
+  const [resetCount, setResetCount] = useState(0);
+
+  if (itemId && !itemQuery.data) {
+    return (
+      <Screen title="Edit post" isScrollable>
+        <QueryFallback
+          query={itemQuery}
+          subject="post"
+          skeleton={<Skeleton variant="detail" />}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <PostEditor
+      key={`${itemId}/${isEmergency}/${resetCount}`}
+      item={itemQuery.data}
+      isEmergency={isEmergency}
+      onReset={() => setResetCount(resetCount + 1)}
+    />
+  );
+};
+
+export default ComposeScreen;

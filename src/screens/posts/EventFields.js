@@ -1,0 +1,42 @@
+import {useWatch} from 'react-hook-form';
+import FormDateTimeField from '../../components/FormDateTimeField';
+import FormTextField from '../../components/FormTextField';
+import {parseDate} from '../../utils/dates';
+import {
+  EVENT_END_RULES,
+  EVENT_START_RULES,
+  MAX_LOCATION_LENGTH,
+} from './postRules';
+
+const EventFields = ({control}) => {
+  const eventStart = useWatch({control, name: 'eventStart'});
+
+  return (
+    <>
+      <FormDateTimeField
+        control={control}
+        name="eventStart"
+        label="Starts"
+        rules={EVENT_START_RULES}
+      />
+      <FormDateTimeField
+        control={control}
+        name="eventEnd"
+        label="Ends"
+        placeholder="Optional"
+        rules={EVENT_END_RULES}
+        minimumDate={eventStart ? parseDate(eventStart) : undefined}
+        isClearable
+      />
+      <FormTextField
+        control={control}
+        name="eventLocation"
+        label="Location"
+        placeholder="Optional"
+        maxLength={MAX_LOCATION_LENGTH}
+      />
+    </>
+  );
+};
+
+export default EventFields;

@@ -1,0 +1,14 @@
+import FormDateField from '../../components/FormDateField';
+
+const JobFields = ({control}) => (
+  <FormDateField
+    control={control}
+    name="jobClosesAt"
+    label="Closing date"
+    help="People can apply until the end of that day."
+    placeholder="Open until filled"
+    isClearable
+  />
+);
+
+export default JobFields;

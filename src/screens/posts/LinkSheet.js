@@ -1,0 +1,54 @@
+import {useForm} from 'react-hook-form';
+import Button from '../../components/Button';
+import FormTextField from '../../components/FormTextField';
+import Sheet from '../../components/Sheet';
+import {parseLinkUrl} from './linkUrl';
+
+const ADDRESS_RULES = {
+  validate: address =>
+    parseLinkUrl(address) !== null ||
+    'Enter a website, an email address or a phone number',
+};
+
+const LinkSheet = ({isVisible, selectedText, onInsert, onClose}) => {
+  const {control, handleSubmit, reset} = useForm({
+    values: {address: '', label: selectedText},
+  });
+
+  const handleInsert = handleSubmit(({address, label}) => {
+    onInsert({
+      label: label.trim() || address.trim(),
+      url: parseLinkUrl(address),
+    });
+    onClose();
+  });
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title="Add a link"
+      onClose={onClose}
+      onClosed={() => reset()}
+      footer={<Button label="Add link" onPress={handleInsert} />}>
+      <FormTextField
+        control={control}
+        name="address"
+        label="Website, email or phone number"
+        rules={ADDRESS_RULES}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField
+        control={control}
+        name="label"
+        label="Text to show"
+        help="Leave it empty to show the address."
+        returnKeyType="done"
+        onSubmitEditing={handleInsert}
+      />
+    </Sheet>
+  );
+};
+
+export default LinkSheet;

@@ -1,0 +1,105 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useWatch} from 'react-hook-form';
+import Button from '../../components/Button';
+import FormAudiencePicker from '../../components/FormAudiencePicker';
+import Screen from '../../components/Screen';
+import UnsavedChangesGuard from '../../components/UnsavedChangesGuard';
+import AlertConfirmation from './AlertConfirmation';
+import ContentFields from './ContentFields';
+import DeliveryFields from './DeliveryFields';
+import EventFields from './EventFields';
+import JobFields from './JobFields';
+import LocalDraftNotice from './LocalDraftNotice';
+import {toPreviewItem} from './postValues';
+import SaveButtons from './SaveButtons';
+import {usePostForm} from './usePostForm';
+import {usePostSubmission} from './usePostSubmission';
+import {usePostUploads} from './usePostUploads';
+
+/** Edits `item`, or a new post without it. `onReset` remounts the editor. */
+const PostEditor = ({item, isEmergency, onReset}) => {
+  const navigation = useNavigation();
+  const guardRef = useRef(null);
+  const {form, hasLocalDraft, isRestored, isOutdated, discardLocalDraft} =
+    usePostForm({item, isEmergency});
+  const {control} = form;
+  const [category, isAlert] = useWatch({
+    control,
+    name: ['category', 'isEmergency'],
+  });
+  const {images, attachments, blockingMessage} = usePostUploads(form);
+
+  const handleSaved = () => {
+    discardLocalDraft();
+    // The admin may have left while the request was pending.
+    if (guardRef.current && navigation.isFocused()) {
+      guardRef.current.allowLeaving();
+      navigation.goBack();
+    }
+  };
+  const submission = usePostSubmission({
+    form,
+    item,
+    blockingMessage,
+    onSaved: handleSaved,
+  });
+
+  const handleDiscard = () => {
+    discardLocalDraft();
+    onReset();
+  };
+
+  const handlePreview = () =>
+    navigation.navigate('PostPreview', {item: toPreviewItem(form.getValues())});
+
+  return (
+    <Screen
+      isScrollable
+      title={`${item ? 'Edit' : 'New'} ${isAlert ? 'alert' : 'post'}`}
+      subtitle={hasLocalDraft ? 'Kept on this phone' : undefined}
+      actions={
+        <Button
+          variant="text"
+          label="Preview"
+          disabled={Boolean(submission.savingStatus)}
+          onPress={handlePreview}
+        />
+      }
+      footer={
+        <SaveButtons
+          form={form}
+          item={item}
+          isAlert={isAlert}
+          submission={submission}
+        />
+      }>
+      {(isRestored || isOutdated) && !submission.isSaved && (
+        <LocalDraftNotice isOutdated={isOutdated} onDiscard={handleDiscard} />
+      )}
+      <ContentFields
+        control={control}
+        images={images}
+        attachments={attachments}
+      />
+      {category === 'event' && <EventFields control={control} />}
+      {category === 'job' && <JobFields control={control} />}
+      <FormAudiencePicker control={control} />
+      <DeliveryFields form={form} item={item} />
+      <AlertConfirmation
+        control={control}
+        item={item}
+        {...submission.confirmationProps}
+      />
+      {/* A new post is restored when Compose next opens, so leaving it loses nothing. */}
+      <UnsavedChangesGuard
+        ref={guardRef}
+        hasUnsavedChanges={Boolean(item) && hasLocalDraft}
+        message="The post will stay as it was."
+        onDiscard={discardLocalDraft}
+      />
+    </Screen>
+  );
+};
+
+export default PostEditor;

@@ -1,0 +1,107 @@
+import {useState} from 'react';
+import ChipGroup from '../../components/ChipGroup';
+import EmptyState from '../../components/EmptyState';
+import FloatingButton from '../../components/FloatingButton';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import SearchField from '../../components/SearchField';
+import Toolbar from '../../components/Toolbar';
+import {useAdminItems} from '../../hooks/useAdminItems';
+import {useGroups} from '../../hooks/useGroups';
+import PostActions from './PostActions';
+import PostRow from './PostRow';
+
+const STATUS_OPTIONS = [
+  {value: 'published', label: 'Published'},
+  {value: 'draft', label: 'Drafts'},
+  {value: 'scheduled', label: 'Scheduled'},
+  {value: 'archived', label: 'Archived'},
+];
+
+const EMPTY_STATES = {
+  published: {
+    icon: 'newspaper',
+    title: 'Nothing posted yet',
+    message: 'Tap New post to share news, an event or a job.',
+  },
+  draft: {
+    icon: 'pencil-outline',
+    title: 'No drafts',
+    message: 'Save a post as a draft, and any admin can finish it later.',
+  },
+  scheduled: {
+    icon: 'clock-outline',
+    title: 'Nothing scheduled',
+    message: 'Schedule a post, and it goes out by itself.',
+  },
+  archived: {
+    icon: 'archive-outline',
+    title: 'Nothing archived',
+    message: 'Archive a post to take it off the feed without losing it.',
+  },
+};
+
+const NO_RESULTS_STATE = {
+  icon: 'magnify',
+  title: 'No posts found',
+  message: 'Try other words, or look in another list.',
+};
+
+const PostListScreen = ({navigation}) => {
+  const [status, setStatus] = useState('published');
+  const [query, setQuery] = useState('');
+  const [menu, setMenu] = useState({isVisible: false, item: null});
+  const itemsQuery = useAdminItems({status, query});
+  const {data: groups} = useGroups();
+
+  const handleEdit = item => navigation.navigate('Compose', {itemId: item.id});
+
+  const renderItem = ({item}) => (
+    <PostRow
+      item={item}
+      groups={groups}
+      onPress={() => handleEdit(item)}
+      onMenuPress={() => setMenu({isVisible: true, item})}
+    />
+  );
+
+  return (
+    <Screen
+      title="Posts"
+      query={itemsQuery}
+      floatingButton={
+        <FloatingButton
+          label="New post"
+          onPress={() => navigation.navigate('Compose')}
+        />
+      }>
+      <Toolbar>
+        <SearchField label="Search posts" onSearch={setQuery} />
+        <ChipGroup
+          label="Status"
+          options={STATUS_OPTIONS}
+          value={status}
+          onChange={setStatus}
+          isScrollable
+        />
+      </Toolbar>
+      <PagedList
+        isGrouped
+        query={itemsQuery}
+        renderItem={renderItem}
+        emptyState={
+          <EmptyState {...(query ? NO_RESULTS_STATE : EMPTY_STATES[status])} />
+        }
+      />
+      {menu.item && (
+        <PostActions
+          {...menu}
+          onEdit={handleEdit}
+          onClose={() => setMenu({...menu, isVisible: false})}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default PostListScreen;

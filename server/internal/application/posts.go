@@ -1,8 +1,32 @@
 package application
 
-// PostServices holds the services for items and groups.
-type PostServices struct{}
+import (
+	"time"
+
+	"riverpost/server/internal/api"
+	"riverpost/server/internal/group"
+	"riverpost/server/internal/item"
+	"riverpost/server/internal/notification"
+)
+
+// The job is one index lookup unless an item is due.
+const scheduledPublishingInterval = time.Second
+
+// PostServices holds the services of items and groups.
+type PostServices struct {
+	Items  *item.Service
+	Groups *group.Service
+}
 
 func (a *Application) wirePosts() error {
+	a.Items = item.NewService(a.DB, a.Clock, a.Files, a.Community, notification.NewNotifier(a.DB), a.Audit)
+	a.Groups = group.NewService(a.DB, notification.NewNotifier(a.DB), a.Audit)
+
+	a.handlers.FeedHandler = api.FeedHandler{Items: a.Items}
+	a.handlers.LikeHandler = api.LikeHandler{Items: a.Items}
+	a.handlers.AdminItemHandler = api.AdminItemHandler{Items: a.Items}
+	a.handlers.GroupHandler = api.GroupHandler{Groups: a.Groups}
+	a.Files.RegisterReaderCheck(a.Items.CanReadFile)
+	a.addJob("publish_due_items", scheduledPublishingInterval, a.Items.PublishDueItems)
 	return nil
 }

@@ -88,6 +88,11 @@ func (i Item) GetAudience() audience.Selection {
 	return audience.Selection{Audience: i.Audience, GroupIDs: i.GroupIDs}
 }
 
+// GetRoute returns the app's link to i.
+func (i Item) GetRoute() string {
+	return "/items/" + i.ID.String()
+}
+
 func (i Item) hasBeenPublished() bool {
 	return i.Status == StatusPublished || i.Status == StatusArchived
 }

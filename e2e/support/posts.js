@@ -1,0 +1,29 @@
+/** Publishes a public news item, unless `overrides` say otherwise. */
+export const publishItem = (admin, overrides) =>
+  admin.post('/admin/items', {
+    category: 'news',
+    title: 'New clinic hours',
+    audience: 'public',
+    status: 'published',
+    ...overrides,
+  });
+
+export const createGroup = (admin, name) => admin.post('/admin/groups', {name});
+
+const chooseFile = async (page, buttonName, file) => {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByRole('button', {name: buttonName}).click(),
+  ]);
+  await fileChooser.setFiles(file);
+};
+
+/** Adds a photo to the post that is open in Compose. */
+export const addPhoto = async (page, file) => {
+  await page.getByRole('button', {name: 'Add a photo'}).click();
+  await chooseFile(page, 'Choose a photo', file);
+};
+
+/** Attaches a file to the post that is open in Compose. */
+export const attachFile = (page, file) =>
+  chooseFile(page, 'Attach a file', file);

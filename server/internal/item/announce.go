@@ -1,0 +1,71 @@
+package item
+
+import (
+	"context"
+
+	"riverpost/server/internal/audit"
+	"riverpost/server/internal/notification"
+	"riverpost/server/internal/user"
+)
+
+var (
+	contentResources = []notification.Resource{
+		notification.ResourceFeed, notification.ResourceItem, notification.ResourceLikes,
+	}
+	// The Inbox lists only the entries of visible items.
+	visibilityResources = append([]notification.Resource{notification.ResourceNotifications}, contentResources...)
+)
+
+// announceChange records itemChange in the audit log, and tells admins and readers about it.
+func (s *Service) announceChange(ctx context.Context, actor user.User, itemChange change) error {
+	entry := audit.Entry{Action: itemChange.getAuditAction(), TargetID: itemChange.next.ID}
+	if err := s.announceToAdmins(ctx, actor, entry); err != nil {
+		return err
+	}
+	if err := s.refreshReaders(ctx, itemChange); err != nil {
+		return err
+	}
+	if itemChange.shouldNotify() {
+		return s.notifyAudience(ctx, itemChange.next)
+	}
+	return nil
+}
+
+func (s *Service) announceToAdmins(ctx context.Context, actor user.User, entry audit.Entry) error {
+	if err := s.audit.Record(ctx, actor, entry); err != nil {
+		return err
+	}
+	return s.notifier.Refresh(ctx, notification.ToAdmins(),
+		notification.ResourceAdminItems, notification.ResourceAdminSummary)
+}
+
+func (s *Service) refreshReaders(ctx context.Context, itemChange change) error {
+	if itemChange.changesReaders() {
+		return s.notifier.Refresh(ctx, notification.ToEveryone(), visibilityResources...)
+	}
+	// A notification refreshes its recipients by itself.
+	if itemChange.next.Status == StatusPublished && !itemChange.shouldNotify() {
+		return s.notifier.Refresh(ctx, notification.ToAudience(itemChange.next.GetAudience()), contentResources...)
+	}
+	return nil
+}
+
+func (s *Service) notifyAudience(ctx context.Context, publishedItem Item) error {
+	err := s.notifier.Notify(ctx, notification.Message{
+		Recipients: notification.ToAudience(publishedItem.GetAudience()),
+		Kind:       notification.GetItemKind(string(publishedItem.Category), publishedItem.IsEmergency),
+		Title:      publishedItem.Title,
+		Route:      publishedItem.GetRoute(),
+		ItemID:     &publishedItem.ID,
+		Resources:  contentResources,
+	})
+	if err != nil {
+		return err
+	}
+	for _, hook := range s.notifyHooks {
+		if err := hook(ctx, publishedItem); err != nil {
+			return err
+		}
+	}
+	return nil
+}

@@ -1,5 +1,5 @@
-import {focusManager} from '@tanstack/react-query';
 import {useCallback, useEffect, useState} from 'react';
+import {AppState} from 'react-native';
 import {Subscription} from 'rxjs';
 import {useServices} from '../context/ServicesContext';
 import {
@@ -28,10 +28,10 @@ export const useIncomingPush = () => {
       if (subscriptions.closed) {
         return;
       }
-      if (focusManager.isFocused()) {
-        setBannerPush(currentPush => selectBannerPush(currentPush, push));
-      } else {
+      if (AppState.currentState === 'background') {
         await displaySystemNotification(services, push);
+      } else {
+        setBannerPush(currentPush => selectBannerPush(currentPush, push));
       }
     };
 

@@ -3,7 +3,6 @@ package fakepush
 
 import (
 	"context"
-	"slices"
 	"sync"
 
 	"riverpost/server/internal/push"
@@ -15,27 +14,22 @@ type Call struct {
 	Payload push.Payload `json:"payload"`
 }
 
-// Gateway records pushes. Its zero value is ready to use and delivers nothing.
+// Gateway records pushes instead of delivering them. Its zero value is ready to use.
 type Gateway struct {
-	next push.Gateway
-
 	mutex sync.Mutex
 	calls []Call
 	err   error
 }
 
-// Wrap makes g forward every push to next, and returns g. Call it before the first Send.
-func (g *Gateway) Wrap(next push.Gateway) push.Gateway {
-	g.next = next
-	return g
-}
-
 // Send implements push.Gateway.
-func (g *Gateway) Send(ctx context.Context, tokens []string, payload push.Payload) error {
-	if err := g.recordCall(Call{Tokens: tokens, Payload: payload}); err != nil || g.next == nil {
-		return err
+func (g *Gateway) Send(_ context.Context, tokens []string, payload push.Payload) error {
+	g.mutex.Lock()
+	defer g.mutex.Unlock()
+
+	if g.err == nil {
+		g.calls = append(g.calls, Call{Tokens: tokens, Payload: payload})
 	}
-	return g.next.Send(ctx, tokens, payload)
+	return g.err
 }
 
 // SetError makes Send fail with err until it is called with nil.
@@ -49,15 +43,22 @@ func (g *Gateway) SetError(err error) {
 func (g *Gateway) ListCalls() []Call {
 	g.mutex.Lock()
 	defer g.mutex.Unlock()
-	return slices.Clone(g.calls)
+	return append([]Call{}, g.calls...)
 }
 
-func (g *Gateway) recordCall(call Call) error {
-	g.mutex.Lock()
-	defer g.mutex.Unlock()
+// Wrap returns a gateway that records each push in g and then delivers it through next.
+func (g *Gateway) Wrap(next push.Gateway) push.Gateway {
+	return forwardingGateway{recorder: g, next: next}
+}
 
-	if g.err == nil {
-		g.calls = append(g.calls, call)
+type forwardingGateway struct {
+	recorder *Gateway
+	next     push.Gateway
+}
+
+func (f forwardingGateway) Send(ctx context.Context, tokens []string, payload push.Payload) error {
+	if err := f.recorder.Send(ctx, tokens, payload); err != nil {
+		return err
 	}
-	return g.err
+	return f.next.Send(ctx, tokens, payload)
 }

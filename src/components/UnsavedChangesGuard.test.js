@@ -1,6 +1,7 @@
 import {createStackNavigator} from '@react-navigation/stack';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {useRef} from 'react';
+import {pressButton} from '../../dev/testing/interactions';
 import {renderScreen} from '../../dev/testing/render';
 import Button from './Button';
 import Screen from './Screen';
@@ -35,14 +36,14 @@ const openEditor = async () => {
       <Stack.Screen name="Editor" component={EditorScreen} />
     </Stack.Navigator>,
   );
-  fireEvent.press(await findButton('Open editor'));
+  await pressButton('Open editor');
 };
 
 test('Keep editing stays on the screen', async () => {
   await openEditor();
 
-  fireEvent.press(await findButton('Back'));
-  fireEvent.press(await findButton('Keep editing'));
+  await pressButton('Back');
+  await pressButton('Keep editing');
 
   expect(await findButton('Save')).toBeOnTheScreen();
 });
@@ -50,8 +51,8 @@ test('Keep editing stays on the screen', async () => {
 test('Discard completes the blocked navigation', async () => {
   await openEditor();
 
-  fireEvent.press(await findButton('Back'));
-  fireEvent.press(await findButton('Discard'));
+  await pressButton('Back');
+  await pressButton('Discard');
 
   expect(await findButton('Open editor')).toBeOnTheScreen();
 });
@@ -59,7 +60,7 @@ test('Discard completes the blocked navigation', async () => {
 test('allowLeaving skips the question', async () => {
   await openEditor();
 
-  fireEvent.press(await findButton('Save'));
+  await pressButton('Save');
 
   expect(await findButton('Open editor')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
+import {pressButton} from '../../dev/testing/interactions';
 import {renderScreen} from '../../dev/testing/render';
 import {requireText} from '../utils/validation';
 import Button from './Button';
@@ -9,8 +10,6 @@ import FormTextField from './FormTextField';
 import OptionGroup from './OptionGroup';
 import SearchField from './SearchField';
 import SwitchRow from './SwitchRow';
-
-const pressButton = name => fireEvent.press(screen.getByRole('button', {name}));
 
 describe('FormTextField', () => {
   const TitleForm = ({onSave}) => {
@@ -32,7 +31,7 @@ describe('FormTextField', () => {
   const submitTitle = async (title, onSave = jest.fn()) => {
     await renderScreen(<TitleForm onSave={onSave} />);
     fireEvent.changeText(screen.getByLabelText('Title'), title);
-    pressButton('Save');
+    await pressButton('Save');
   };
 
   test('measures maxLength in code points', async () => {
@@ -60,17 +59,17 @@ describe('FormTextField', () => {
 });
 
 describe('date fields', () => {
-  const pickDate = text => {
-    pressButton('When');
+  const pickDate = async text => {
+    await pressButton('When');
     fireEvent.changeText(screen.getByLabelText('When picker'), text);
-    pressButton('Confirm');
+    await pressButton('Confirm');
   };
 
   test('DateField reports the chosen day as YYYY-MM-DD', async () => {
     const onChange = jest.fn();
     await renderScreen(<DateField label="When" onChange={onChange} />);
 
-    pickDate('2027-03-01');
+    await pickDate('2027-03-01');
 
     expect(onChange).toHaveBeenCalledWith('2027-03-01');
   });
@@ -81,8 +80,8 @@ describe('date fields', () => {
       <DateField label="When" value="2027-03-01" onChange={onChange} />,
     );
 
-    pressButton('When');
-    pressButton('Confirm');
+    await pressButton('When');
+    await pressButton('Confirm');
 
     expect(onChange).toHaveBeenCalledWith('2027-03-01');
   });
@@ -91,7 +90,7 @@ describe('date fields', () => {
     const onChange = jest.fn();
     await renderScreen(<DateTimeField label="When" onChange={onChange} />);
 
-    pickDate('2027-07-01T11:00');
+    await pickDate('2027-07-01T11:00');
 
     expect(onChange).toHaveBeenCalledWith('2027-07-01T18:00:00.000Z');
   });

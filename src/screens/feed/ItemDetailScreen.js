@@ -9,6 +9,7 @@ import {useSession} from '../../hooks/useSession';
 import {LIKE_OPERATION} from '../../queue/operations/feedOperations';
 import {getCategory} from '../../utils/categories';
 import {hasDisplayableData} from '../../utils/queries';
+import AddToCalendarButton from './AddToCalendarButton';
 import ItemContent from './ItemContent';
 import LikeButton from './LikeButton';
 
@@ -31,7 +32,8 @@ const ItemDetailScreen = ({route}) => {
     <Screen
       title={item?.isEmergency ? 'Alert' : getCategory(item?.category).label}
       query={query}
-      actions={item && <LikeButton item={item} />}>
+      actions={item && <LikeButton item={item} />}
+      footer={item?.eventStart && <AddToCalendarButton item={item} />}>
       <QueryView query={query} subject="post">
         {() => (
           <ScreenScrollView key={itemId} onRefresh={query.refetch}>

@@ -1,8 +1,14 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {
   createFakeServer,
   createHttpError,
 } from '../../../dev/testing/fakeServer';
+import {pressButton} from '../../../dev/testing/interactions';
 import {
   createFeedPage,
   createItemRoutes,
@@ -24,9 +30,8 @@ const openFeed = async (items = [item]) => {
 };
 
 const findButton = name => screen.findByRole('button', {name});
-const pressButton = async name => fireEvent.press(await findButton(name));
 const openLikedTab = () =>
-  fireEvent.press(screen.getByRole('tab', {name: 'Liked'}));
+  fireEventAsync.press(screen.getByRole('tab', {name: 'Liked'}));
 const waitForLikeRequests = (server, expectedCount) =>
   waitFor(() =>
     expect(server.getRequests('PUT /items/:id/like')).toHaveLength(
@@ -54,7 +59,7 @@ test('an offline like is listed in the Liked tab as waiting', async () => {
   await act(async () => controls.setOnline(false));
 
   await pressButton('Like Elders lunch');
-  openLikedTab();
+  await openLikedTab();
 
   expect(await screen.findByText('Will send when online')).toBeOnTheScreen();
   expect(screen.getByText(item.title)).toBeOnTheScreen();
@@ -63,7 +68,7 @@ test('an offline like is listed in the Liked tab as waiting', async () => {
 test('an offline unlike removes the item from the Liked tab', async () => {
   const {controls} = await openFeed([{...item, liked: true}]);
   await act(async () => controls.setOnline(false));
-  openLikedTab();
+  await openLikedTab();
 
   await pressButton('Unlike Elders lunch');
 
@@ -116,7 +121,7 @@ test('a feed response that was read before a like does not undo it', async () =>
     'GET /feed',
     () => new Promise(resolve => (sendStaleResponse = resolve)),
   );
-  fireEvent.press(screen.getByRole('radio', {name: 'News'}));
+  fireEventAsync.press(screen.getByRole('radio', {name: 'News'}));
   await waitFor(() => expect(sendStaleResponse).toBeDefined());
   server.on('GET /feed', createFeedPage([{...item, liked: true}]));
   await pressButton('Like Elders lunch');
@@ -149,7 +154,7 @@ describe('with 1,000 loaded items', () => {
 
     await pressButton('Like Post 3');
     await waitForLikeRequests(server, 1);
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await act(async () => jest.advanceTimersByTime(1000));
 
     const renderedTitles = getTitleElements()
       .filter(({props}) => !initialProps.has(props))

@@ -3,6 +3,7 @@ import {useRef} from 'react';
 import {useWatch} from 'react-hook-form';
 import Button from '../../components/Button';
 import FormAudiencePicker from '../../components/FormAudiencePicker';
+import LocalDraftNotice from '../../components/LocalDraftNotice';
 import Screen from '../../components/Screen';
 import UnsavedChangesGuard from '../../components/UnsavedChangesGuard';
 import AlertConfirmation from './AlertConfirmation';
@@ -10,7 +11,6 @@ import ContentFields from './ContentFields';
 import DeliveryFields from './DeliveryFields';
 import EventFields from './EventFields';
 import JobFields from './JobFields';
-import LocalDraftNotice from './LocalDraftNotice';
 import {toPreviewItem} from './postValues';
 import SaveButtons from './SaveButtons';
 import {usePostForm} from './usePostForm';
@@ -75,7 +75,11 @@ const PostEditor = ({item, isEmergency, onReset}) => {
         />
       }>
       {(isRestored || isOutdated) && !submission.isSaved && (
-        <LocalDraftNotice isOutdated={isOutdated} onDiscard={handleDiscard} />
+        <LocalDraftNotice
+          subject="post"
+          isOutdated={isOutdated}
+          onDiscard={handleDiscard}
+        />
       )}
       <ContentFields
         control={control}

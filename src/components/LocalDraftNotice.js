@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import ConfirmDialog from '../../components/ConfirmDialog';
-import Notice from '../../components/Notice';
+import ConfirmDialog from './ConfirmDialog';
+import Notice from './Notice';
 
 const RESTORED_PROPS = {
   icon: 'history',
@@ -8,20 +8,20 @@ const RESTORED_PROPS = {
   actionLabel: 'Start over',
 };
 
-const OUTDATED_PROPS = {
+const getOutdatedProps = subject => ({
   tone: 'warning',
-  message:
-    'This post was changed after you started editing. Saving replaces those changes.',
+  message: `This ${subject} was changed after you started editing. Saving replaces those changes.`,
   actionLabel: 'Load the latest version',
-};
+});
 
-const LocalDraftNotice = ({isOutdated, onDiscard}) => {
+/** Explains the state of useLocalDraftForm. subject is the user's word for the record. */
+const LocalDraftNotice = ({subject, isOutdated, onDiscard}) => {
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
       <Notice
-        {...(isOutdated ? OUTDATED_PROPS : RESTORED_PROPS)}
+        {...(isOutdated ? getOutdatedProps(subject) : RESTORED_PROPS)}
         onAction={() => setIsConfirming(true)}
       />
       <ConfirmDialog

@@ -725,6 +725,307 @@ paths:
         '204':
           description: The entries are read.
         default: {$ref: '#/components/responses/Error'}
+  /forms:
+    get:
+      operationId: listForms
+      summary: List the open forms that the caller can see, by title
+      description: Each form is complete, so that it can be filled in offline.
+      tags: [forms]
+      security: [{}, {bearerAuth: []}]
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of forms.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: {$ref: '#/components/schemas/Form'}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /forms/{id}:
+    get:
+      operationId: getForm
+      summary: Get the current version of a form, open or closed
+      tags: [forms]
+      security: [{}, {bearerAuth: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The form.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Form'}
+        default: {$ref: '#/components/responses/Error'}
+  /forms/{id}/availability:
+    get:
+      operationId: getFormAvailability
+      summary: Report whether the caller can fill in a form that an item links to, or why not
+      tags: [forms]
+      security: [{}, {bearerAuth: []}]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The availability.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/FormAvailability'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/forms:
+    get:
+      operationId: listAdminForms
+      summary: List forms of any audience, by title
+      tags: [forms]
+      parameters:
+        - name: open
+          in: query
+          schema: {type: boolean}
+        - name: reviewedByMe
+          in: query
+          description: If true, lists only the forms whose submissions the caller reviews.
+          schema: {type: boolean}
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of forms.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: {$ref: '#/components/schemas/AdminForm'}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createForm
+      summary: Create a form
+      tags: [forms]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/FormInput'}
+      responses:
+        '201':
+          description: The new form, at version 1.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AdminForm'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/forms/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getAdminForm
+      summary: Get a form for editing
+      tags: [forms]
+      responses:
+        '200':
+          description: The form.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AdminForm'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: updateForm
+      summary: Replace a form's content and settings
+      description: >-
+        A change to title, description, fields or requiresSignature creates a new
+        version. Only a reviewer changes the reviewers, unless no active reviewer
+        remains (reviewer_required).
+      tags: [forms]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/FormInput'}
+      responses:
+        '200':
+          description: The updated form.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AdminForm'}
+        default: {$ref: '#/components/responses/Error'}
+
+  /submissions:
+    get:
+      operationId: listSubmissions
+      summary: List the caller's drafts and submissions, latest change first
+      tags: [submissions]
+      parameters:
+        - $ref: '#/components/parameters/SubmissionStatuses'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of submissions, without revisions and history.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: {$ref: '#/components/schemas/Submission'}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /submissions/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getSubmission
+      summary: Get one of the caller's drafts or submissions
+      tags: [submissions]
+      responses:
+        '200':
+          description: The submission.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Submission'}
+        default: {$ref: '#/components/responses/Error'}
+    put:
+      operationId: saveDraft
+      summary: Save a draft, or private edits to a returned submission
+      description: >-
+        The client generates the id. Answers are stored unvalidated and without
+        signatures. If another device has saved since baseDraftVersion, that copy
+        stays and this one becomes a new draft, so the response has another id.
+        Error codes: form_closed, form_not_found and already_submitted.
+      tags: [submissions]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/DraftInput'}
+      responses:
+        '200':
+          description: The saved draft.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Submission'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteDraft
+      summary: Delete a draft, or discard the edits to a returned submission
+      description: An unknown id succeeds. Any other status fails with already_submitted.
+      tags: [submissions]
+      responses:
+        '204':
+          description: The draft does not exist any more.
+        default: {$ref: '#/components/responses/Error'}
+  /submissions/{id}/submit:
+    post:
+      operationId: submitForm
+      summary: Submit answers, or resubmit a returned submission
+      description: >-
+        No earlier draft is needed. A returned submission can be resubmitted after
+        its form has closed. Field errors name answers.<key> or signaturePath.
+        Error codes: form_closed, form_not_found and already_submitted.
+      tags: [submissions]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SubmitInput'}
+      responses:
+        '200':
+          description: The submission, with its reference number.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Submission'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/submissions:
+    get:
+      operationId: listSubmissionsForReview
+      summary: List the submissions of the forms that the caller reviews
+      tags: [review]
+      parameters:
+        - $ref: '#/components/parameters/SubmissionFormId'
+        - $ref: '#/components/parameters/SubmissionStatuses'
+        - $ref: '#/components/parameters/Query'
+        - name: oldestFirst
+          in: query
+          description: Orders by submittedAt ascending instead of descending.
+          schema: {type: boolean}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of submissions. The query matches a reference number, or part of a name or email address.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: {$ref: '#/components/schemas/SubmissionSummary'}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/submissions/export:
+    get:
+      operationId: exportSubmissions
+      summary: Export the filtered submissions as CSV
+      description: The export is recorded in the audit log.
+      tags: [review]
+      parameters:
+        - $ref: '#/components/parameters/SubmissionFormId'
+        - $ref: '#/components/parameters/SubmissionStatuses'
+        - $ref: '#/components/parameters/Query'
+      responses:
+        '200':
+          description: One row per submission, and one column per field of any exported version.
+          content:
+            text/csv:
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/submissions/{id}:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    get:
+      operationId: getSubmissionForReview
+      summary: Get a submission of a form that the caller reviews
+      description: The view is recorded in the audit log.
+      tags: [review]
+      responses:
+        '200':
+          description: The submission, without the member's unsent edits.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Submission'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: reviewSubmission
+      summary: Set a submission's status, add a comment, or both
+      description: An illegal transition or an outdated revisionNumber fails with invalid_submission_status.
+      tags: [review]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReviewInput'}
+      responses:
+        '200':
+          description: The updated submission.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Submission'}
+        default: {$ref: '#/components/responses/Error'}
+
 components:
   securitySchemes:
     bearerAuth:
@@ -771,6 +1072,19 @@ components:
       required: true
       description: Authenticates the device. An unknown or revoked token gives 401.
       schema: {$ref: '#/components/schemas/DeviceToken'}
+    SubmissionFormId:
+      name: formId
+      in: query
+      schema: {type: string, format: uuid}
+    SubmissionStatuses:
+      name: status
+      in: query
+      description: Comma-separated. If omitted, every status matches.
+      explode: false
+      schema:
+        type: array
+        maxItems: 5
+        items: {$ref: '#/components/schemas/SubmissionStatus'}
   responses:
     Error:
       description: >-
@@ -1216,3 +1530,293 @@ components:
           description: In a refresh frame, the names of the resources that changed.
           type: array
           items: {type: string}
+    FormField:
+      type: object
+      x-go-type: form.Field
+      x-go-type-import: {path: riverpost/server/internal/form}
+      required: [key, label, type]
+      properties:
+        key:
+          type: string
+          pattern: '^[A-Za-z][A-Za-z0-9_-]{0,63}$'
+          description: Identifies the field in answers, and across versions.
+        label: {type: string, minLength: 1, maxLength: 300}
+        type:
+          type: string
+          enum: [text, longtext, number, date, choice, multichoice, checkbox, file, signature]
+        required: {type: boolean}
+        helpText: {type: string, maxLength: 500}
+        options:
+          type: array
+          description: For choice and multichoice.
+          maxItems: 50
+          items: {type: string, minLength: 1, maxLength: 120}
+        maxLength:
+          type: integer
+          description: For text and longtext, in code points. The default is 2,000.
+          minimum: 1
+          maximum: 10000
+        showIf:
+          type: object
+          description: >-
+            Shows the field only while the earlier choice, multichoice or checkbox
+            field with this key is shown and has this value.
+          required: [key, value]
+          properties:
+            key: {type: string, maxLength: 64}
+            value:
+              oneOf:
+                - {type: string, maxLength: 120}
+                - {type: boolean}
+    FormVersion:
+      type: object
+      description: The immutable content of one version of a form.
+      required: [version, title, description, fields, requiresSignature]
+      properties:
+        version: {type: integer}
+        title: {type: string}
+        description: {type: string}
+        fields:
+          type: array
+          items: {$ref: '#/components/schemas/FormField'}
+        requiresSignature: {type: boolean}
+    Form:
+      allOf:
+        - $ref: '#/components/schemas/FormVersion'
+        - type: object
+          required: [id, audience, open]
+          properties:
+            id: {type: string, format: uuid}
+            audience: {$ref: '#/components/schemas/Audience'}
+            open: {type: boolean}
+    FormAvailability:
+      type: object
+      required: [state]
+      properties:
+        state:
+          type: string
+          enum: [available, closed, sign_in_required, approval_pending, not_in_audience]
+        title:
+          type: string
+          description: Omitted unless the caller is in the form's audience.
+    ReviewPolicy:
+      type: string
+      enum: [all_admins, chosen_admins]
+    AdminForm:
+      allOf:
+        - $ref: '#/components/schemas/Form'
+        - type: object
+          required: [groupIds, reviewPolicy, reviewers, isReviewer, canChangeReviewers, updatedAt]
+          properties:
+            groupIds:
+              type: array
+              items: {type: string, format: uuid}
+            reviewPolicy: {$ref: '#/components/schemas/ReviewPolicy'}
+            reviewers:
+              type: array
+              description: The chosen reviewers who are still admins and not suspended.
+              items: {$ref: '#/components/schemas/FormReviewer'}
+            isReviewer: {type: boolean}
+            canChangeReviewers: {type: boolean}
+            updatedAt: {type: string, format: date-time}
+    FormReviewer:
+      type: object
+      required: [id, displayName, email]
+      properties:
+        id: {type: string, format: uuid}
+        displayName: {type: string}
+        email: {type: string}
+    FormInput:
+      type: object
+      required: [title, fields, audience]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: A client-generated id for a new form, so that a repeated request fails with form_exists.
+        title: {type: string, minLength: 1, maxLength: 120}
+        description: {type: string, maxLength: 5000}
+        fields:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items: {$ref: '#/components/schemas/FormField'}
+        audience: {$ref: '#/components/schemas/Audience'}
+        groupIds:
+          type: array
+          maxItems: 50
+          items: {type: string, format: uuid}
+        requiresSignature: {type: boolean}
+        open:
+          type: boolean
+          description: If omitted, a new form is open and an existing form keeps its state.
+        reviewPolicy: {$ref: '#/components/schemas/ReviewPolicy'}
+        reviewerIds:
+          type: array
+          description: >-
+            The admins for the policy chosen_admins. Without reviewPolicy, a new
+            form is reviewed by its creator alone and an existing form keeps its reviewers.
+          maxItems: 50
+          uniqueItems: true
+          items: {type: string, format: uuid}
+        baseUpdatedAt:
+          type: string
+          format: date-time
+          description: The updatedAt of the form that was edited. The update fails with form_changed if it is outdated.
+    SubmissionStatus:
+      type: string
+      enum: [draft, submitted, in_review, accepted, returned]
+    Answers:
+      type: object
+      description: >-
+        Values by field key. A checkbox has a boolean, a multichoice an array of
+        options, and every other type a string: YYYY-MM-DD for a date, and a file
+        path for a file or a signature. A number field also takes a JSON number.
+      maxProperties: 200
+      additionalProperties: true
+    SignatureMethod:
+      type: string
+      enum: [drawn, typed]
+    Signature:
+      type: object
+      required: [path, signedAt, method]
+      properties:
+        path: {$ref: '#/components/schemas/FilePath'}
+        signedAt:
+          type: string
+          format: date-time
+          description: The signing time by the phone's clock, and never after the receipt time.
+        method: {$ref: '#/components/schemas/SignatureMethod'}
+    FieldSignatureInput:
+      type: object
+      properties:
+        signedAt: {type: string, format: date-time}
+        method: {$ref: '#/components/schemas/SignatureMethod'}
+    DraftInput:
+      type: object
+      required: [formId, answers]
+      properties:
+        formId: {type: string, format: uuid}
+        formVersion:
+          type: integer
+          description: The version that was filled in. The default is the current one.
+          minimum: 1
+          maximum: 2147483647
+        answers: {$ref: '#/components/schemas/Answers'}
+        baseDraftVersion:
+          type: integer
+          description: The draftVersion that this device last received, or 0. If omitted, the stored draft is replaced.
+          minimum: 0
+          maximum: 2147483647
+        deviceId:
+          type: string
+          description: A random id of the installation, so that a save whose response was lost does not conflict with the next.
+          maxLength: 64
+    SubmitInput:
+      allOf:
+        - $ref: '#/components/schemas/DraftInput'
+        - type: object
+          properties:
+            signaturePath: {$ref: '#/components/schemas/FilePath'}
+            signedAt: {type: string, format: date-time}
+            signatureMethod: {$ref: '#/components/schemas/SignatureMethod'}
+            fieldSignatures:
+              type: object
+              description: How and when each signature field was signed, by field key.
+              maxProperties: 200
+              additionalProperties: {$ref: '#/components/schemas/FieldSignatureInput'}
+    ReviewInput:
+      type: object
+      properties:
+        status: {$ref: '#/components/schemas/SubmissionStatus'}
+        adminComment:
+          type: string
+          description: Shown to the member. Required to return a submission, and without status.
+          maxLength: 2000
+        revisionNumber:
+          type: integer
+          description: The number of the latest revision that the reviewer has seen.
+          minimum: 1
+          maximum: 2147483647
+    Submission:
+      type: object
+      description: >-
+        formVersion, form and answers are those of the owner's draft if hasDraft is
+        true, and otherwise those of the latest revision.
+      required: [id, formId, userId, userName, status, formVersion, form, isFormOpen, answers, files, hasDraft, draftVersion, isConflictCopy, updatedAt]
+      properties:
+        id: {type: string, format: uuid}
+        formId: {type: string, format: uuid}
+        userId: {type: string, format: uuid}
+        userName: {type: string}
+        status: {$ref: '#/components/schemas/SubmissionStatus'}
+        referenceNumber: {type: integer, format: int64}
+        formVersion: {type: integer}
+        form: {$ref: '#/components/schemas/FormVersion'}
+        isFormOpen: {type: boolean}
+        answers: {$ref: '#/components/schemas/Answers'}
+        signaturePath: {$ref: '#/components/schemas/FilePath'}
+        files:
+          type: array
+          description: The files that the answers and revisions refer to.
+          items: {$ref: '#/components/schemas/File'}
+        adminComment:
+          type: string
+          description: The comment of the latest history event, if it has one.
+        hasDraft: {type: boolean}
+        draftVersion: {type: integer}
+        isConflictCopy:
+          type: boolean
+          description: True for a draft that was split off because two devices changed one draft.
+        updatedAt: {type: string, format: date-time}
+        submittedAt: {type: string, format: date-time}
+        revisions:
+          type: array
+          description: What was sent each time, oldest first.
+          x-go-type-skip-optional-pointer: true
+          items: {$ref: '#/components/schemas/SubmissionRevision'}
+        history:
+          type: array
+          description: Every status change and comment, oldest first.
+          x-go-type-skip-optional-pointer: true
+          items: {$ref: '#/components/schemas/SubmissionEvent'}
+    SubmissionRevision:
+      type: object
+      required: [number, form, answers, fieldSignatures, receivedAt, sha256]
+      properties:
+        number: {type: integer}
+        form: {$ref: '#/components/schemas/FormVersion'}
+        answers: {$ref: '#/components/schemas/Answers'}
+        signature: {$ref: '#/components/schemas/Signature'}
+        fieldSignatures:
+          type: object
+          additionalProperties: {$ref: '#/components/schemas/Signature'}
+        receivedAt: {type: string, format: date-time}
+        sha256:
+          type: string
+          description: The digest of the form version, the answers, the attached files and the signatures.
+    SubmissionEvent:
+      type: object
+      required: [id, revisionNumber, createdAt]
+      properties:
+        id: {type: integer, format: int64}
+        status: {$ref: '#/components/schemas/SubmissionStatus'}
+        comment: {type: string}
+        authorName:
+          type: string
+          description: Omitted once the author's account is deleted.
+        revisionNumber: {type: integer}
+        createdAt: {type: string, format: date-time}
+    SubmissionSummary:
+      type: object
+      required: [id, formId, formTitle, userId, userName, status, referenceNumber, revisionNumber, submittedAt]
+      properties:
+        id: {type: string, format: uuid}
+        formId: {type: string, format: uuid}
+        formTitle: {type: string}
+        userId: {type: string, format: uuid}
+        userName: {type: string}
+        status: {$ref: '#/components/schemas/SubmissionStatus'}
+        referenceNumber: {type: integer, format: int64}
+        revisionNumber: {type: integer}
+        submittedAt: {type: string, format: date-time}

@@ -31,7 +31,7 @@ func createItemTables(tx *gorm.DB) error {
 		EventEnd         *time.Time
 		EventLocation    *string
 		JobClosesAt      *time.Time `gorm:"type:date"`
-		FormID           *uuid.UUID `gorm:"type:uuid;index"`
+		FormID           *uuid.UUID `gorm:"type:uuid REFERENCES forms;index"`
 		CoverImageID     *uuid.UUID `gorm:"type:uuid REFERENCES files;index"`
 		AuthorID         *uuid.UUID `gorm:"type:uuid REFERENCES users ON DELETE SET NULL;index"`
 		UpdatedAt        time.Time  `gorm:"not null"`

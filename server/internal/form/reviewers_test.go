@@ -1,0 +1,111 @@
+package form_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"riverpost/server/internal/apitest"
+	"riverpost/server/internal/audit"
+	"riverpost/server/internal/form"
+	"riverpost/server/internal/form/formtest"
+	"riverpost/server/internal/openapi"
+)
+
+func TestFormWithoutReviewPolicyIsReviewedByItsCreatorAlone(t *testing.T) {
+	t.Parallel()
+	admin := apitest.New(t).SignInAdmin()
+	input := formtest.NewInput(nil)
+	delete(input, "reviewPolicy")
+
+	created := apitest.Decode[openapi.AdminForm](admin.Post("/admin/forms", input), http.StatusCreated)
+
+	assert.EqualValues(t, "chosen_admins", created.ReviewPolicy)
+	require.Len(t, created.Reviewers, 1)
+	assert.Equal(t, admin.User.ID, created.Reviewers[0].ID)
+}
+
+func TestChosenReviewersMustNotBeEmpty(t *testing.T) {
+	t.Parallel()
+
+	response := apitest.New(t).SignInAdmin().Post("/admin/forms", formtest.NewInput(formtest.ChooseReviewers()))
+
+	response.RequireFieldError("reviewerIds", "required")
+}
+
+func TestMemberCannotBeChosenAsReviewer(t *testing.T) {
+	t.Parallel()
+	f := apitest.New(t)
+
+	response := f.SignInAdmin().Post("/admin/forms", formtest.NewInput(formtest.ChooseReviewers(f.SignInMember())))
+
+	response.RequireFieldError("reviewerIds", "invalid_reviewer")
+}
+
+func TestOtherAdminCannotChangeTheReviewers(t *testing.T) {
+	t.Parallel()
+	f := apitest.New(t)
+	reviewer, otherAdmin := f.SignInAdmin(), f.SignInAdmin()
+	created := formtest.Create(reviewer, formtest.ChooseReviewers(reviewer))
+	changes := []apitest.Object{
+		formtest.ChooseReviewers(otherAdmin),
+		formtest.ChooseReviewers(reviewer, otherAdmin),
+		{"reviewPolicy": "all_admins"},
+	}
+	for _, change := range changes {
+		formtest.SendUpdate(otherAdmin, created.ID, change).RequireError(http.StatusForbidden, "reviewer_required")
+	}
+}
+
+func TestOtherAdminCanEditAFormWithoutChangingItsReviewers(t *testing.T) {
+	t.Parallel()
+	f := apitest.New(t)
+	reviewer := f.SignInAdmin()
+	input := formtest.ChooseReviewers(reviewer)
+	created := formtest.Create(reviewer, input)
+	input["title"] = "Patient travel"
+
+	updated := formtest.Update(f.SignInAdmin(), created.ID, input)
+
+	assert.Equal(t, "Patient travel", updated.Title)
+	assert.False(t, updated.IsReviewer)
+	assert.False(t, updated.CanChangeReviewers)
+}
+
+func TestAnyAdminChangesTheReviewersOnceNoneIsActive(t *testing.T) {
+	t.Parallel()
+	f := apitest.New(t)
+	otherAdmin := f.SignInAdmin()
+	deactivations := []string{
+		"UPDATE users SET role = 'member' WHERE id = ?",
+		"UPDATE users SET suspended_at = created_at WHERE id = ?",
+		"DELETE FROM users WHERE id = ?",
+	}
+	for _, deactivation := range deactivations {
+		reviewer := f.SignInAdmin()
+		created := formtest.Create(reviewer, formtest.ChooseReviewers(reviewer))
+		require.NoError(t, f.DB.Session(t.Context()).Exec(deactivation, reviewer.User.ID).Error)
+
+		updated := formtest.Update(otherAdmin, created.ID, formtest.ChooseReviewers(otherAdmin))
+
+		assert.True(t, updated.IsReviewer, deactivation)
+	}
+}
+
+func TestOnlyAnActualReviewerChangeIsAudited(t *testing.T) {
+	t.Parallel()
+	f := apitest.New(t)
+	admin, newReviewer := f.SignInAdmin(), f.SignInAdmin()
+	created := formtest.Create(admin, nil)
+
+	formtest.Update(admin, created.ID, formtest.ChooseReviewers(newReviewer))
+	formtest.Update(admin, created.ID, formtest.ChooseReviewers(newReviewer))
+
+	var events []audit.Event
+	require.NoError(t, f.DB.Session(t.Context()).Find(&events, "action = ?", form.ActionReviewersChanged).Error)
+	require.Len(t, events, 1)
+	assert.Equal(t, &admin.User.ID, events[0].ActorID)
+	assert.Equal(t, []any{newReviewer.User.ID.String()}, events[0].Details["reviewerIds"])
+}

@@ -32,4 +32,6 @@ export const confirmDialog = async name => {
   await advanceSeconds(1);
   await fireEventAsync.press(screen.getAllByRole('button', {name}).at(-1));
   await advanceSeconds(1);
+  // The render that ends the animation starts the dismissal timer.
+  await advanceSeconds(1);
 };

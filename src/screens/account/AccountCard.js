@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
+import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Notice from '../../components/Notice';
 import {useStyles} from '../../context/ThemeContext';
 import {useRequireSignIn} from '../../hooks/useRequireSignIn';
 import {useSession} from '../../hooks/useSession';
@@ -11,7 +11,7 @@ import {useSession} from '../../hooks/useSession';
 /** Shows who is signed in, which on a shared phone may be someone else. */
 const AccountCard = () => {
   const styles = useStyles(createStyles);
-  const {user, isSignedIn} = useSession();
+  const {user, isSignedIn, isAdmin} = useSession();
   const requireSignIn = useRequireSignIn();
 
   return (
@@ -29,18 +29,19 @@ const AccountCard = () => {
               ? user.email
               : 'Sign in to see posts for members, send forms and get help.'}
           </AppText>
+          {isAdmin && (
+            <View style={styles.role}>
+              <Badge
+                label="Admin account"
+                icon="shield-account-outline"
+                tone="purple"
+              />
+            </View>
+          )}
         </View>
       </View>
       {!isSignedIn && (
         <Button label="Sign in" onPress={() => requireSignIn()} />
-      )}
-      {user?.isApprovalPending && (
-        <Notice
-          tone="warning"
-          icon="account-clock-outline"
-          title="Waiting for approval"
-          message="You see public posts until the band office approves your account."
-        />
       )}
     </Card>
   );
@@ -53,6 +54,7 @@ const createStyles = theme =>
       flexDirection: theme.isLargeText ? 'column' : 'row',
       gap: theme.spacing.md,
     },
+    role: {flexDirection: 'row', marginTop: theme.spacing.xs},
     text: {flexShrink: 1, justifyContent: 'center'},
   });
 

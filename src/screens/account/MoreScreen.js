@@ -8,6 +8,7 @@ import {
   useQueueEntries,
 } from '../../hooks/useOfflineQueue';
 import {useSession} from '../../hooks/useSession';
+import ApprovalPendingNotice from '../feed/ApprovalPendingNotice';
 import AccountCard from './AccountCard';
 
 const QueueBadge = () => {
@@ -92,6 +93,7 @@ const MoreScreen = ({navigation}) => {
   return (
     <Screen title="More" subtitle={community?.name} isTab isScrollable>
       <AccountCard />
+      <ApprovalPendingNotice />
       {isAdmin && <ListSection>{renderEntry(ADMIN_ENTRY)}</ListSection>}
       <ListSection>{MENU_ENTRIES.map(renderEntry)}</ListSection>
     </Screen>

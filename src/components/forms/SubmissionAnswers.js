@@ -1,0 +1,13 @@
+import {parseServerAnswers} from '../../forms/serverAnswers';
+import AnswerList from './AnswerList';
+
+/** Shows `revision` by its own form version. `files` are the submission's. */
+const SubmissionAnswers = ({revision, files}) => (
+  <AnswerList
+    form={revision.form}
+    answers={parseServerAnswers(revision, files)}
+    signature={revision.signature}
+  />
+);
+
+export default SubmissionAnswers;

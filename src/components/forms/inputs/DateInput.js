@@ -1,0 +1,12 @@
+import DateField from '../../DateField';
+
+const DateInput = ({field, fieldProps, value, onChange}) => (
+  <DateField
+    {...fieldProps}
+    isClearable={!field.required}
+    value={value}
+    onChange={onChange}
+  />
+);
+
+export default DateInput;

@@ -15,15 +15,7 @@ const createSharingService = ({share, blobUtil}, files) => {
     });
   };
 
-  const shareText = async ({text, title}) => {
-    await share.open({
-      message: text,
-      ...(title && {subject: title}),
-      failOnCancel: false,
-    });
-  };
-
-  return {shareFile, shareText};
+  return {shareFile};
 };
 
 export default createSharingService;

@@ -40,15 +40,12 @@ export const createFakeLinking = ({deviceState}, initialUrl) => {
 
 /** Fake of react-native-share. */
 export const createFakeShare = ({disk, deviceState}) => ({
-  open: async ({url, type, message}) => {
-    const record = url
-      ? {
-          name: decodeURIComponent(getFileName(url)),
-          mime: type,
-          base64: formatBytes(disk.readBytes(url), 'base64'),
-        }
-      : {text: message};
-    deviceState.appendRecord('shares', record);
+  open: async ({url, type}) => {
+    deviceState.appendRecord('shares', {
+      name: decodeURIComponent(getFileName(url)),
+      mime: type,
+      base64: formatBytes(disk.readBytes(url), 'base64'),
+    });
     return {success: true};
   },
 });

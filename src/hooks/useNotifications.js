@@ -1,4 +1,5 @@
 import {useQueryClient} from '@tanstack/react-query';
+import {useCallback} from 'react';
 import {
   listNotifications,
   markAllNotificationsRead,
@@ -37,11 +38,14 @@ export const useNotifications = () =>
 export const useUnreadCount = () =>
   useNotifications().data?.pages[0].unreadCount ?? 0;
 
-/** Takes a notification id. The entry looks read at once, offline too. */
+/**
+ * Returns `markRead(notificationId)`, which does nothing for a visitor. The
+ * entry looks read at once; offline, the request waits for a connection.
+ */
 export const useMarkNotificationRead = () => {
   const queryClient = useQueryClient();
-
-  return useApiMutation({
+  const {isSignedIn} = useSession();
+  const {mutate} = useApiMutation({
     mutationFn: markNotificationRead,
     invalidates: ['notifications'],
     networkMode: 'online',
@@ -56,6 +60,15 @@ export const useMarkNotificationRead = () => {
       );
     },
   });
+
+  return useCallback(
+    notificationId => {
+      if (isSignedIn) {
+        mutate(notificationId);
+      }
+    },
+    [isSignedIn, mutate],
+  );
 };
 
 export const useMarkAllNotificationsRead = () =>

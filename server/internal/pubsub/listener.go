@@ -14,8 +14,8 @@ import (
 )
 
 const (
-	// pingInterval bounds the time until a connection that died without a TCP reset is detected.
-	pingInterval   = 15 * time.Second
+	// idleTimeout bounds the time until a connection that died without a TCP reset is detected.
+	idleTimeout    = 15 * time.Second
 	queryTimeout   = 5 * time.Second
 	reconnectDelay = time.Second
 )
@@ -57,12 +57,10 @@ func (l *Listener) Connect(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("open listener connection: %w", err)
 	}
-	for channel := range l.handlers {
-		if _, err := connection.Exec(ctx, "LISTEN "+pgx.Identifier{channel}.Sanitize()); err != nil {
-			return errors.Join(fmt.Errorf("listen on channel %q: %w", channel, err), connection.Close(ctx))
-		}
-	}
 	l.connection = connection
+	if err := l.listenOnChannels(ctx); err != nil {
+		return errors.Join(err, connection.Close(ctx))
+	}
 	for _, handler := range l.connectHandlers {
 		handler()
 	}
@@ -79,6 +77,16 @@ func (l *Listener) Run(ctx context.Context) {
 			l.reconnect(ctx)
 		}
 	}
+}
+
+// listenOnChannels is idempotent, so it also serves as the health check of an idle connection.
+func (l *Listener) listenOnChannels(ctx context.Context) error {
+	for channel := range l.handlers {
+		if _, err := l.connection.Exec(ctx, "LISTEN "+pgx.Identifier{channel}.Sanitize()); err != nil {
+			return fmt.Errorf("listen on channel %q: %w", channel, err)
+		}
+	}
+	return nil
 }
 
 func (l *Listener) reconnect(ctx context.Context) {
@@ -101,14 +109,14 @@ func (l *Listener) receiveNotifications(ctx context.Context) error {
 }
 
 func (l *Listener) receiveNotification(ctx context.Context) error {
-	waitCtx, cancelWait := context.WithTimeout(ctx, pingInterval)
+	waitCtx, cancelWait := context.WithTimeout(ctx, idleTimeout)
 	defer cancelWait()
 	received, err := l.connection.WaitForNotification(waitCtx)
 
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
 	if errors.Is(err, context.DeadlineExceeded) {
-		return l.connection.Ping(ctx)
+		return l.listenOnChannels(ctx)
 	}
 	if err != nil {
 		return err

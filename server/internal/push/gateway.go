@@ -10,7 +10,7 @@ import (
 	"riverpost/server/internal/notification"
 )
 
-const personalBody = "Tap to open it in Riverpost."
+const personalBody = "Tap to see the details."
 
 // Gateway delivers pushes to devices.
 type Gateway interface {

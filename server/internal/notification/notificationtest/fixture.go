@@ -66,10 +66,13 @@ func (f *Fixture) GetInbox(client *apitest.Client) openapi.NotificationPage {
 	return apitest.Decode[openapi.NotificationPage](f.NewClient(client.Token).Get("/notifications"), http.StatusOK)
 }
 
-// RegisterDevice registers a device of client with every topic, and returns its token.
-func (f *Fixture) RegisterDevice(client *apitest.Client) string {
+// RegisterDevice registers a device of client and returns its token. Without topics, it has them all.
+func (f *Fixture) RegisterDevice(client *apitest.Client, topics ...notification.Kind) string {
 	f.t.Helper()
-	response := client.Put("/devices", apitest.Object{"platform": "android", "topics": notification.TopicKinds})
+	if len(topics) == 0 {
+		topics = notification.TopicKinds
+	}
+	response := client.Put("/devices", apitest.Object{"platform": "android", "topics": topics})
 	return apitest.Decode[openapi.Device](response, http.StatusOK).Token
 }
 
@@ -84,4 +87,23 @@ func (f *Fixture) ListPushes(token string) []push.Payload {
 		}
 	}
 	return payloads
+}
+
+// FetchRecentPushes drains the outbox and returns what the device with token gets when it catches up.
+func (f *Fixture) FetchRecentPushes(token string) []openapi.Push {
+	f.t.Helper()
+	f.DrainOutbox()
+	response := f.Visitor.WithHeader("Device-Token", token).Get("/devices/pushes")
+	return apitest.Decode[openapi.ListRecentPushes200JSONResponse](response, http.StatusOK).Items
+}
+
+// NotifyUser sends the user of client a personal notification with body.
+func (f *Fixture) NotifyUser(client *apitest.Client, body string) {
+	f.t.Helper()
+	require.NoError(f.t, f.App.Notifier.Notify(f.t.Context(), notification.Message{
+		Recipients: notification.ToUsers(client.User.ID),
+		Kind:       notification.KindTicketAnswered,
+		Body:       body,
+		Route:      "/tickets",
+	}))
 }

@@ -6,7 +6,6 @@ import (
 	"riverpost/server/internal/api"
 	"riverpost/server/internal/group"
 	"riverpost/server/internal/item"
-	"riverpost/server/internal/notification"
 )
 
 // The job is one index lookup unless an item is due.
@@ -19,8 +18,8 @@ type PostServices struct {
 }
 
 func (a *Application) wirePosts() error {
-	a.Items = item.NewService(a.DB, a.Clock, a.Files, a.Community, notification.NewNotifier(a.DB), a.Audit)
-	a.Groups = group.NewService(a.DB, notification.NewNotifier(a.DB), a.Audit)
+	a.Items = item.NewService(a.DB, a.Clock, a.Files, a.Community, a.Notifier, a.Audit)
+	a.Groups = group.NewService(a.DB, a.Notifier, a.Audit)
 
 	a.handlers.FeedHandler = api.FeedHandler{Items: a.Items}
 	a.handlers.LikeHandler = api.LikeHandler{Items: a.Items}

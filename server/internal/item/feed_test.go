@@ -1,6 +1,10 @@
 package item_test
 
 import (
+	"bytes"
+	"compress/gzip"
+	"crypto/rand"
+	"errors"
 	"net/http"
 	"slices"
 	"strconv"
@@ -93,6 +97,25 @@ func TestUnchangedFeedIsNotModified(t *testing.T) {
 	f.Clock.Advance(time.Hour)
 
 	f.Visitor.WithHeader("If-None-Match", entityTag).Get("/feed").RequireStatus(http.StatusNotModified)
+}
+
+func TestFullPageIsAtMost6KBCompressed(t *testing.T) {
+	f := newFixture(t)
+	// Random text compresses worse than any post.
+	for range 20 {
+		f.createItem(fields{
+			"title":      rand.Text() + rand.Text(),
+			"body":       rand.Text() + rand.Text() + rand.Text() + rand.Text() + rand.Text() + rand.Text(),
+			"imagePaths": []string{uploadPhoto(t, f.admin).Path},
+		})
+	}
+
+	var compressed bytes.Buffer
+	writer := gzip.NewWriter(&compressed)
+	_, err := writer.Write(f.Visitor.Get("/feed").Body)
+
+	require.NoError(t, errors.Join(err, writer.Close()))
+	assert.LessOrEqual(t, compressed.Len(), 6*1024)
 }
 
 func TestFeedRefusesAnInvalidCursor(t *testing.T) {

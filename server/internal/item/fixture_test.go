@@ -7,20 +7,21 @@ import (
 	"riverpost/server/internal/apitest"
 	"riverpost/server/internal/file/filetest"
 	"riverpost/server/internal/item/itemtest"
+	"riverpost/server/internal/notification/notificationtest"
 	"riverpost/server/internal/openapi"
 )
 
 type fields = apitest.Object
 
 type fixture struct {
-	*apitest.Fixture
+	*notificationtest.Fixture
 	admin *apitest.Client
 }
 
 func newFixture(t *testing.T) fixture {
 	t.Helper()
 	t.Parallel()
-	server := apitest.New(t)
+	server := notificationtest.New(t)
 	return fixture{Fixture: server, admin: server.SignInAdmin()}
 }
 

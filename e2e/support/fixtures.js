@@ -3,16 +3,22 @@ import {startDevServer} from '../../dev/scripts/devServer';
 import {createDevServerClient} from '../../dev/seed/devServerClient.mjs';
 import {launchApp} from './phone';
 
-// Chromium logs each refused request, including those that a test provokes.
-const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection)/;
+const EXPECTED_LOG_PREFIXES = [
+  // Chromium logs each refused request, including those that a test provokes.
+  'Failed to load resource',
+  'WebSocket connection',
+  // react-native-modal subscribes to Android's back button.
+  'BackHandler is not supported on web',
+];
+
+const isUnexpectedError = message =>
+  message.type() === 'error' &&
+  !EXPECTED_LOG_PREFIXES.some(prefix => message.text().startsWith(prefix));
 
 const collectPageErrors = (page, pageErrors) => {
   page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
   page.on('console', message => {
-    if (
-      message.type() === 'error' &&
-      !NETWORK_LOG_PATTERN.test(message.text())
-    ) {
+    if (isUnexpectedError(message)) {
       pageErrors.push(message.text());
     }
   });

@@ -1,6 +1,12 @@
 const {defineConfig} = require('@playwright/test');
 const which = require('which');
 
+// The headless shell opens a page in about half the time of the full browser.
+const findChromium = () =>
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', {nothrow: true}) ??
+  which.sync('chromium');
+
 module.exports = defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.js',
@@ -12,7 +18,8 @@ module.exports = defineConfig({
   use: {
     actionTimeout: 30_000,
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      executablePath: findChromium(),
+      args: ['--disable-gpu'],
     },
     contextOptions: {reducedMotion: 'reduce'},
     locale: 'en-CA',

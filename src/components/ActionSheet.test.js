@@ -18,6 +18,8 @@ const PhotoMenu = ({onTakePhoto}) => {
 
 const isSheetOpen = () => screen.queryByText('Add a photo') !== null;
 
+beforeEach(() => jest.useFakeTimers());
+
 test('the chosen action runs after the sheet has closed', async () => {
   const onTakePhoto = jest.fn(isSheetOpen);
   await renderScreen(<PhotoMenu onTakePhoto={onTakePhoto} />);

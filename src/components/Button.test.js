@@ -4,6 +4,8 @@ import Button from './Button';
 
 const getButton = () => screen.getByRole('button', {name: 'Save'});
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a second press is ignored while the first is pending', async () => {
   const onPress = jest.fn(() => new Promise(() => {}));
   await renderScreen(<Button label="Save" onPress={onPress} />);

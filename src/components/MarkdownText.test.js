@@ -5,6 +5,8 @@ import MarkdownText from './MarkdownText';
 
 const renderMarkdown = source => renderScreen(<MarkdownText source={source} />);
 
+beforeEach(() => jest.useFakeTimers());
+
 test.each([
   'https://example.org/jobs',
   'http://example.org',

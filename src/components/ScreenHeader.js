@@ -36,7 +36,7 @@ const ScreenHeader = ({title, subtitle, isTab, actions, onBack}) => {
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" numberOfLines={1}>
+            <AppText variant="headerSubtitle" numberOfLines={1}>
               {subtitle}
             </AppText>
           )}

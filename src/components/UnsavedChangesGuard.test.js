@@ -39,6 +39,8 @@ const openEditor = async () => {
   await pressButton('Open editor');
 };
 
+beforeEach(() => jest.useFakeTimers());
+
 test('Keep editing stays on the screen', async () => {
   await openEditor();
 

@@ -11,6 +11,8 @@ import OptionGroup from './OptionGroup';
 import SearchField from './SearchField';
 import SwitchRow from './SwitchRow';
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('FormTextField', () => {
   const TitleForm = ({onSave}) => {
     const {control, handleSubmit} = useForm({defaultValues: {title: ''}});

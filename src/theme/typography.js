@@ -29,6 +29,12 @@ const VARIANTS = {
     fontWeight: '700',
     maxScale: MAX_TITLE_SCALE,
   },
+  headerSubtitle: {
+    fontSize: FONT_SIZE.caption,
+    lineHeight: 18,
+    color: 'textSecondary',
+    maxScale: MAX_TITLE_SCALE,
+  },
   cardTitle: {fontSize: FONT_SIZE.cardTitle, lineHeight: 24, fontWeight: '700'},
   body: {fontSize: FONT_SIZE.body, lineHeight: 24},
   bodyStrong: {fontSize: FONT_SIZE.body, lineHeight: 22, fontWeight: '500'},

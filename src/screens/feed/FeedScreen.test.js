@@ -45,6 +45,8 @@ const failRequest = () => {
   throw createHttpError(500, 'internal_error');
 };
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('listing', () => {
   test('an empty feed says that nothing is posted', async () => {
     await openFeed({routes: {'GET /feed': createFeedPage([])}});
@@ -168,8 +170,6 @@ describe('NEW badge', () => {
 });
 
 describe('offline', () => {
-  afterEach(() => jest.useRealTimers());
-
   const openFeedThenDisconnect = async options => {
     const app = await openFeed(options);
     await waitFor(() =>
@@ -211,7 +211,6 @@ describe('offline', () => {
   });
 
   test('an emergency unpins at its expiry', async () => {
-    jest.useFakeTimers();
     const emergency = createTestItem({
       title: 'Boil water advisory',
       isEmergency: true,

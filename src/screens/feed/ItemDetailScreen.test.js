@@ -13,6 +13,8 @@ const openItem = item =>
     server: createFakeServer(createItemRoutes([item])),
   });
 
+beforeEach(() => jest.useFakeTimers());
+
 test('an event shows its date, times and location', async () => {
   await openItem(
     createTestItem({

@@ -44,6 +44,8 @@ const refuseLikes = server =>
     throw createHttpError(404, 'not_found');
   });
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a visitor is asked to sign in before liking', async () => {
   await renderApp({server: createFakeServer(createItemRoutes([item]))});
 
@@ -138,8 +140,6 @@ describe('with 1,000 loaded items', () => {
   );
   const getTitleElements = () => screen.getAllByText(/^Post \d+$/);
 
-  afterEach(() => jest.useRealTimers());
-
   test('only the cards near the viewport are mounted', async () => {
     await openFeed(items);
 
@@ -147,7 +147,6 @@ describe('with 1,000 loaded items', () => {
   });
 
   test('a like re-renders one card', async () => {
-    jest.useFakeTimers();
     const {server} = await openFeed(items);
     // An element receives a new props object whenever its parent renders.
     const initialProps = new Set(getTitleElements().map(({props}) => props));

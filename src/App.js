@@ -1,11 +1,13 @@
 import AppProviders from './AppProviders';
 import RootNavigator from './navigation/RootNavigator';
 import routes from './navigation/routes';
+import FormsPrefetcher from './screens/forms/FormsPrefetcher';
 import PushReceiver from './screens/inbox/PushReceiver';
 
 const App = ({services}) => (
   <AppProviders services={services}>
     <RootNavigator routes={routes}>
+      <FormsPrefetcher />
       <PushReceiver />
     </RootNavigator>
   </AppProviders>

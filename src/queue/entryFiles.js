@@ -1,5 +1,4 @@
-import {ApiError} from '../api/ApiError';
-import {uploadFile} from '../api/files';
+import {uploadLocalFile} from '../files/uploadLocalFile';
 import {getFileName} from '../services/filePaths';
 
 /**
@@ -24,18 +23,8 @@ export const createEntryFiles = ({fileService, apiClient, getUserId}) => {
   };
 
   /** Returns the server path of the uploaded file. */
-  const uploadCopy = async (localFile, signal) => {
-    // React Native reports a missing file as a network error, which the queue
-    // would retry forever.
-    if (!(await fileService.getFileInfo(localFile.path))) {
-      throw new ApiError({
-        code: 'local_file_missing',
-        message: `queued file ${localFile.path} does not exist`,
-      });
-    }
-    const uploadPart = fileService.createUploadPart(localFile);
-    return (await uploadFile(apiClient, uploadPart, {signal})).path;
-  };
+  const uploadCopy = async (localFile, signal) =>
+    (await uploadLocalFile({apiClient, fileService}, localFile, {signal})).path;
 
   const removeCopies = entryId =>
     fileService.removePath(getEntryDirectory(entryId));

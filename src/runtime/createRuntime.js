@@ -3,6 +3,7 @@ import {createApiClient} from '../api/client';
 import {createQueryClient} from '../api/queryClient';
 import {startQueryPersistence} from '../api/queryPersistence';
 import {createReachability} from '../api/reachability';
+import {createDraftSync} from '../drafts/createDraftSync';
 import {createOfflineQueue} from '../queue/createOfflineQueue';
 import {getQueueOperation} from '../queue/operations';
 import {PROFILE_QUERY_KEY, startProfileSync} from '../session/profileSync';
@@ -20,7 +21,7 @@ import {connectAppLifecycle} from './appLifecycle';
 
 /**
  * Creates everything that holds a user's data: the store, the query cache, the
- * API client and the offline queue.
+ * API client, the offline queue and the draft sync.
  *
  * Phones are shared, so a runtime serves at most one user. Sign-in turns a
  * visitor's runtime into that user's. When the session ends, the owner replaces
@@ -68,6 +69,14 @@ export const createRuntime = ({
     fileService: services.files,
   });
 
+  const draftSync = createDraftSync({
+    services,
+    store,
+    flushStore,
+    queryClient,
+    apiClient,
+  });
+
   // Adding to a closed subscription runs the teardown at once, so work that
   // starts after `stop` does not outlive it.
   const backgroundWork = new Subscription();
@@ -85,6 +94,7 @@ export const createRuntime = ({
   const startUserSync = () => {
     queue.start();
     backgroundWork.add(queue.stop);
+    backgroundWork.add(draftSync.start());
     backgroundWork.add(
       startProfileSync({services, store, queryClient, apiClient}),
     );
@@ -148,6 +158,7 @@ export const createRuntime = ({
     queryClient,
     apiClient,
     queue,
+    draftSync,
     flushStore,
     start,
     stop,

@@ -1,18 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 import {useStyles} from '../../context/ThemeContext';
+import {formatAnswer} from '../../forms/answerText';
 import {isAnswered} from '../../forms/answerValidation';
 import {listShownFields} from '../../forms/conditions';
-import {formatLongDate} from '../../utils/dates';
 import AppText from '../AppText';
 import ListSection from '../ListSection';
 import SignatureImage from '../signature/SignatureImage';
 import Attachment from './Attachment';
 
 const Answer = ({field, answer}) => {
-  if (field.type === 'checkbox') {
-    return <AppText>{answer ? 'Yes' : 'No'}</AppText>;
-  }
-  if (!isAnswered(field, answer)) {
+  if (field.type !== 'checkbox' && !isAnswered(field, answer)) {
     return <AppText color="textSecondary">No answer</AppText>;
   }
   switch (field.type) {
@@ -20,8 +17,6 @@ const Answer = ({field, answer}) => {
       return <Attachment attachment={answer} />;
     case 'signature':
       return <SignatureImage signature={answer} label={field.label} />;
-    case 'date':
-      return <AppText selectable>{formatLongDate(answer)}</AppText>;
     case 'multichoice':
       return answer.map(option => (
         <AppText key={option} selectable>
@@ -29,7 +24,7 @@ const Answer = ({field, answer}) => {
         </AppText>
       ));
     default:
-      return <AppText selectable>{answer}</AppText>;
+      return <AppText selectable>{formatAnswer(field, answer)}</AppText>;
   }
 };
 

@@ -4,7 +4,7 @@ import {useToast} from '../../../context/ToastContext';
 import Button from '../../Button';
 import Field from '../../Field';
 import FileSourceSheet from '../../files/FileSourceSheet';
-import Attachment from '../Attachment';
+import DraftAttachment from '../DraftAttachment';
 
 const FileInput = ({field, fieldProps, value, onChange, storeFile}) => {
   const showToast = useToast();
@@ -30,7 +30,7 @@ const FileInput = ({field, fieldProps, value, onChange, storeFile}) => {
     <>
       <Field {...fieldProps}>
         {value ? (
-          <Attachment attachment={value} onRemove={() => onChange(null)} />
+          <DraftAttachment attachment={value} onRemove={() => onChange(null)} />
         ) : (
           <Button
             variant="secondary"

@@ -1,0 +1,34 @@
+export const SERVER_DRAFTS_QUERY_KEY = ['submissions', 'drafts'];
+export const SENT_SUBMISSIONS_QUERY_KEY = ['submissions', 'sent'];
+
+export const getSubmissionQueryKey = id => ['submissions', 'detail', id];
+
+const omitSubmission = (list, submissionId) => ({
+  ...list,
+  items: list.items.filter(({id}) => id !== submissionId),
+});
+
+export const removeServerDraft = (queryClient, submissionId) =>
+  queryClient.setQueryData(
+    SERVER_DRAFTS_QUERY_KEY,
+    list => list && omitSubmission(list, submissionId),
+  );
+
+/**
+ * Moves `submission` to the top of the sent list without waiting for a refetch,
+ * which the connection may not last for.
+ */
+export const storeSentSubmission = (queryClient, submission) => {
+  removeServerDraft(queryClient, submission.id);
+  queryClient.setQueryData(getSubmissionQueryKey(submission.id), submission);
+  queryClient.setQueryData(
+    SENT_SUBMISSIONS_QUERY_KEY,
+    (data = {pages: [{items: [], nextCursor: null}], pageParams: [null]}) => {
+      const [firstPage, ...laterPages] = data.pages.map(page =>
+        omitSubmission(page, submission.id),
+      );
+      const items = [submission, ...firstPage.items];
+      return {...data, pages: [{...firstPage, items}, ...laterPages]};
+    },
+  );
+};

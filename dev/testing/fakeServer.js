@@ -73,6 +73,8 @@ export const createFakeServer = (handlers = {}) => {
     'GET /devices/pushes': {items: []},
     'GET /notifications': {items: [], nextCursor: null, unreadCount: 0},
     'GET /feed': {pinnedItems: [], items: [], nextCursor: null},
+    'GET /forms': {items: [], nextCursor: null},
+    'GET /submissions': {items: [], nextCursor: null},
     'GET /me': getSessionUser,
     'PATCH /me': request =>
       Object.assign(getSessionUser(request), request.body),

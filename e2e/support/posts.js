@@ -10,7 +10,7 @@ export const publishItem = (admin, overrides) =>
 
 export const createGroup = (admin, name) => admin.post('/admin/groups', {name});
 
-const chooseFile = async (page, buttonName, file) => {
+export const chooseFile = async (page, buttonName, file) => {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     page.getByRole('button', {name: buttonName}).click(),

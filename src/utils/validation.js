@@ -5,6 +5,12 @@ export const requireText = message => ({
   validate: {hasText: value => Boolean(value?.trim()) || message},
 });
 
+/** Returns a message if text has more than maxLength code points. */
+export const getLengthError = (text, maxLength) =>
+  countCodePoints(text ?? '') > maxLength
+    ? `Use ${formatNumber(maxLength)} characters or fewer`
+    : undefined;
+
 /** Adds a limit in code points; react-hook-form's maxLength counts UTF-16 units. */
 export const addMaxLengthRule = (rules, maxLength) => {
   if (!maxLength) {
@@ -18,9 +24,7 @@ export const addMaxLengthRule = (rules, maxLength) => {
     ...rules,
     validate: {
       ...validators,
-      maxLength: value =>
-        countCodePoints(value ?? '') <= maxLength ||
-        `Use ${formatNumber(maxLength)} characters or fewer`,
+      maxLength: value => getLengthError(value, maxLength),
     },
   };
 };

@@ -12,6 +12,7 @@ import {hasDisplayableData} from '../../utils/queries';
 import AddToCalendarButton from './AddToCalendarButton';
 import ItemContent from './ItemContent';
 import LikeButton from './LikeButton';
+import LinkedForm from './LinkedForm';
 
 const ItemDetailScreen = ({route}) => {
   const {itemId} = route.params;
@@ -40,6 +41,7 @@ const ItemDetailScreen = ({route}) => {
             <ItemContent item={item}>
               <QueueStatus type={LIKE_OPERATION} recordId={itemId} />
             </ItemContent>
+            {item.formId && <LinkedForm formId={item.formId} />}
           </ScreenScrollView>
         )}
       </QueryView>

@@ -6,6 +6,7 @@ import FormAudiencePicker from '../../components/FormAudiencePicker';
 import LocalDraftNotice from '../../components/LocalDraftNotice';
 import Screen from '../../components/Screen';
 import UnsavedChangesGuard from '../../components/UnsavedChangesGuard';
+import LinkedFormField from '../formAdmin/LinkedFormField';
 import AlertConfirmation from './AlertConfirmation';
 import ContentFields from './ContentFields';
 import DeliveryFields from './DeliveryFields';
@@ -88,6 +89,7 @@ const PostEditor = ({item, isEmergency, onReset}) => {
       />
       {category === 'event' && <EventFields control={control} />}
       {category === 'job' && <JobFields control={control} />}
+      <LinkedFormField control={control} />
       <FormAudiencePicker control={control} />
       <DeliveryFields form={form} item={item} />
       <AlertConfirmation

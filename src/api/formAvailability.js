@@ -1,0 +1,3 @@
+/** @returns {Promise<import('./schema').components['schemas']['FormAvailability']>} */
+export const getFormAvailability = async (client, formId) =>
+  (await client.get(`/forms/${formId}/availability`)).data;

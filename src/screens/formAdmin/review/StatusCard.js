@@ -1,0 +1,50 @@
+import {getErrorMessage} from '../../../api/errorMessages';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import ButtonRow from '../../../components/ButtonRow';
+import Card from '../../../components/Card';
+import SubmissionStatusBadge from '../../../components/forms/SubmissionStatusBadge';
+import {useToast} from '../../../context/ToastContext';
+import {useReviewSubmission} from '../../../hooks/useAdminSubmissions';
+import {formatDayAndTime} from '../../../utils/dates';
+
+/** Shows where a submission stands, with the actions that do not decide it. */
+const StatusCard = ({submission, onComment}) => {
+  const showToast = useToast();
+  const review = useReviewSubmission(submission);
+
+  const handleMarkInReview = () =>
+    review.mutate(
+      {status: 'in_review'},
+      {
+        onSuccess: () => showToast('Marked as in review'),
+        onError: error => showToast(getErrorMessage(error), {tone: 'danger'}),
+      },
+    );
+
+  return (
+    <Card>
+      <SubmissionStatusBadge status={submission.status} />
+      <AppText role="heading" aria-level={2} variant="cardTitle">
+        {submission.form.title}
+      </AppText>
+      <AppText variant="secondary">
+        {submission.revisions.length > 1 ? 'Sent again' : 'Sent'}{' '}
+        {formatDayAndTime(submission.submittedAt)}
+      </AppText>
+      <ButtonRow>
+        {submission.status === 'submitted' && (
+          <Button
+            variant="secondary"
+            label="Mark in review"
+            isLoading={review.isPending}
+            onPress={handleMarkInReview}
+          />
+        )}
+        <Button variant="secondary" label="Add comment" onPress={onComment} />
+      </ButtonRow>
+    </Card>
+  );
+};
+
+export default StatusCard;

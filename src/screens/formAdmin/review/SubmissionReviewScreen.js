@@ -1,0 +1,32 @@
+import QueryFallback from '../../../components/QueryFallback';
+import Screen from '../../../components/Screen';
+import Skeleton from '../../../components/Skeleton';
+import {useSubmissionForReview} from '../../../hooks/useAdminSubmissions';
+import {hasDisplayableData} from '../../../utils/queries';
+import SubmissionReview from './SubmissionReview';
+
+const SubmissionReviewScreen = ({route}) => {
+  const {submissionId, queueFilter} = route.params;
+  const query = useSubmissionForReview(submissionId);
+
+  if (!hasDisplayableData(query)) {
+    return (
+      <Screen title="Submission" isScrollable>
+        <QueryFallback
+          query={query}
+          subject="submission"
+          skeleton={<Skeleton variant="rows" />}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <SubmissionReview
+      key={submissionId}
+      query={query}
+      queueFilter={queueFilter}
+    />
+  );
+};
+
+export default SubmissionReviewScreen;

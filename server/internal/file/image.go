@@ -25,7 +25,8 @@ const (
 	// decodePixelBudget bounds the pixels being decoded at one time, and so the
 	// memory. An image above the budget is decoded alone.
 	decodePixelBudget = 25_000_000
-	storedJPEGQuality = 85
+	// storedJPEGQuality equals the app's, so that its photos do not grow.
+	storedJPEGQuality = 80
 )
 
 type encodedImage struct {
@@ -95,6 +96,8 @@ func limitPixelCount(source image.Image) image.Image {
 	if scale >= 1 {
 		return source
 	}
+	// Collects the decoder's buffers, up to 600 MB for a progressive JPEG.
+	runtime.GC()
 	return imaging.Resize(source, int(width*scale), int(height*scale), imaging.Linear)
 }
 

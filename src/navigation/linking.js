@@ -46,5 +46,5 @@ export const isSameRoute = (target, currentRoute) =>
  */
 export const createLinkAction = target =>
   isTabRoute(target)
-    ? StackActions.popTo('Tabs', {screen: target.name})
+    ? StackActions.popTo('Tabs', {screen: target.name, params: target.params})
     : StackActions.push(target.name, target.params);

@@ -27,3 +27,10 @@ export const addPhoto = async (page, file) => {
 /** Attaches a file to the post that is open in Compose. */
 export const attachFile = (page, file) =>
   chooseFile(page, 'Attach a file', file);
+
+/** `localTime` has the form YYYY-MM-DDTHH:mm. */
+export const pickDateTime = async (page, label, localTime) => {
+  await page.getByRole('button', {name: label, exact: true}).click();
+  await page.getByLabel(`${label} picker`).fill(localTime);
+  await page.getByRole('button', {name: 'Confirm'}).click();
+};

@@ -24,9 +24,11 @@ type Table struct {
 
 // BuildVisibleCondition returns the SQL condition for the rows of t that viewer may see.
 func (t Table) BuildVisibleCondition(viewer Viewer) clause.Expr {
+	// OFFSET 0 keeps EXISTS an index lookup per row. Without it, PostgreSQL may first hash every
+	// row of the viewer's groups, even to fill one page.
 	condition := fmt.Sprintf(
 		"(%[1]s.audience IN ? OR (%[1]s.audience = 'groups' AND EXISTS "+
-			"(SELECT FROM %[2]s WHERE %[2]s.%[3]s = %[1]s.id AND %[2]s.group_id = ANY(?))))",
+			"(SELECT FROM %[2]s WHERE %[2]s.%[3]s = %[1]s.id AND %[2]s.group_id = ANY(?) OFFSET 0)))",
 		t.Name, t.GroupTable, t.ForeignKey)
 	return gorm.Expr(condition, viewer.Audiences, viewer.GroupIDs)
 }

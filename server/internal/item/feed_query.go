@@ -1,6 +1,7 @@
 package item
 
 import (
+	"strconv"
 	"time"
 
 	"gorm.io/gorm"
@@ -15,18 +16,21 @@ import (
 // feedSQL returns the pinned items and one page of the others. Filtering all items by visibility
 // would scan the whole table for a reader who sees few of them. Instead, it reads at most one page
 // from the index range of each of the reader's audiences and groups, and merges those.
+//
+// Planning takes twice as long as execution. The arrays are in subqueries, and the limit is a
+// literal, so that no argument changes the estimated cost and PostgreSQL reuses one generic plan.
 const feedSQL = `
 	WITH pinned AS (
 		SELECT id FROM items WHERE is_emergency AND expires_at > @now AND @isVisible
 	), page AS (
-		SELECT newest.* FROM unnest(CAST(@audiences AS text[])) AS reader (audience), LATERAL (
+		SELECT newest.* FROM unnest((SELECT CAST(@audiences AS text[]))) AS reader (audience), LATERAL (
 			SELECT publish_at, id FROM items
 			WHERE audience = reader.audience AND status = 'published' AND @isInCategory
 				AND (publish_at, id) < (@publishAt, @id) AND id NOT IN (SELECT id FROM pinned)
 			ORDER BY publish_at DESC, id DESC LIMIT @limit
 		) AS newest
 		UNION
-		SELECT newest.* FROM unnest(CAST(@groupIDs AS uuid[])) AS reader (group_id), LATERAL (
+		SELECT newest.* FROM unnest((SELECT CAST(@groupIDs AS uuid[]))) AS reader (group_id), LATERAL (
 			SELECT publish_at, item_id FROM item_groups
 			WHERE group_id = reader.group_id AND status = 'published' AND @isInCategory
 				AND (publish_at, item_id) < (@publishAt, @id) AND item_id NOT IN (SELECT id FROM pinned)
@@ -60,7 +64,7 @@ func buildFeedQuery(
 		"isInCategory": isInCategory,
 		"publishAt":    upperBound.Key,
 		"id":           upperBound.ID,
-		"limit":        paging.PageSize + 1,
+		"limit":        gorm.Expr(strconv.Itoa(paging.PageSize + 1)),
 		"liked":        gorm.Expr(likedColumn, actor.ID),
 	}}}
 }

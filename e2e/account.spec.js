@@ -81,6 +81,16 @@ test('too many code requests show the wait time', async ({server, openApp}) => {
   await expect(page.getByText(/Try again in \d+:\d\d/)).toBeVisible();
 });
 
+test('a request that exceeds the timeout marks the app offline', async ({
+  openApp,
+}) => {
+  const page = await openApp({route: '/more', network: 'pending'});
+
+  await expect(page.getByText('Offline', {exact: true}).last()).toBeVisible({
+    timeout: 45_000,
+  });
+});
+
 test('a sign-out made offline is revoked after reconnecting', async ({
   admin,
   openApp,

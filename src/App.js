@@ -1,6 +1,7 @@
 import AppProviders from './AppProviders';
 import RootNavigator from './navigation/RootNavigator';
 import routes from './navigation/routes';
+import SignOutToast from './screens/account/SignOutToast';
 import FormsPrefetcher from './screens/forms/FormsPrefetcher';
 import PushReceiver from './screens/inbox/PushReceiver';
 
@@ -9,6 +10,7 @@ const App = ({services}) => (
     <RootNavigator routes={routes}>
       <FormsPrefetcher />
       <PushReceiver />
+      <SignOutToast />
     </RootNavigator>
   </AppProviders>
 );

@@ -41,6 +41,15 @@ test('an expired session is explained on the sign-in screen', async () => {
   expect(await screen.findByText('You were signed out')).toBeOnTheScreen();
 });
 
+test('a sign-out is confirmed', async () => {
+  await renderApp({user: mary, route: '/settings'});
+
+  await pressButton('Sign out');
+  await confirmDialog('Sign out');
+
+  expect(await screen.findByText('You’re signed out')).toBeOnTheScreen();
+});
+
 describe('links', () => {
   test('a cold start opens the link above the tabs', async () => {
     await renderApp({route: '/settings'});

@@ -17,7 +17,7 @@ const POST_TITLE = 'Winter wellness gathering and flu clinic at the hall';
 const createSignInScene = (name, prepareScene, expectedText) => ({
   name,
   open: async ({server, openApp}) => {
-    const page = await openApp({isFirstLaunch: true});
+    const page = await openApp({route: '/sign-in'});
     await page.getByRole('button', {name: /Call 250/}).waitFor();
     await prepareScene?.(page, server);
     await page.getByText(expectedText).first().waitFor();

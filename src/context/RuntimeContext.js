@@ -12,11 +12,11 @@ import {useServices} from './ServicesContext';
 
 const RuntimeContext = createContext(null);
 
-const RuntimeScope = ({hasSessionExpired, onSessionEnded, children}) => {
+const RuntimeScope = ({sessionEndReason, onSessionEnded, children}) => {
   const services = useServices();
   const [runtime] = useState(() => ({
     ...createRuntime({services, onSessionEnded}),
-    hasSessionExpired,
+    sessionEndReason,
   }));
   const [isStarted, setIsStarted] = useState(false);
   const [startError, setStartError] = useState(null);
@@ -60,13 +60,14 @@ export const RuntimeProvider = ({children}) => {
   return (
     <RuntimeScope
       key={sessionEnd.count}
-      hasSessionExpired={sessionEnd.reason === 'expired'}
+      sessionEndReason={sessionEnd.reason}
       onSessionEnded={handleSessionEnded}>
       {children}
     </RuntimeScope>
   );
 };
 
+/** Returns the runtime, with the `sessionEndReason` of the one it replaced. */
 export const useRuntime = () => useContext(RuntimeContext);
 
 export const useApiClient = () => useRuntime().apiClient;

@@ -22,7 +22,7 @@ const Stack = createStackNavigator();
 // The tabs are always at the bottom of the stack, so every screen can go back,
 // and the feed loads behind the welcome screen.
 const useInitialState = () => {
-  const {hasSessionExpired} = useRuntime();
+  const hasSessionExpired = useRuntime().sessionEndReason === 'expired';
   const {hasSeenWelcome} = usePreferences();
   const {isSignedIn} = useSession();
   const opensSignIn = !isSignedIn && (hasSessionExpired || !hasSeenWelcome);

@@ -12,8 +12,9 @@ const SettingsScreen = () => {
 
   return (
     <Screen title="Settings" isScrollable>
-      {isSignedIn ? <ProfileSection user={user} /> : <AccountCard />}
+      {/* First, so that the text size buttons do not move as the text grows. */}
       <DisplaySection />
+      {isSignedIn ? <ProfileSection user={user} /> : <AccountCard />}
       <NotificationSettings />
       <AboutSection />
       {isSignedIn && <SignOutButton />}

@@ -11,7 +11,7 @@ import StepHeading from './StepHeading';
 import {useSignInForm} from './useSignInForm';
 
 const EmailStep = ({initialEmail, reason, onCodeSent, onSkip}) => {
-  const {hasSessionExpired} = useRuntime();
+  const hasSessionExpired = useRuntime().sessionEndReason === 'expired';
   const requestCode = useRequestSignInCode();
   const {control, submitForm, isSubmitting, error, waitSeconds} = useSignInForm(
     {

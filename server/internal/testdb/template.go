@@ -6,8 +6,8 @@ import (
 	"encoding/hex"
 	"errors"
 	"os"
+	"os/exec"
 	"path/filepath"
-	"runtime"
 	"sync"
 	"time"
 
@@ -86,8 +86,11 @@ func buildDatabaseName(createdAt time.Time, suffix string) string {
 }
 
 func hashMigrations() (string, error) {
-	_, sourcePath, _, _ := runtime.Caller(0)
-	migrationDirectory := filepath.Join(filepath.Dir(sourcePath), "..", "migration")
+	moduleFilePath, err := exec.Command("go", "env", "GOMOD").Output()
+	if err != nil {
+		return "", err
+	}
+	migrationDirectory := filepath.Join(filepath.Dir(string(moduleFilePath)), "internal", "migration")
 	entries, err := os.ReadDir(migrationDirectory)
 	if err != nil {
 		return "", err

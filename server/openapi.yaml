@@ -1026,6 +1026,143 @@ paths:
               schema: {$ref: '#/components/schemas/Submission'}
         default: {$ref: '#/components/responses/Error'}
 
+  /admin/users:
+    get:
+      operationId: listUsers
+      summary: List accounts by name
+      description: Each word of query must occur in the name or the email address.
+      tags: [Users]
+      parameters:
+        - name: role
+          in: query
+          schema: {$ref: '#/components/schemas/Role'}
+        - name: groupId
+          in: query
+          schema: {type: string, format: uuid}
+        - name: status
+          in: query
+          schema: {$ref: '#/components/schemas/UserStatus'}
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of accounts.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: {$ref: '#/components/schemas/User'}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createUser
+      summary: Add an approved member, who can then sign in with that address
+      description: 'Error code: email_taken.'
+      tags: [Users]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UserInput'}
+      responses:
+        '201':
+          description: The new account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/users/{id}:
+    get:
+      operationId: getUser
+      summary: Get an account
+      tags: [Users]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: The account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateUser
+      summary: Change an account's role, groups, approval, suspension or contact details
+      description: >-
+        An omitted field keeps its value. A role or a group also approves the
+        account. Error codes: user_not_found and last_admin.
+      tags: [Users]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UserChanges'}
+      responses:
+        '200':
+          description: The updated account.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/users/{id}/sessions:
+    delete:
+      operationId: revokeUserSessions
+      summary: Sign an account out on all its devices
+      tags: [Users]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '204':
+          description: The account's tokens are revoked and its connections are closed.
+        default: {$ref: '#/components/responses/Error'}
+  /admin/groups/{id}/members:
+    post:
+      operationId: addGroupMembers
+      summary: Add accounts to a group, which also approves them
+      description: 'Their other groups are kept. Error codes: group_not_found and user_not_found.'
+      tags: [Users]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [userIds]
+              properties:
+                userIds:
+                  type: array
+                  minItems: 1
+                  maxItems: 200
+                  items: {type: string, format: uuid}
+      responses:
+        '204':
+          description: Every account is a member of the group.
+        default: {$ref: '#/components/responses/Error'}
+  /admin/groups/{id}/members/{userId}:
+    delete:
+      operationId: removeGroupMember
+      summary: Remove an account from a group
+      tags: [Users]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: userId
+          in: path
+          required: true
+          schema: {type: string, format: uuid}
+      responses:
+        '204':
+          description: The account is not a member of the group.
+        default: {$ref: '#/components/responses/Error'}
 components:
   securitySchemes:
     bearerAuth:
@@ -1820,3 +1957,38 @@ components:
         referenceNumber: {type: integer, format: int64}
         revisionNumber: {type: integer}
         submittedAt: {type: string, format: date-time}
+    UserStatus:
+      type: string
+      description: >-
+        active matches every account that is not suspended, and pending those
+        among them that await approval.
+      enum: [active, pending, suspended]
+    UserGroupIds:
+      type: array
+      maxItems: 200
+      items: {type: string, format: uuid}
+    UserInput:
+      type: object
+      required: [email]
+      properties:
+        email: {type: string, maxLength: 320}
+        displayName: {type: string, maxLength: 100}
+        phone: {type: string, maxLength: 40}
+        groupIds: {$ref: '#/components/schemas/UserGroupIds'}
+    UserChanges:
+      type: object
+      properties:
+        role: {$ref: '#/components/schemas/Role'}
+        groupIds: {$ref: '#/components/schemas/UserGroupIds'}
+        isApproved:
+          type: boolean
+          enum: [true]
+          description: An approval cannot be withdrawn. Suspend the account instead.
+        isSuspended:
+          type: boolean
+          description: Suspension revokes the account's sessions and prevents sign-in.
+        displayName: {type: string, maxLength: 100}
+        phone:
+          type: string
+          maxLength: 40
+          description: An empty string removes the number.

@@ -48,6 +48,8 @@ func createUserTables(tx *gorm.DB) error {
 		`CREATE INDEX idx_users_search ON users USING gin (search_text gin_trgm_ops)`,
 		`CREATE INDEX idx_users_order ON users (search_text, id)`,
 		`CREATE INDEX idx_users_admins ON users (id) WHERE role = 'admin'`,
+		`CREATE INDEX idx_users_unapproved ON users (search_text, id) WHERE approved_at IS NULL`,
+		`CREATE INDEX idx_users_suspended ON users (search_text, id) WHERE suspended_at IS NOT NULL`,
 		`CREATE INDEX idx_users_deletion_requests ON users (deletion_requested_at, id)
 			WHERE deletion_requested_at IS NOT NULL`,
 		`CREATE UNIQUE INDEX idx_groups_name ON groups (lower(name))`,

@@ -46,6 +46,9 @@ const (
 	KindDeletionRequested   Kind = "deletion_requested"
 	KindMembershipRequested Kind = "membership_requested"
 	KindMembershipApproved  Kind = "membership_approved"
+	KindGroupsChanged       Kind = "groups_changed"
+	KindAdminGranted        Kind = "admin_granted"
+	KindAdminRevoked        Kind = "admin_revoked"
 )
 
 // TopicKinds lists the kinds that a device can switch off.
@@ -85,6 +88,9 @@ var headlines = map[Kind]string{
 	KindDeletionRequested:   "Data deletion requested",
 	KindMembershipRequested: "Someone is waiting for approval",
 	KindMembershipApproved:  "Your account was approved",
+	KindGroupsChanged:       "Your groups were changed",
+	KindAdminGranted:        "You are now an admin",
+	KindAdminRevoked:        "You are no longer an admin",
 }
 
 // GetItemKind returns the Kind that announces an item of the given category.

@@ -29,6 +29,9 @@ const ICONS_BY_KIND = {
   deletion_requested: {icon: 'account-remove', tone: 'danger'},
   membership_requested: {icon: 'account-clock', tone: 'warning'},
   membership_approved: {icon: 'account-check', tone: 'success'},
+  groups_changed: {icon: 'account-group', tone: 'success'},
+  admin_granted: {icon: 'shield-account', tone: 'purple'},
+  admin_revoked: {icon: 'shield-off-outline', tone: 'neutral'},
 };
 
 // An installed app can be older than the server that it talks to.

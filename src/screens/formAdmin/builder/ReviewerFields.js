@@ -1,9 +1,10 @@
 import {useController} from 'react-hook-form';
-import AppText from '../../../components/AppText';
 import Field from '../../../components/Field';
 import Notice from '../../../components/Notice';
 import OptionGroup from '../../../components/OptionGroup';
+import PeoplePicker from '../../../components/people/PeoplePicker';
 import {useSession} from '../../../hooks/useSession';
+import {getPersonName} from '../../../utils/people';
 
 const LABEL = 'Who reviews this form';
 
@@ -54,9 +55,7 @@ const ReviewerFields = ({control, savedForm}) => {
   };
 
   if (savedForm && !savedForm.canChangeReviewers) {
-    const names = savedForm.reviewers.map(
-      reviewer => reviewer.displayName || reviewer.email,
-    );
+    const names = savedForm.reviewers.map(getPersonName);
     return (
       <Field label={LABEL}>
         <Notice
@@ -78,13 +77,13 @@ const ReviewerFields = ({control, savedForm}) => {
         error={policy.fieldState.error?.message}
       />
       {isRestricted && (
-        <Field label="Reviewers" error={fieldState.error?.message}>
-          <AppText>
-            {reviewers
-              .map(reviewer => reviewer.displayName || reviewer.email)
-              .join(', ')}
-          </AppText>
-        </Field>
+        <PeoplePicker
+          label="Reviewers"
+          role="admin"
+          value={reviewers}
+          onChange={field.onChange}
+          error={fieldState.error?.message}
+        />
       )}
       {isRestricted && !reviewers.some(reviewer => reviewer.id === user.id) && (
         <Notice

@@ -1,0 +1,161 @@
+package document_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"riverpost/server/internal/apitest"
+	"riverpost/server/internal/audit"
+	"riverpost/server/internal/document"
+	"riverpost/server/internal/document/documenttest"
+	"riverpost/server/internal/file/filetest"
+	"riverpost/server/internal/notification"
+	"riverpost/server/internal/openapi"
+	"riverpost/server/internal/testdb"
+)
+
+func (f *fixture) suspendUser(client *apitest.Client) {
+	f.executeSQL("UPDATE users SET suspended_at = now() WHERE id = ?", client.User.ID)
+}
+
+// countSendStatements sends a document to a new group of recipientCount people.
+func (f *fixture) countSendStatements(recipientCount int) (statementCount int) {
+	group := f.CreateGroup(uuid.NewString())
+	f.executeSQL(`WITH created AS (
+			INSERT INTO users (id, email, display_name, role, search_text, created_at)
+			SELECT gen_random_uuid(), gen_random_uuid() || '@example.org', '', 'member', '', now()
+			FROM generate_series(1, ?::int) RETURNING id)
+		INSERT INTO user_groups (user_id, group_id) SELECT id, ?::uuid FROM created`, recipientCount, group.ID)
+
+	// A separate pool keeps the statements of the outbox workers out of the count.
+	service := *f.App.Documents
+	service.DB = testdb.Open(f.t, f.App.Config.DatabaseURL, f.Clock)
+	callbacks, countStatement := service.DB.Session(f.t.Context()).Callback(), func(*gorm.DB) { statementCount++ }
+	for _, register := range []func(string, func(*gorm.DB)) error{
+		callbacks.Create().Register, callbacks.Query().Register, callbacks.Update().Register,
+		callbacks.Row().Register, callbacks.Raw().Register,
+	} {
+		require.NoError(f.t, register("count_statement", countStatement))
+	}
+
+	sent, err := service.Send(f.t.Context(), f.admin.User, document.SendInput{
+		Title: "Election code", AttachmentID: f.sent.Attachment.ID, Recipients: document.RecipientSelection{GroupIDs: []uuid.UUID{group.ID}},
+	})
+	require.NoError(f.t, err)
+	require.EqualValues(f.t, recipientCount, sent.RecipientCount)
+	return statementCount
+}
+
+func TestRecipientGetsAPendingRequest(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	request := apitest.Decode[openapi.DocumentRequest](f.member.Get(f.requestPath), http.StatusOK)
+
+	assert.Equal(t, openapi.DocumentRequestStatePending, request.State)
+	assert.Equal(t, "Travel consent", request.Title)
+	assert.Equal(t, "Consent.pdf", request.Attachment.FileName)
+	assert.Equal(t, "2027-01-15", request.DueAt.String())
+}
+
+func TestPersonInTwoChosenGroupsGetsOneRequest(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	elders, staff := f.CreateGroup("Elders"), f.CreateGroup("Staff")
+	recipient := f.SignInMember(elders, staff)
+
+	sent := documenttest.Send(f.admin, documenttest.ChooseRecipients(recipient), apitest.Object{"groupIds": []uuid.UUID{elders.ID, staff.ID}})
+
+	assert.EqualValues(t, 1, sent.RecipientCount)
+	assert.Len(t, documenttest.ListRequests(recipient, ""), 1)
+	assert.Len(t, f.GetInbox(recipient).Items, 1)
+}
+
+func TestSuspendedGroupMemberGetsNoRequest(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	elders := f.CreateGroup("Elders")
+	f.SignInMember(elders)
+	f.suspendUser(f.SignInMember(elders))
+
+	sent := documenttest.Send(f.admin, apitest.Object{"groupIds": []uuid.UUID{elders.ID}})
+
+	assert.EqualValues(t, 1, sent.RecipientCount)
+}
+
+func TestStatementCountDoesNotDependOnTheRecipientCount(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	expectedCount := f.countSendStatements(2)
+
+	assert.Positive(t, expectedCount)
+	assert.Equal(t, expectedCount, f.countSendStatements(6000))
+}
+
+func TestInvalidDocumentIsRefused(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.suspendUser(f.otherMember)
+	image := apitest.Decode[openapi.File](f.admin.Upload("/files", "Scan.png", filetest.CreatePNG(t, 8, 8)), http.StatusCreated)
+	cases := []struct {
+		overrides                   apitest.Object
+		expectedField, expectedCode string
+	}{
+		{apitest.Object{"title": "   "}, "title", "required"},
+		{apitest.Object{"dueAt": "2027-02-30"}, "dueAt", "invalid"},
+		{apitest.Object{"attachmentId": image.ID}, "attachmentId", "unsupported_file_type"},
+		{apitest.Object{"attachmentId": documenttest.UploadPDF(f.member).ID}, "attachmentId", "invalid_file"},
+		{apitest.Object{"userIds": []uuid.UUID{}, "groupIds": []uuid.UUID{f.CreateGroup("Empty").ID}}, "userIds", "no_recipients"},
+		{documenttest.ChooseRecipients(f.member, f.otherMember), "userIds", "invalid_recipient"},
+		{apitest.Object{"groupIds": []uuid.UUID{uuid.New()}}, "groupIds", "invalid_recipient"},
+	}
+
+	for _, testCase := range cases {
+		response := documenttest.PostDocument(f.admin, documenttest.ChooseRecipients(f.member), testCase.overrides)
+		response.RequireFieldError(testCase.expectedField, testCase.expectedCode)
+	}
+
+	assert.Equal(t, []string{"Travel consent"}, f.listSentTitles(""))
+}
+
+func TestRecipientIsNotified(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	entries := f.GetInbox(f.member).Items
+
+	require.Len(t, entries, 1)
+	assert.EqualValues(t, notification.KindDocumentRequested, entries[0].Kind)
+	assert.Equal(t, "Travel consent", entries[0].Body)
+	assert.Equal(t, "/documents/"+f.sent.ID.String(), entries[0].Route)
+}
+
+func TestPushOmitsTheTitle(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	recipient := f.SignInMember()
+	token := f.RegisterDevice(recipient)
+
+	documenttest.Send(f.admin, documenttest.ChooseRecipients(recipient))
+
+	pushes := f.ListPushes(token)
+	require.Len(t, pushes, 1)
+	assert.NotContains(t, pushes[0].Title+pushes[0].Body, "Travel")
+}
+
+func TestSendingIsAudited(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	events := f.listAuditEvents(document.ActionSent)
+
+	require.Len(t, events, 1)
+	assert.Equal(t, &f.sent.ID, events[0].TargetID)
+	assert.Equal(t, audit.Details{"recipientCount": 2.0}, events[0].Details)
+}

@@ -78,7 +78,7 @@ func TestSimultaneousFirstSavesKeepBothCopies(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, nil)
 
-	runConcurrently(
+	apitest.RunConcurrently(
 		func() *apitest.Response { return f.sendDraft(withNotes("From the phone"), withDevice("phone", 0)) },
 		func() *apitest.Response { return f.sendDraft(withNotes("From the tablet"), withDevice("tablet", 0)) },
 	)

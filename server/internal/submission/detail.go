@@ -11,6 +11,7 @@ import (
 	"riverpost/server/internal/file"
 	"riverpost/server/internal/form"
 	"riverpost/server/internal/signature"
+	"riverpost/server/internal/user"
 )
 
 // Detail is a Submission with everything that is needed to display it.
@@ -78,7 +79,7 @@ func (s *Service) loadRevisions(ctx context.Context, submissionIDs database.UUID
 
 func (s *Service) loadEvents(ctx context.Context, submissionIDs database.UUIDArray) (map[uuid.UUID][]Event, error) {
 	var events []Event
-	err := s.DB.Session(ctx).Select("submission_events.*, "+userNameColumn+" AS author_name").
+	err := s.DB.Session(ctx).Select("submission_events.*, "+user.NameColumn+" AS author_name").
 		Joins("LEFT JOIN users ON users.id = submission_events.author_id").
 		Order("submission_events.id").Find(&events, "submission_id = ANY(?)", submissionIDs).Error
 	if err != nil {

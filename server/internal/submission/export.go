@@ -17,7 +17,7 @@ import (
 )
 
 const exportColumns = "submissions.reference_number, submissions.status, submissions.submitted_at, " +
-	"submissions.admin_comment, " + userNameColumn + ` AS user_name, users.email, submissions.form_id,
+	"submissions.admin_comment, " + user.NameColumn + ` AS user_name, users.email, submissions.form_id,
 	submission_revisions.form_version, submission_revisions.answers, submission_revisions.signature,
 	(SELECT jsonb_object_agg(files.id, files.file_name)
 		FROM submission_files JOIN files ON files.id = submission_files.file_id

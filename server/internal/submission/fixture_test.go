@@ -3,7 +3,6 @@ package submission_test
 import (
 	"maps"
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -64,17 +63,6 @@ func decodeSubmission(response *apitest.Response) openapi.Submission {
 func listForReview(admin *apitest.Client, queryString string) []openapi.SubmissionSummary {
 	response := admin.Get("/admin/submissions?" + queryString)
 	return apitest.Decode[paging.Page[openapi.SubmissionSummary]](response, http.StatusOK).Items
-}
-
-// runConcurrently returns the response statuses of requests.
-func runConcurrently(requests ...func() *apitest.Response) []int {
-	statuses := make([]int, len(requests))
-	var group sync.WaitGroup
-	for index, request := range requests {
-		group.Go(func() { statuses[index] = request().Status })
-	}
-	group.Wait()
-	return statuses
 }
 
 func (f *fixture) buildInput(overrides []apitest.Object) apitest.Object {

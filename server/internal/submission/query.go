@@ -15,12 +15,11 @@ import (
 )
 
 const (
-	userNameColumn = "COALESCE(NULLIF(users.display_name, ''), users.email)"
 	// submittedColumns omits the draft, so a reviewer's query cannot return it.
 	submittedColumns = "submissions.id, submissions.form_id, submissions.user_id, submissions.status, " +
 		"submissions.reference_number, submissions.revision_number, submissions.admin_comment, " +
 		"submissions.submitted_at, submissions.updated_at, forms.is_open AS is_form_open, " +
-		userNameColumn + " AS user_name"
+		user.NameColumn + " AS user_name"
 	ownerColumns = submittedColumns + ", submissions.draft_answers, submissions.draft_form_version, " +
 		"submissions.draft_version, submissions.is_conflict_copy"
 	submittedCondition = "submissions.status <> 'draft'"

@@ -77,7 +77,7 @@ func TestOneOfTwoSimultaneousDecisionsSucceeds(t *testing.T) {
 	t.Parallel()
 	f := newFixtureWithStatus(t, submission.StatusSubmitted)
 
-	statuses := runConcurrently(
+	statuses := apitest.RunConcurrently(
 		func() *apitest.Response { return f.sendStatus(submission.StatusAccepted) },
 		func() *apitest.Response { return f.sendStatus(submission.StatusReturned) },
 	)

@@ -148,7 +148,7 @@ func TestOneOfTwoSimultaneousSubmitsSucceeds(t *testing.T) {
 	f := newFixture(t, nil)
 	sendSubmit := func() *apitest.Response { return f.sendSubmit() }
 
-	statuses := runConcurrently(sendSubmit, sendSubmit)
+	statuses := apitest.RunConcurrently(sendSubmit, sendSubmit)
 
 	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statuses)
 	assert.Len(t, f.getOwn().Revisions, 1)

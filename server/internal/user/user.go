@@ -31,6 +31,9 @@ const Columns = "users.*, " +
 	"ARRAY(SELECT group_id FROM user_groups WHERE user_id = users.id ORDER BY group_id) AS group_ids, " +
 	ApprovalPendingCondition + " AS is_approval_pending"
 
+// NameColumn is the SQL expression for User.GetName.
+const NameColumn = "COALESCE(NULLIF(users.display_name, ''), users.email)"
+
 // ErrNotFound is returned for a user id that does not exist.
 var ErrNotFound = apperror.NotFound("user_not_found", "user does not exist")
 

@@ -66,6 +66,16 @@ func (f *Fixture) GetInbox(client *apitest.Client) openapi.NotificationPage {
 	return apitest.Decode[openapi.NotificationPage](f.NewClient(client.Token).Get("/notifications"), http.StatusOK)
 }
 
+// ListInboxKinds returns the kinds of the entries of GetInbox, newest first.
+func (f *Fixture) ListInboxKinds(client *apitest.Client) []notification.Kind {
+	f.t.Helper()
+	var kinds []notification.Kind
+	for _, entry := range f.GetInbox(client).Items {
+		kinds = append(kinds, notification.Kind(entry.Kind))
+	}
+	return kinds
+}
+
 // RegisterDevice registers a device of client and returns its token. Without topics, it has them all.
 func (f *Fixture) RegisterDevice(client *apitest.Client, topics ...notification.Kind) string {
 	f.t.Helper()

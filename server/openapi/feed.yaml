@@ -117,7 +117,7 @@ components:
     ItemSummary:
       type: object
       description: What a feed card shows.
-      required: [id, category, title, excerpt, imagePaths, isEmergency, publishAt, updatedAt, liked]
+      required: [id, category, title, excerpt, imagePaths, isEmergency, checkInRequested, publishAt, updatedAt, liked]
       properties:
         id: {type: string, format: uuid}
         category: {$ref: '#/components/schemas/ItemCategory'}
@@ -130,6 +130,8 @@ components:
           items: {type: string}
         isEmergency: {type: boolean}
         expiresAt: {type: string, format: date-time}
+        endedAt: {type: string, format: date-time, description: The time of an emergency's all-clear.}
+        checkInRequested: {type: boolean}
         eventStart: {type: string, format: date-time}
         eventEnd: {type: string, format: date-time}
         jobClosesAt: {type: string, format: date}
@@ -138,7 +140,7 @@ components:
         liked: {type: boolean}
     Item:
       type: object
-      required: [id, category, title, excerpt, body, imagePaths, attachmentIds, attachments, audience, isEmergency, checkInRequested, publishAt, updatedAt, liked]
+      required: [id, category, title, excerpt, body, imagePaths, attachmentIds, attachments, audience, isEmergency, updates, checkInRequested, publishAt, updatedAt, liked]
       properties:
         id: {type: string, format: uuid}
         category: {$ref: '#/components/schemas/ItemCategory'}
@@ -157,6 +159,11 @@ components:
         audience: {$ref: '#/components/schemas/Audience'}
         isEmergency: {type: boolean}
         expiresAt: {type: string, format: date-time}
+        endedAt: {type: string, format: date-time, description: The time of an emergency's all-clear.}
+        updates:
+          type: array
+          description: The follow-ups of an emergency, newest first.
+          items: {$ref: '#/components/schemas/EmergencyUpdate'}
         checkInRequested: {type: boolean}
         eventStart: {type: string, format: date-time}
         eventEnd: {type: string, format: date-time}

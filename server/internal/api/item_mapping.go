@@ -47,19 +47,21 @@ func toItemSummaryResponse(summary item.Summary) openapi.ItemSummary {
 		imagePaths = append(imagePaths, file.FormatPath(*summary.CoverImageID))
 	}
 	return openapi.ItemSummary{
-		ID:          summary.ID,
-		Category:    openapi.ItemCategory(summary.Category),
-		Title:       summary.Title,
-		Excerpt:     summary.Excerpt,
-		ImagePaths:  imagePaths,
-		IsEmergency: summary.IsEmergency,
-		ExpiresAt:   summary.ExpiresAt,
-		EventStart:  summary.EventStart,
-		EventEnd:    summary.EventEnd,
-		JobClosesAt: toOptionalDate(summary.JobClosesAt),
-		PublishAt:   summary.PublishAt,
-		UpdatedAt:   summary.UpdatedAt,
-		Liked:       summary.Liked,
+		ID:               summary.ID,
+		Category:         openapi.ItemCategory(summary.Category),
+		Title:            summary.Title,
+		Excerpt:          summary.Excerpt,
+		ImagePaths:       imagePaths,
+		IsEmergency:      summary.IsEmergency,
+		ExpiresAt:        summary.ExpiresAt,
+		EndedAt:          summary.EndedAt,
+		CheckInRequested: summary.CheckInRequested,
+		EventStart:       summary.EventStart,
+		EventEnd:         summary.EventEnd,
+		JobClosesAt:      toOptionalDate(summary.JobClosesAt),
+		PublishAt:        summary.PublishAt,
+		UpdatedAt:        summary.UpdatedAt,
+		Liked:            summary.Liked,
 	}
 }
 
@@ -76,6 +78,8 @@ func toItemResponse(detail item.Detail) openapi.Item {
 		Audience:         openapi.Audience(detail.Audience),
 		IsEmergency:      detail.IsEmergency,
 		ExpiresAt:        detail.ExpiresAt,
+		EndedAt:          detail.EndedAt,
+		Updates:          mapSlice(detail.Updates, toEmergencyUpdateResponse),
 		CheckInRequested: detail.CheckInRequested,
 		EventStart:       detail.EventStart,
 		EventEnd:         detail.EventEnd,

@@ -9,11 +9,12 @@ import (
 )
 
 var (
-	contentResources = []notification.Resource{
+	// ContentResources lists what a reader's device caches of an item.
+	ContentResources = []notification.Resource{
 		notification.ResourceFeed, notification.ResourceItem, notification.ResourceLikes,
 	}
 	// The Inbox lists only the entries of visible items.
-	visibilityResources = append([]notification.Resource{notification.ResourceNotifications}, contentResources...)
+	visibilityResources = append([]notification.Resource{notification.ResourceNotifications}, ContentResources...)
 )
 
 // announceChange records itemChange in the audit log, and tells admins and readers about it.
@@ -36,7 +37,7 @@ func (s *Service) announceToAdmins(ctx context.Context, actor user.User, entry a
 		return err
 	}
 	return s.notifier.Refresh(ctx, notification.ToAdmins(),
-		notification.ResourceAdminItems, notification.ResourceAdminSummary)
+		notification.ResourceAdminItems, notification.ResourceEmergencies, notification.ResourceAdminSummary)
 }
 
 func (s *Service) refreshReaders(ctx context.Context, itemChange change) error {
@@ -45,7 +46,7 @@ func (s *Service) refreshReaders(ctx context.Context, itemChange change) error {
 	}
 	// A notification refreshes its recipients by itself.
 	if itemChange.next.Status == StatusPublished && !itemChange.shouldNotify() {
-		return s.notifier.Refresh(ctx, notification.ToAudience(itemChange.next.GetAudience()), contentResources...)
+		return s.notifier.Refresh(ctx, notification.ToAudience(itemChange.next.GetAudience()), ContentResources...)
 	}
 	return nil
 }
@@ -57,7 +58,7 @@ func (s *Service) notifyAudience(ctx context.Context, publishedItem Item) error 
 		Title:      publishedItem.Title,
 		Route:      publishedItem.GetRoute(),
 		ItemID:     &publishedItem.ID,
-		Resources:  contentResources,
+		Resources:  ContentResources,
 	})
 	if err != nil {
 		return err

@@ -16,7 +16,8 @@ import (
 type Detail struct {
 	Item
 	Liked       bool
-	Attachments []file.File `gorm:"-"`
+	Attachments []file.File       `gorm:"-"`
+	Updates     []EmergencyUpdate `gorm:"-"`
 }
 
 // GetVisibleItem returns the item with itemID, or ErrNotFound if actor cannot see it.
@@ -68,6 +69,9 @@ func (s *Service) findDetails(ctx context.Context, actor user.User, query *gorm.
 	var details []Detail
 	if err := query.Select(Columns+", "+likedColumn, actor.ID).Find(&details).Error; err != nil {
 		return nil, fmt.Errorf("find items: %w", err)
+	}
+	if err := s.loadEmergencyUpdates(ctx, details); err != nil {
+		return nil, err
 	}
 	return details, s.loadAttachments(ctx, details)
 }

@@ -66,6 +66,10 @@ func applyInput(previous Item, input Input, now time.Time) Item {
 	if input.IsEmergency {
 		next.IsEmergency, next.CheckInRequested = true, input.CheckInRequested
 		next.ExpiresAt = resolveExpiresAt(previous, next, input.ExpiresAt)
+		// An edit that sets an expiry after the all-clear reopens the emergency.
+		if previous.EndedAt != nil && next.ExpiresAt != nil && !next.ExpiresAt.After(*previous.EndedAt) {
+			next.EndedAt = previous.EndedAt
+		}
 	}
 	if input.Category == CategoryJob {
 		next.JobClosesAt = input.JobClosesAt

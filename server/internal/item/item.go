@@ -60,7 +60,9 @@ type Item struct {
 	Notify      bool
 	IsEmergency bool
 	// ExpiresAt is set for every emergency that has been published.
-	ExpiresAt        *time.Time
+	ExpiresAt *time.Time
+	// EndedAt is the time of an emergency's all-clear. ExpiresAt is then no later than it.
+	EndedAt          *time.Time
 	CheckInRequested bool
 	EventStart       *time.Time
 	EventEnd         *time.Time

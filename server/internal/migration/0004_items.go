@@ -26,6 +26,7 @@ func createItemTables(tx *gorm.DB) error {
 		Notify           bool      `gorm:"not null"`
 		IsEmergency      bool      `gorm:"not null"`
 		ExpiresAt        *time.Time
+		EndedAt          *time.Time
 		CheckInRequested bool `gorm:"not null"`
 		EventStart       *time.Time
 		EventEnd         *time.Time
@@ -56,7 +57,7 @@ func createItemTables(tx *gorm.DB) error {
 		`CREATE INDEX idx_items_feed ON items (audience, publish_at, id) WHERE status = 'published'`,
 		`CREATE INDEX idx_items_category_feed ON items (audience, category, publish_at, id)
 			WHERE status = 'published'`,
-		`CREATE INDEX idx_items_emergencies ON items (expires_at) WHERE is_emergency AND status = 'published'`,
+		`CREATE INDEX idx_items_emergencies ON items (expires_at, id) WHERE is_emergency AND status = 'published'`,
 		`CREATE INDEX idx_items_search ON items USING gin (search_text gin_trgm_ops)`,
 		`CREATE INDEX idx_likes_order ON likes (user_id, created_at, item_id)`,
 	)

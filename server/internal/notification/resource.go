@@ -23,6 +23,7 @@ const (
 	ResourceAdminDocuments   Resource = "adminDocuments"
 	ResourceAdminUsers       Resource = "adminUsers"
 	ResourceGroups           Resource = "groups"
+	ResourceEmergencies      Resource = "emergencies"
 	ResourceCheckIns         Resource = "checkIns"
 	ResourceAuditEvents      Resource = "auditEvents"
 	ResourceAdminSummary     Resource = "adminSummary"

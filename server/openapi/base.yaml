@@ -11,7 +11,8 @@ info:
     - A JSON body is at most 1 MiB, and a multipart body at most 11 MiB.
 
     Strings are normalized to NFC before validation, and lengths count code points. A string that
-    contains NUL is rejected. An empty query parameter is treated as absent.
+    contains NUL is rejected. An empty query parameter is treated as absent or, with
+    `allowEmptyValue`, as true.
 security:
   - bearerAuth: []
 paths:

@@ -5,6 +5,8 @@ import (
 	"strings"
 	"unicode/utf8"
 
+	"github.com/getkin/kin-openapi/openapi3"
+
 	"riverpost/server/internal/apperror"
 	"riverpost/server/internal/text"
 )
@@ -19,8 +21,9 @@ func normalizeString(value string) (string, error) {
 	return text.Normalize(value), nil
 }
 
-// normalizeQuery parses rawQuery, normalizes its values and drops the empty ones.
-func normalizeQuery(rawQuery string) (url.Values, error) {
+// normalizeQuery parses rawQuery, normalizes its values and drops the empty ones. An empty flag,
+// as in "?dryRun", becomes true.
+func normalizeQuery(rawQuery string, parameters openapi3.Parameters) (url.Values, error) {
 	query, err := url.ParseQuery(rawQuery)
 	if err != nil {
 		return nil, apperror.Invalid("bad_request", "query string is malformed: %v", err)
@@ -34,10 +37,16 @@ func normalizeQuery(rawQuery string) (url.Values, error) {
 			}
 			if normalized != "" {
 				normalizedQuery.Add(name, normalized)
+			} else if isFlag(parameters.GetByInAndName(openapi3.ParameterInQuery, name)) {
+				normalizedQuery.Add(name, "true")
 			}
 		}
 	}
 	return normalizedQuery, nil
+}
+
+func isFlag(parameter *openapi3.Parameter) bool {
+	return parameter != nil && parameter.AllowEmptyValue
 }
 
 // normalizeJSON normalizes every string and object key of a decoded JSON value.

@@ -33,7 +33,7 @@ var (
 // normalized and with its defaults.
 func validateParameters(parameters openapi3.Parameters) fiber.Handler {
 	return func(c *fiber.Ctx) error {
-		query, err := normalizeQuery(string(c.Request().URI().QueryString()))
+		query, err := normalizeQuery(string(c.Request().URI().QueryString()), parameters)
 		if err != nil {
 			return err
 		}

@@ -44,6 +44,7 @@ type Application struct {
 	DocumentServices
 	EmergencyServices
 	PeopleServices
+	RosterServices
 	PrivacyServices
 	AdminHomeServices
 
@@ -88,6 +89,7 @@ func (a *Application) wireAreas() (err error) {
 		a.wireDocuments,
 		a.wireEmergency,
 		a.wirePeople,
+		a.wireRoster,
 		a.wirePrivacy,
 		a.wireAdminHome,
 	}

@@ -11,7 +11,7 @@ const EVENT = {
 
 const pressButton = (page, name) => page.getByRole('button', {name}).click();
 
-test('an event is added to the calendar once, with its start time', async ({
+test('acceptance check 4: an event is added to the calendar once, with its start time', async ({
   server,
   admin,
   openApp,

@@ -14,7 +14,7 @@ import {
 import {createForm, saveDraft} from './support/forms';
 import {setOnline} from './support/phone';
 
-test('a partly filled form is under Drafts with its answers after leaving', async ({
+test('acceptance check 5: a partly filled form is under Drafts with its answers after leaving', async ({
   server,
   admin,
   openApp,

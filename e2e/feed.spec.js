@@ -12,7 +12,7 @@ const getBanner = page => page.getByRole('button', {name: /^EMERGENCY/});
 const listLikedTitles = async account =>
   (await account.get('/likes')).items.map(item => item.title);
 
-test('an emergency is pinned until it expires, then falls into time order', async ({
+test('acceptance check 3: an emergency is pinned until it expires, then falls into time order', async ({
   server,
   admin,
   openApp,
@@ -80,7 +80,7 @@ test('a visitor finds a post by search and reads it', async ({
   await expect(page.getByRole('heading', {name: 'Café cook'})).toBeVisible();
 });
 
-test('the Liked tab lists the newest like first and drops an unliked item', async ({
+test('acceptance check 9: the Liked tab lists the newest like first and drops an unliked item', async ({
   server,
   admin,
   openApp,
@@ -100,7 +100,7 @@ test('the Liked tab lists the newest like first and drops an unliked item', asyn
   await expect.poll(() => listLikedTitles(member)).toEqual(['Youth camp']);
 });
 
-test('an offline like is queued and reaches the server after reconnecting', async ({
+test('acceptance check 12: an offline like is queued and reaches the server after reconnecting', async ({
   server,
   admin,
   openApp,

@@ -25,7 +25,7 @@ const getViewerPhoto = page => page.getByLabel('Photo 1 of 1', {exact: true});
 const getPhotoScale = async page =>
   (await getViewerPhoto(page).boundingBox()).width / page.viewportSize().width;
 
-test('on a PDF attachment, Print opens the print dialog and Share the share sheet', async ({
+test('acceptance check 11: on a PDF attachment, Print opens the print dialog and Share the share sheet', async ({
   admin,
   openApp,
 }) => {

@@ -129,7 +129,7 @@ test('an admin who is not chosen as reviewer sees no submissions', async ({
   expect((await otherAdmin.get('/admin/submissions')).items).toHaveLength(1);
 });
 
-test('a returned submission shows its comment, and is edited and resubmitted', async ({
+test('acceptance check 7: a returned submission shows its comment, and is edited and resubmitted', async ({
   server,
   admin,
   openApp,

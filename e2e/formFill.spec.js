@@ -21,7 +21,7 @@ import {
   updateForm,
 } from './support/forms';
 
-test('a form that requires a signature can be submitted only once it is signed', async ({
+test('acceptance check 6: a form that requires a signature can be submitted only once it is signed', async ({
   server,
   admin,
   openApp,

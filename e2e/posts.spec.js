@@ -38,7 +38,7 @@ const signInGroupMember = async ({server, admin}, groupName) => {
   return member;
 };
 
-test('a post for one group reaches its member and not a member of another group', async ({
+test('acceptance check 2: a post for one group reaches its member and not a member of another group', async ({
   server,
   admin,
   openApp,

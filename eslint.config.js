@@ -78,7 +78,7 @@ module.exports = [
     languageOptions: {globals: {...globals.node, ...globals.browser}},
   },
   {
-    files: ['bench/**', 'dev/scripts/**'],
+    files: ['bench/**', 'dev/scripts/**', 'dev/testing/jestSetup.js'],
     rules: {'no-console': 'off'},
   },
 ];

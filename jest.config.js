@@ -18,6 +18,7 @@ const createPlatformProject = platform => ({
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],
   transformIgnorePatterns: [
     `node_modules/(?!(${UNTRANSPILED_PACKAGE_PREFIXES.join('|')}))`,
   ],

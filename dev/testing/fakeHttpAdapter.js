@@ -34,6 +34,7 @@ const parseRequest = config => ({
   path: config.url,
   query: config.params ?? {},
   headers: config.headers.toJSON(),
+  timeoutMs: config.timeout,
   body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
 });
 

@@ -1,6 +1,10 @@
 import uuid from 'react-native-uuid';
 import {TEST_COMMUNITY} from './accounts';
-import {createFakeHttpAdapter, createHttpError} from './fakeHttpAdapter';
+import {
+  createFakeHttpAdapter,
+  createHttpError,
+  createTimeoutError,
+} from './fakeHttpAdapter';
 
 export {
   createHttpError,
@@ -108,3 +112,9 @@ export const failWith = error => () => {
 
 /** A handler whose response never arrives. */
 export const withholdResponse = () => new Promise(() => {});
+
+/** A handler that fails when the request's timeout has elapsed. Needs fake timers. */
+export const exceedTimeout = ({timeoutMs}) =>
+  new Promise((resolve, reject) =>
+    setTimeout(() => reject(createTimeoutError()), timeoutMs),
+  );

@@ -4,6 +4,7 @@ import {applyLike, LIKES_KEY} from '../api/itemCache';
 import {listLikedItems} from '../api/items';
 import {useToast} from '../context/ToastContext';
 import {LIKE_OPERATION} from '../queue/operations/feedOperations';
+import {usePrefetchItems} from './useItems';
 import {
   useOfflineQueue,
   useQueueEntries,
@@ -15,14 +16,17 @@ import {useSession} from './useSession';
 
 const isPendingEntry = entry => Boolean(entry) && entry.status !== 'failed';
 
+/** Loads the liked items, and keeps their full text available offline. */
 export const useLikesQuery = ({enabled = true} = {}) => {
   const {isSignedIn} = useSession();
-  return usePagedQuery({
+  const query = usePagedQuery({
     queryKey: LIKES_KEY,
     fetchPage: listLikedItems,
     enabled: enabled && isSignedIn,
     meta: {persist: true},
   });
+  usePrefetchItems(query.items);
+  return query;
 };
 
 /** Returns the likes query and its items, with the unsent likes applied. */

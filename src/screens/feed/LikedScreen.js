@@ -1,14 +1,12 @@
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import {useCommunity} from '../../hooks/useCommunity';
-import {usePrefetchItems} from '../../hooks/useItems';
 import {useLikedItems} from '../../hooks/useLikes';
 import ItemList from './ItemList';
 
 const LikedScreen = ({navigation}) => {
   const {data: community} = useCommunity();
   const {query, items} = useLikedItems();
-  usePrefetchItems(query.items);
 
   return (
     <Screen isTab title="Liked" subtitle={community?.name} query={query}>

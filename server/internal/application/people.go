@@ -2,6 +2,7 @@ package application
 
 import (
 	"riverpost/server/internal/api"
+	"riverpost/server/internal/auditquery"
 	"riverpost/server/internal/useradmin"
 )
 
@@ -21,5 +22,6 @@ func (a *Application) wirePeople() error {
 	}
 
 	a.handlers.UserHandler = api.UserHandler{Users: a.Users}
+	a.handlers.AuditHandler = api.AuditHandler{Events: auditquery.NewService(a.DB)}
 	return nil
 }

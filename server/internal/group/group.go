@@ -107,6 +107,9 @@ func (s *Service) applyWrite(
 	ctx context.Context, actor user.User, entry audit.Entry, runStatement func(tx *gorm.DB) *gorm.DB,
 ) error {
 	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := s.refreshMembers(ctx, entry.TargetID); err != nil {
+			return err
+		}
 		switch result := runStatement(s.db.Session(ctx)); {
 		case database.IsUniqueViolation(result.Error):
 			return ErrNameTaken
@@ -123,6 +126,17 @@ func (s *Service) applyWrite(
 		return s.notifier.Refresh(ctx, notification.ToAdmins(),
 			notification.ResourceGroups, notification.ResourceAdminUsers, notification.ResourceAdminSummary)
 	})
+}
+
+// refreshMembers makes the members of a group reload their profile, which lists it, once the
+// transaction commits. Call it before a deletion, which removes the memberships.
+func (s *Service) refreshMembers(ctx context.Context, groupID uuid.UUID) error {
+	var memberIDs []uuid.UUID
+	err := s.db.Session(ctx).Model(&user.Membership{}).Where("group_id = ?", groupID).Pluck("user_id", &memberIDs).Error
+	if err != nil {
+		return fmt.Errorf("list members of group %s: %w", groupID, err)
+	}
+	return s.notifier.Refresh(ctx, notification.ToUsers(memberIDs...), notification.ResourceMe)
 }
 
 func (s *Service) queryDetails(ctx context.Context) *gorm.DB {

@@ -9,6 +9,8 @@ import (
 
 	"riverpost/server/internal/apitest"
 	"riverpost/server/internal/item/itemtest"
+	"riverpost/server/internal/notification"
+	"riverpost/server/internal/notification/notificationtest"
 	"riverpost/server/internal/openapi"
 )
 
@@ -84,4 +86,15 @@ func TestGroupInAnAudienceCannotBeDeleted(t *testing.T) {
 	itemtest.Create(admin, itemtest.AddressToGroups(elders))
 
 	admin.Delete("/admin/groups/"+elders.ID.String()).RequireError(http.StatusConflict, "group_in_use")
+}
+
+func TestDeletionRefreshesTheProfilesOfFormerMembers(t *testing.T) {
+	t.Parallel()
+	f := notificationtest.New(t)
+	elders := f.CreateGroup("Elders")
+	socket := f.OpenSocket(f.RegisterDevice(f.SignInMember(elders)))
+
+	f.SignInAdmin().Delete("/admin/groups/" + elders.ID.String()).RequireStatus(http.StatusNoContent)
+
+	assert.Contains(t, socket.ReadEvents().Resources, notification.ResourceMe)
 }

@@ -118,7 +118,8 @@ test('an admin who is not chosen as reviewer sees no submissions', async ({
   });
 
   await getRadio(page, 'Only chosen admins').click();
-  await page.getByRole('button', {name: /reviewers/i}).click();
+  await getButton(page, 'Remove Dana Williams').click();
+  await getButton(page, 'Choose reviewers').click();
   await page.getByRole('checkbox', {name: /Rita Sam/}).click();
   await page.getByRole('button', {name: /^Done/}).click();
   await getButton(page, 'Save form').click();

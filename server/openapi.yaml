@@ -1780,6 +1780,42 @@ paths:
         '204':
           description: The account is not a member of the group.
         default: {$ref: '#/components/responses/Error'}
+  /admin/audit-events:
+    get:
+      operationId: listAuditEvents
+      summary: List the audit log, newest first
+      description: >-
+        An event about one submission has a target and a subject only for an
+        admin who reviews its form.
+      tags: [Audit]
+      parameters:
+        - name: userId
+          in: query
+          description: Matches the events whose actor or subject is this user.
+          schema: {type: string, format: uuid}
+        - name: action
+          in: query
+          explode: false
+          x-go-type-skip-optional-pointer: true
+          schema:
+            type: array
+            maxItems: 100
+            items: {type: string, maxLength: 100}
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page of events.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items:
+                    type: array
+                    items: {$ref: '#/components/schemas/AuditEvent'}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
+        default: {$ref: '#/components/responses/Error'}
   /admin/users/import:
     post:
       operationId: importRoster
@@ -3056,6 +3092,44 @@ components:
           type: string
           maxLength: 40
           description: An empty string removes the number.
+    AuditEvent:
+      type: object
+      description: >-
+        The log stores only ids. Names are those of the present records, so a
+        deleted record has an id and no name.
+      required: [id, action, details, reviewerNames, isRestricted, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        action: {type: string, example: item_published}
+        actorId:
+          type: string
+          format: uuid
+          description: Absent for an action of the server, such as scheduled publishing.
+        actorName: {type: string}
+        subjectId:
+          type: string
+          format: uuid
+          description: The user whose account or records were acted on.
+        subjectName: {type: string}
+        targetId:
+          type: string
+          format: uuid
+          description: The record that was acted on.
+        targetName:
+          type: string
+          description: The name of a group, or the title of an item, a document, a form or a submission's form.
+        details:
+          type: object
+          additionalProperties: true
+          description: Ids, counts and enumeration values, which depend on action.
+        reviewerNames:
+          type: array
+          description: The names of the users in details.reviewerIds.
+          items: {type: string}
+        isRestricted:
+          type: boolean
+          description: True if the target, subject and details are withheld from the caller.
+        createdAt: {type: string, format: date-time}
     RosterReport:
       type: object
       description: Each non-empty row below the header is in exactly one of the four counts.

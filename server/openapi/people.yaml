@@ -234,7 +234,7 @@ components:
           description: The record that was acted on.
         targetName:
           type: string
-          description: The name of a group, or the title of an item, a form or a submission's form.
+          description: The name of a group, or the title of an item, a document, a form or a submission's form.
         details:
           type: object
           additionalProperties: true

@@ -21,3 +21,11 @@ export const updateGroup = async (client, {id, ...input}) =>
 export const deleteGroup = async (client, groupId) => {
   await client.delete(`/admin/groups/${groupId}`);
 };
+
+export const addGroupMembers = async (client, {groupId, userIds}) => {
+  await client.post(`/admin/groups/${groupId}/members`, {userIds});
+};
+
+export const removeGroupMember = async (client, {groupId, userId}) => {
+  await client.delete(`/admin/groups/${groupId}/members/${userId}`);
+};

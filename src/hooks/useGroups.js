@@ -1,9 +1,15 @@
 import {useQuery} from '@tanstack/react-query';
-import {createGroup, deleteGroup, listGroups, updateGroup} from '../api/groups';
+import {
+  addGroupMembers,
+  createGroup,
+  deleteGroup,
+  listGroups,
+  removeGroupMember,
+  updateGroup,
+} from '../api/groups';
 import {useApiClient} from '../context/RuntimeContext';
+import {PEOPLE_RESOURCES} from './useAdminUsers';
 import {useApiMutation} from './useApiMutation';
-
-const AFFECTED_RESOURCES = ['groups', 'adminUsers', 'adminSummary', 'me'];
 
 export const useGroups = () => {
   const client = useApiClient();
@@ -11,10 +17,19 @@ export const useGroups = () => {
 };
 
 export const useCreateGroup = () =>
-  useApiMutation({mutationFn: createGroup, invalidates: AFFECTED_RESOURCES});
+  useApiMutation({mutationFn: createGroup, invalidates: PEOPLE_RESOURCES});
 
 export const useUpdateGroup = () =>
-  useApiMutation({mutationFn: updateGroup, invalidates: AFFECTED_RESOURCES});
+  useApiMutation({mutationFn: updateGroup, invalidates: PEOPLE_RESOURCES});
 
 export const useDeleteGroup = () =>
-  useApiMutation({mutationFn: deleteGroup, invalidates: AFFECTED_RESOURCES});
+  useApiMutation({mutationFn: deleteGroup, invalidates: PEOPLE_RESOURCES});
+
+export const useAddGroupMembers = () =>
+  useApiMutation({mutationFn: addGroupMembers, invalidates: PEOPLE_RESOURCES});
+
+export const useRemoveGroupMember = () =>
+  useApiMutation({
+    mutationFn: removeGroupMember,
+    invalidates: PEOPLE_RESOURCES,
+  });

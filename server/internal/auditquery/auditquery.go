@@ -36,6 +36,8 @@ const (
 			ELSE coalesce(
 				(SELECT name FROM groups WHERE id = audit_events.target_id),
 				(SELECT title FROM items WHERE id = audit_events.target_id),
+				(SELECT title FROM documents WHERE id = audit_events.target_id),
+				(SELECT title FROM documents WHERE id = (SELECT document_id FROM document_requests WHERE id = audit_events.target_id)),
 				(` + selectFormTitle + `forms.id = audit_events.target_id))
 		END AS target_name,
 		? AS is_restricted`

@@ -2,7 +2,7 @@ import Icon from '../Icon';
 import PersonRow from './PersonRow';
 
 /** A row that adds `person` to `selection`, or removes them from it. */
-const PersonCheckbox = ({person, selection, onChange}) => {
+const PersonCheckbox = ({person, selection, onChange, ...rowProps}) => {
   const {id, displayName, email} = person;
   const isSelected = selection.some(selected => selected.id === id);
 
@@ -26,6 +26,7 @@ const PersonCheckbox = ({person, selection, onChange}) => {
         />
       }
       onPress={handlePress}
+      {...rowProps}
     />
   );
 };

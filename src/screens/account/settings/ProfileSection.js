@@ -1,12 +1,14 @@
 import ListRow from '../../../components/ListRow';
 import ListSection from '../../../components/ListSection';
+import ProfileFieldRow from '../../../components/people/ProfileFieldRow';
+import {useUpdateProfile} from '../../../hooks/useAccount';
 import {
   NAME_FIELD_PROPS,
   PHONE_FIELD_PROPS,
 } from '../../../utils/profileFields';
-import ProfileFieldRow from './ProfileFieldRow';
 
 const ProfileSection = ({user}) => {
+  const updateProfile = useUpdateProfile();
   const groupNames = user.groups.map(group => group.name).join(', ');
 
   return (
@@ -18,6 +20,7 @@ const ProfileSection = ({user}) => {
         help="The band office sees it on the forms and messages you send."
         autoComplete="name"
         savedValue={user.displayName}
+        onSave={updateProfile.mutateAsync}
       />
       <ProfileFieldRow
         {...PHONE_FIELD_PROPS}
@@ -26,6 +29,7 @@ const ProfileSection = ({user}) => {
         help="Optional. Only you and admins see it, so they can call you in an emergency."
         autoComplete="tel"
         savedValue={user.phone ?? ''}
+        onSave={updateProfile.mutateAsync}
       />
       <ListRow icon="email-outline" title="Email" subtitle={user.email} />
       <ListRow

@@ -1,7 +1,5 @@
 import {useState} from 'react';
-import Icon from '../../../components/Icon';
-import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
+import FilterRow from '../../../components/FilterRow';
 import ListSection from '../../../components/ListSection';
 import FormPickerSheet from '../FormPickerSheet';
 
@@ -13,21 +11,13 @@ const FormFilter = ({formId, form, onChange}) => {
   return (
     <>
       <ListSection>
-        <ListRow
-          aria-label={`Filter by form: ${title}`}
+        <FilterRow
+          label="Filter by form"
           title={title}
-          leading={<Icon name="filter-variant" color="link" />}
+          isActive={Boolean(formId)}
+          clearLabel="Show all forms"
+          onClear={() => onChange(undefined)}
           onPress={() => setIsPickerVisible(true)}
-          action={
-            formId && (
-              <IconButton
-                icon="close"
-                label="Show all forms"
-                color="textSecondary"
-                onPress={() => onChange(undefined)}
-              />
-            )
-          }
         />
       </ListSection>
       <FormPickerSheet

@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import Button from '../../components/Button';
+import FloatingButton from '../../components/FloatingButton';
+import Screen from '../../components/Screen';
+import SegmentedControl from '../../components/SegmentedControl';
+import Sheet from '../../components/Sheet';
+import Toolbar from '../../components/Toolbar';
+import {useCreateGroup} from '../../hooks/useGroups';
+import {useSheetForm} from '../../hooks/useSheetForm';
+import GroupFields from './groups/GroupFields';
+import GroupList from './groups/GroupList';
+import UserList from './users/UserList';
+
+const TAB_OPTIONS = [
+  {value: 'people', label: 'People'},
+  {value: 'groups', label: 'Groups'},
+];
+
+const UserListScreen = ({navigation, route}) => {
+  const [tab, setTab] = useState('people');
+  const createGroup = useCreateGroup();
+  const {form, sheetProps, openSheet} = useSheetForm({
+    defaultValues: {name: '', description: ''},
+    onSave: values => createGroup.mutateAsync(values).then(() => form.reset()),
+    saveLabel: 'Create group',
+    successMessage: 'Group created',
+  });
+  const isPeopleTab = tab === 'people';
+
+  return (
+    <Screen
+      title="Users & groups"
+      actions={
+        <Button
+          variant="text"
+          label="Import"
+          accessibilityHint="Adds people from a spreadsheet"
+          onPress={() => navigation.navigate('RosterImport')}
+        />
+      }
+      floatingButton={
+        isPeopleTab ? (
+          <FloatingButton
+            label="Add a person"
+            onPress={() => navigation.navigate('AddUser')}
+          />
+        ) : (
+          <FloatingButton label="New group" onPress={openSheet} />
+        )
+      }>
+      <Toolbar>
+        <SegmentedControl
+          label="People or groups"
+          options={TAB_OPTIONS}
+          value={tab}
+          onChange={setTab}
+        />
+      </Toolbar>
+      {isPeopleTab ? (
+        <UserList initialFilter={route.params?.filter} />
+      ) : (
+        <GroupList />
+      )}
+      <Sheet title="New group" {...sheetProps}>
+        <GroupFields control={form.control} />
+      </Sheet>
+    </Screen>
+  );
+};
+
+export default UserListScreen;

@@ -1,0 +1,62 @@
+import AccessErrorState from '../../../components/AccessErrorState';
+import EmptyState from '../../../components/EmptyState';
+import PagedList from '../../../components/PagedList';
+import QueryView from '../../../components/QueryView';
+import Screen from '../../../components/Screen';
+import ScreenScrollView from '../../../components/ScreenScrollView';
+import Skeleton from '../../../components/Skeleton';
+import {useUsers} from '../../../hooks/useAdminUsers';
+import {useGroups} from '../../../hooks/useGroups';
+import {formatCount} from '../../../utils/text';
+import AddMembersButton from './AddMembersButton';
+import GroupMemberRow from './GroupMemberRow';
+import GroupSettings from './GroupSettings';
+
+const getSectionTitle = () => 'People in this group';
+
+const GroupDetailScreen = ({route}) => {
+  const {groupId} = route.params;
+  const groupsQuery = useGroups();
+  const membersQuery = useUsers({groupId});
+  const group = groupsQuery.data?.find(({id}) => id === groupId);
+
+  const renderMembers = () => (
+    <PagedList
+      isGrouped
+      query={membersQuery}
+      header={<GroupSettings group={group} />}
+      getSectionTitle={getSectionTitle}
+      renderItem={({item}) => <GroupMemberRow group={group} user={item} />}
+      emptyState={
+        <EmptyState
+          icon="account-multiple-plus-outline"
+          title="Nobody in this group yet"
+          message="Tap Add people to choose who belongs here."
+        />
+      }
+    />
+  );
+
+  const renderNotFound = () => (
+    <ScreenScrollView>
+      <AccessErrorState status={404} subject="group" />
+    </ScreenScrollView>
+  );
+
+  return (
+    <Screen
+      title={group?.name ?? 'Group'}
+      subtitle={group && formatCount(group.memberCount, 'person', 'people')}
+      query={membersQuery}
+      floatingButton={group && <AddMembersButton group={group} />}>
+      <QueryView
+        query={groupsQuery}
+        subject="group"
+        skeleton={<Skeleton variant="rows" />}>
+        {group ? renderMembers : renderNotFound}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default GroupDetailScreen;

@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import EmptyState from '../../../components/EmptyState';
+import ListRow from '../../../components/ListRow';
+import PagedList from '../../../components/PagedList';
+import StaleDataNotice from '../../../components/StaleDataNotice';
+import {useGroups} from '../../../hooks/useGroups';
+import {formatCount, joinDetails} from '../../../utils/text';
+
+const GroupList = () => {
+  const navigation = useNavigation();
+  const groupsQuery = useGroups();
+
+  const renderGroup = ({item}) => (
+    <ListRow
+      icon="account-group"
+      tone="success"
+      title={item.name}
+      subtitle={joinDetails(
+        formatCount(item.memberCount, 'person', 'people'),
+        item.description,
+      )}
+      onPress={() => navigation.push('GroupDetail', {groupId: item.id})}
+    />
+  );
+
+  return (
+    <>
+      <StaleDataNotice query={groupsQuery} />
+      <PagedList
+        isGrouped
+        query={groupsQuery}
+        items={groupsQuery.data ?? []}
+        renderItem={renderGroup}
+        emptyState={
+          <EmptyState
+            icon="account-group-outline"
+            title="No groups yet"
+            message="Make a group, like Elders or Staff, to share posts and forms with only those people."
+          />
+        }
+      />
+    </>
+  );
+};
+
+export default GroupList;

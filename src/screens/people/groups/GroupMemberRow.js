@@ -1,0 +1,39 @@
+import IconButton from '../../../components/IconButton';
+import {useRemoveGroupMember} from '../../../hooks/useGroups';
+import {getPersonName} from '../../../utils/people';
+import ConfirmedAction from '../ConfirmedAction';
+import UserRow from '../users/UserRow';
+
+const GroupMemberRow = ({group, user}) => {
+  const removeMember = useRemoveGroupMember();
+  const name = getPersonName(user);
+
+  return (
+    <UserRow
+      user={user}
+      action={
+        <ConfirmedAction
+          isDestructive
+          title={`Remove ${name} from “${group.name}”?`}
+          message="They’ll no longer see this group’s posts and forms."
+          confirmLabel="Remove"
+          successMessage={`Removed from ${group.name}`}
+          onConfirm={() =>
+            removeMember.mutateAsync({groupId: group.id, userId: user.id})
+          }
+          renderTrigger={({onPress, isPending}) => (
+            <IconButton
+              icon="account-minus-outline"
+              color="textSecondary"
+              label={`Remove ${name}`}
+              disabled={isPending}
+              onPress={onPress}
+            />
+          )}
+        />
+      }
+    />
+  );
+};
+
+export default GroupMemberRow;

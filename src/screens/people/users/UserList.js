@@ -1,0 +1,86 @@
+import {useState} from 'react';
+import ChipGroup from '../../../components/ChipGroup';
+import EmptyState from '../../../components/EmptyState';
+import IconButton from '../../../components/IconButton';
+import PagedList from '../../../components/PagedList';
+import SearchField from '../../../components/SearchField';
+import StaleDataNotice from '../../../components/StaleDataNotice';
+import {useUsers} from '../../../hooks/useAdminUsers';
+import {useGroups} from '../../../hooks/useGroups';
+import {getPersonName} from '../../../utils/people';
+import ApprovalAction from './ApprovalAction';
+import {listFilterOptions} from './userFilters';
+import UserRow from './UserRow';
+
+const renderUser = ({item}) => <UserRow user={item} />;
+
+const renderPendingUser = ({item}) => (
+  <UserRow
+    user={item}
+    trailing={null}
+    action={
+      <ApprovalAction
+        user={item}
+        renderTrigger={({onPress, isPending}) => (
+          <IconButton
+            icon="check"
+            tone="success"
+            label={`Approve ${getPersonName(item)}`}
+            disabled={isPending}
+            onPress={onPress}
+          />
+        )}
+      />
+    }
+  />
+);
+
+const UserList = ({initialFilter}) => {
+  const [query, setQuery] = useState('');
+  const [filterValue, setFilterValue] = useState(initialFilter);
+  const options = listFilterOptions(useGroups().data ?? []);
+  const [defaultOption] = options;
+  const option =
+    options.find(({value}) => value === filterValue) ?? defaultOption;
+  const usersQuery = useUsers({...option.filter, query});
+
+  const explanation = query
+    ? {
+        icon: 'account-search-outline',
+        title: 'Nobody found',
+        message: `Nobody here matches “${query}”. Check the spelling, or try part of their email.`,
+      }
+    : option.emptyState;
+
+  return (
+    <>
+      <StaleDataNotice query={usersQuery} />
+      <PagedList
+        isGrouped
+        query={usersQuery}
+        renderItem={option.value === 'pending' ? renderPendingUser : renderUser}
+        header={
+          <>
+            <SearchField label="Search name or email" onSearch={setQuery} />
+            <ChipGroup
+              isScrollable
+              label="Show"
+              options={options}
+              value={option.value}
+              onChange={setFilterValue}
+            />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            {...explanation}
+            actionLabel={option === defaultOption ? undefined : 'Show everyone'}
+            onAction={() => setFilterValue(defaultOption.value)}
+          />
+        }
+      />
+    </>
+  );
+};
+
+export default UserList;

@@ -11,6 +11,7 @@ export const createTestItem = overrides => ({
   attachments: [],
   audience: 'public',
   isEmergency: false,
+  updates: [],
   checkInRequested: false,
   publishAt: new Date().toISOString(),
   updatedAt: '2027-01-01T00:00:00Z',

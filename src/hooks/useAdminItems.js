@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {useQuery} from '@tanstack/react-query';
 import uuid from 'react-native-uuid';
 import {
@@ -13,11 +12,13 @@ import {
 } from '../api/adminItems';
 import {useApiClient} from '../context/RuntimeContext';
 import {useApiMutation} from './useApiMutation';
+import {useIdempotencyKey} from './useIdempotencyKey';
 import {usePagedQuery} from './usePagedQuery';
 
 const AFFECTED_RESOURCES = [
   'adminItems',
   'adminSummary',
+  'emergencies',
   'feed',
   'item',
   'likes',
@@ -70,15 +71,10 @@ export const useCreateItem = () =>
 
 /** A retry with the same input reuses its idempotency key, so `notifyAgain` notifies once. */
 export const useUpdateItem = () => {
-  const lastAttempt = useRef(null);
+  const getIdempotencyKey = useIdempotencyKey();
   return useApiMutation({
-    mutationFn: (client, input) => {
-      const body = JSON.stringify(input);
-      if (lastAttempt.current?.body !== body) {
-        lastAttempt.current = {body, idempotencyKey: uuid.v4()};
-      }
-      return updateItem(client, input, lastAttempt.current.idempotencyKey);
-    },
+    mutationFn: (client, input) =>
+      updateItem(client, input, getIdempotencyKey(input)),
     invalidates: AFFECTED_RESOURCES,
   });
 };

@@ -1,5 +1,5 @@
 export const isActiveEmergency = (item, now) =>
-  item.isEmergency && now < Date.parse(item.expiresAt);
+  item.isEmergency && !item.endedAt && now < Date.parse(item.expiresAt);
 
 const compareNewestFirst = (a, b) =>
   Date.parse(b.publishAt) - Date.parse(a.publishAt);

@@ -22,7 +22,7 @@ func (s *Service) EmailAlert(ctx context.Context, notifiedItem item.Item) error 
 }
 
 func (s *Service) announceUpdate(ctx context.Context, alert item.Item, update item.EmergencyUpdate, notify bool) error {
-	if err := s.refreshAdmins(ctx); err != nil {
+	if err := s.Notifier.Refresh(ctx, notification.ToAdmins(), item.AdminResources...); err != nil {
 		return err
 	}
 	// An email that a mail outage has delayed must not arrive after the all-clear.

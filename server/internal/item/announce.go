@@ -13,6 +13,10 @@ var (
 	ContentResources = []notification.Resource{
 		notification.ResourceFeed, notification.ResourceItem, notification.ResourceLikes,
 	}
+	// AdminResources lists what an admin's device caches of an item.
+	AdminResources = []notification.Resource{
+		notification.ResourceAdminItems, notification.ResourceEmergencies, notification.ResourceAdminSummary,
+	}
 	// The Inbox lists only the entries of visible items.
 	visibilityResources = append([]notification.Resource{notification.ResourceNotifications}, ContentResources...)
 )
@@ -36,8 +40,7 @@ func (s *Service) announceToAdmins(ctx context.Context, actor user.User, entry a
 	if err := s.audit.Record(ctx, actor, entry); err != nil {
 		return err
 	}
-	return s.notifier.Refresh(ctx, notification.ToAdmins(),
-		notification.ResourceAdminItems, notification.ResourceEmergencies, notification.ResourceAdminSummary)
+	return s.notifier.Refresh(ctx, notification.ToAdmins(), AdminResources...)
 }
 
 func (s *Service) refreshReaders(ctx context.Context, itemChange change) error {

@@ -11,6 +11,7 @@ const ProfileFieldRow = ({
   action,
   sheetTitle,
   savedValue,
+  emptyText = 'Not added',
   onSave,
   ...fieldProps
 }) => {
@@ -25,7 +26,7 @@ const ProfileFieldRow = ({
       <ListRow
         icon={icon}
         title={label}
-        subtitle={savedValue || 'Not added'}
+        subtitle={savedValue || emptyText}
         action={action}
         onPress={openSheet}
       />

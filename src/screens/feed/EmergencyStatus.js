@@ -7,6 +7,15 @@ import EmergencyBanner from './EmergencyBanner';
 const EmergencyStatus = ({item}) => {
   const now = useCurrentTime([item.expiresAt]);
 
+  if (item.endedAt) {
+    return (
+      <Notice
+        tone="success"
+        title="All clear"
+        message={`This emergency ended ${formatDayAndTime(item.endedAt, now)}`}
+      />
+    );
+  }
   // An unpublished item in Compose's preview may have no expiry yet.
   if (!item.expiresAt || isActiveEmergency(item, now)) {
     return <EmergencyBanner expiresAt={item.expiresAt} />;

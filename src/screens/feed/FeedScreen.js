@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {Fragment, useState} from 'react';
 import ChipGroup from '../../components/ChipGroup';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
@@ -7,6 +7,7 @@ import {useFeed} from '../../hooks/useFeed';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLikesQuery} from '../../hooks/useLikes';
 import {CATEGORIES} from '../../utils/categories';
+import CheckInPanel from '../emergency/answer/CheckInPanel';
 import NotificationPrompt from '../inbox/NotificationPrompt';
 import ApprovalPendingNotice from './ApprovalPendingNotice';
 import EmergencyBanner from './EmergencyBanner';
@@ -27,12 +28,14 @@ const FeedScreen = ({navigation}) => {
   useLikesQuery({enabled: query.isSuccess});
 
   const renderBanner = item => (
-    <EmergencyBanner
-      key={item.id}
-      title={item.title}
-      expiresAt={item.expiresAt}
-      onPress={() => navigation.navigate('ItemDetail', {itemId: item.id})}
-    />
+    <Fragment key={item.id}>
+      <EmergencyBanner
+        title={item.title}
+        expiresAt={item.expiresAt}
+        onPress={() => navigation.navigate('ItemDetail', {itemId: item.id})}
+      />
+      {item.checkInRequested && <CheckInPanel item={item} />}
+    </Fragment>
   );
 
   return (

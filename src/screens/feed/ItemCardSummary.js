@@ -20,19 +20,28 @@ const EXPIRED_EMERGENCY_BADGE = {
   icon: 'alert-outline',
   tone: 'neutral',
 };
+const ALL_CLEAR_BADGE = {
+  label: 'All clear',
+  icon: 'check-circle',
+  tone: 'success',
+};
+
+const getEmergencyBadge = (item, now) => {
+  if (isActiveEmergency(item, now)) {
+    return ACTIVE_EMERGENCY_BADGE;
+  }
+  return item.endedAt ? ALL_CLEAR_BADGE : EXPIRED_EMERGENCY_BADGE;
+};
 
 const ItemCardSummary = ({item, isNew, now}) => {
   const styles = useStyles(createStyles);
   const [thumbnailPath] = item.imagePaths;
-  const emergencyBadge = isActiveEmergency(item, now)
-    ? ACTIVE_EMERGENCY_BADGE
-    : EXPIRED_EMERGENCY_BADGE;
 
   return (
     <View style={styles.summary}>
       <View style={styles.text}>
         <View style={styles.badges}>
-          {item.isEmergency && <Badge {...emergencyBadge} />}
+          {item.isEmergency && <Badge {...getEmergencyBadge(item, now)} />}
           <CategoryBadge category={item.category} />
           {isNew && <NewBadge />}
         </View>

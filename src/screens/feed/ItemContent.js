@@ -3,8 +3,10 @@ import {scale} from 'react-native-size-matters';
 import AppText from '../../components/AppText';
 import AttachmentRow from '../../components/files/AttachmentRow';
 import MarkdownText from '../../components/MarkdownText';
+import SectionHeader from '../../components/SectionHeader';
 import {useStyles} from '../../context/ThemeContext';
 import {formatDayAndTime} from '../../utils/dates';
+import UpdateList from '../emergency/UpdateList';
 import CategoryBadge from './CategoryBadge';
 import EmergencyStatus from './EmergencyStatus';
 import ItemPhoto from './ItemPhoto';
@@ -34,6 +36,12 @@ const ItemContent = ({item, children}) => {
         {item.title}
       </AppText>
       {children}
+      {item.updates?.length > 0 && (
+        <>
+          <UpdateList updates={item.updates} />
+          {item.body !== '' && <SectionHeader title="First message" />}
+        </>
+      )}
       <ItemSchedule item={item} />
       {item.body !== '' && <MarkdownText source={item.body} />}
       {galleryPaths.length > 0 && (

@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import Button from '../../components/Button';
 import QueryView from '../../components/QueryView';
 import QueueStatus from '../../components/QueueStatus';
 import Screen from '../../components/Screen';
@@ -9,15 +10,16 @@ import {useSession} from '../../hooks/useSession';
 import {LIKE_OPERATION} from '../../queue/operations/feedOperations';
 import {getCategory} from '../../utils/categories';
 import {hasDisplayableData} from '../../utils/queries';
+import CheckInPanel from '../emergency/answer/CheckInPanel';
 import AddToCalendarButton from './AddToCalendarButton';
 import ItemContent from './ItemContent';
 import LikeButton from './LikeButton';
 import LinkedForm from './LinkedForm';
 
-const ItemDetailScreen = ({route}) => {
+const ItemDetailScreen = ({navigation, route}) => {
   const {itemId} = route.params;
   const query = useItem(itemId);
-  const {isSignedIn} = useSession();
+  const {isSignedIn, isAdmin} = useSession();
   const {markItemOpened} = useNewItems();
   const isLoaded = hasDisplayableData(query);
   const item = isLoaded ? query.data : undefined;
@@ -33,13 +35,27 @@ const ItemDetailScreen = ({route}) => {
     <Screen
       title={item?.isEmergency ? 'Alert' : getCategory(item?.category).label}
       query={query}
-      actions={item && <LikeButton item={item} />}
+      actions={
+        item && (
+          <>
+            {isAdmin && item.isEmergency && (
+              <Button
+                variant="text"
+                label="Manage"
+                onPress={() => navigation.navigate('Emergency', {itemId})}
+              />
+            )}
+            <LikeButton item={item} />
+          </>
+        )
+      }
       footer={item?.eventStart && <AddToCalendarButton item={item} />}>
       <QueryView query={query} subject="post">
         {() => (
           <ScreenScrollView key={itemId} onRefresh={query.refetch}>
             <ItemContent item={item}>
               <QueueStatus type={LIKE_OPERATION} recordId={itemId} />
+              {item.checkInRequested && <CheckInPanel item={item} />}
             </ItemContent>
             {item.formId && <LinkedForm formId={item.formId} />}
           </ScreenScrollView>

@@ -41,7 +41,7 @@ const AlertConfirmation = ({control, item, ...dialogProps}) => {
   );
   const time = isScheduled ? `on ${formatDateTime(publishAt)}` : 'right away.';
   const delivery = shouldNotify
-    ? 'They are notified even if they turned topics off.'
+    ? 'They get a notification and an email, even if they turned topics off.'
     : 'Notify is off, so they only see it when they open the app.';
 
   return (

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {getErrorMessage} from '../../api/errorMessages';
 import ActionSheet from '../../components/ActionSheet';
@@ -11,11 +12,13 @@ import {
 
 /** The menu of one post in the list, and its confirmations. */
 const PostActions = ({item, isVisible, onEdit, onClose}) => {
+  const navigation = useNavigation();
   const showToast = useToast();
   const archiveItem = useArchiveItem();
   const restoreItem = useRestoreItem();
   const deleteItem = useDeleteItem();
   const [visibleDialog, setVisibleDialog] = useState(null);
+  const isAlert = item.isEmergency && item.status === 'published';
 
   const runMutation = (mutation, successMessage) =>
     mutation.mutateAsync(item.id).then(
@@ -27,6 +30,13 @@ const PostActions = ({item, isVisible, onEdit, onClose}) => {
     label: 'Edit',
     icon: 'pencil',
     onPress: () => onEdit(item),
+  };
+  const manageAlertAction = {
+    label: 'Manage alert',
+    description: 'Update, extend or end it, and see who is safe',
+    icon: 'alert',
+    tone: 'danger',
+    onPress: () => navigation.navigate('Emergency', {itemId: item.id}),
   };
   const deleteAction = {
     label: 'Delete',
@@ -58,7 +68,11 @@ const PostActions = ({item, isVisible, onEdit, onClose}) => {
       <ActionSheet
         isVisible={isVisible}
         title={item.title}
-        actions={[editAction, actionsByStatus[item.status]]}
+        actions={[
+          ...(isAlert ? [manageAlertAction] : []),
+          editAction,
+          actionsByStatus[item.status],
+        ]}
         onClose={onClose}
       />
       <ConfirmDialog

@@ -2,10 +2,8 @@ import ListRow from '../../../components/ListRow';
 import ListSection from '../../../components/ListSection';
 import ProfileFieldRow from '../../../components/people/ProfileFieldRow';
 import {useUpdateProfile} from '../../../hooks/useAccount';
-import {
-  NAME_FIELD_PROPS,
-  PHONE_FIELD_PROPS,
-} from '../../../utils/profileFields';
+import {NAME_FIELD_PROPS} from '../../../utils/profileFields';
+import PhoneNumberRow from './PhoneNumberRow';
 
 const ProfileSection = ({user}) => {
   const updateProfile = useUpdateProfile();
@@ -22,15 +20,7 @@ const ProfileSection = ({user}) => {
         savedValue={user.displayName}
         onSave={updateProfile.mutateAsync}
       />
-      <ProfileFieldRow
-        {...PHONE_FIELD_PROPS}
-        icon="cellphone"
-        sheetTitle="Your phone number"
-        help="Optional. Only you and admins see it, so they can call you in an emergency."
-        autoComplete="tel"
-        savedValue={user.phone ?? ''}
-        onSave={updateProfile.mutateAsync}
-      />
+      <PhoneNumberRow user={user} />
       <ListRow icon="email-outline" title="Email" subtitle={user.email} />
       <ListRow
         icon="account-group-outline"

@@ -1,0 +1,63 @@
+import {useState} from 'react';
+import AppText from '../../../components/AppText';
+import ListRow from '../../../components/ListRow';
+import ListSection from '../../../components/ListSection';
+import {useCommunity} from '../../../hooks/useCommunity';
+import {usePhoneCall} from '../../../hooks/usePhoneCall';
+import {formatDayAndTime} from '../../../utils/dates';
+import PhoneNumberRow from '../../account/settings/PhoneNumberRow';
+import {CHECK_IN_STATUSES} from '../checkInStatuses';
+
+const TITLES = {safe: 'You’re marked safe', need_help: 'You asked for help'};
+
+const formatDelivery = ({isRecordedByAdmin, answeredAt}, isSent) => {
+  if (!isSent) {
+    return 'The band office doesn’t have this yet';
+  }
+  const verb = isRecordedByAdmin ? 'Recorded by staff' : 'Sent';
+  return `${verb} ${formatDayAndTime(answeredAt)}`;
+};
+
+/** The user's own answer, and what they can do next. */
+const AnswerSummary = ({checkIn, isSent, user, onChange}) => {
+  const {data: community} = useCommunity();
+  const callNumber = usePhoneCall();
+  // The row stays once a number is saved, because it owns the open sheet.
+  const [asksForPhone] = useState(!user.phone);
+  const {icon, tone} = CHECK_IN_STATUSES[checkIn.status];
+  const delivery = formatDelivery(checkIn, isSent);
+
+  return (
+    <ListSection>
+      <ListRow
+        icon={icon}
+        tone={tone}
+        title={TITLES[checkIn.status]}
+        subtitle={checkIn.note ? `“${checkIn.note}”\n${delivery}` : delivery}
+        trailing={
+          <AppText variant="control" color="link">
+            Change
+          </AppText>
+        }
+        hasChevron={false}
+        onPress={onChange}
+      />
+      {checkIn.status === 'need_help' && community?.officePhone && (
+        <ListRow
+          icon="phone"
+          title="Call the band office"
+          subtitle={community.officePhone}
+          onPress={() => callNumber(community.officePhone)}
+        />
+      )}
+      {asksForPhone && (
+        <PhoneNumberRow
+          user={user}
+          emptyText="Add yours so the band office can call you"
+        />
+      )}
+    </ListSection>
+  );
+};
+
+export default AnswerSummary;

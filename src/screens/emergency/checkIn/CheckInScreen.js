@@ -1,0 +1,91 @@
+import {useState} from 'react';
+import IconButton from '../../../components/IconButton';
+import QueryView from '../../../components/QueryView';
+import Screen from '../../../components/Screen';
+import SearchField from '../../../components/SearchField';
+import SegmentedControl from '../../../components/SegmentedControl';
+import Skeleton from '../../../components/Skeleton';
+import {useCurrentTime} from '../../../hooks/useCurrentTime';
+import {useEmergency} from '../../../hooks/useEmergencies';
+import {hasDisplayableData} from '../../../utils/queries';
+import CheckInCounts from '../CheckInCounts';
+import {CHECK_IN_STATUSES} from '../checkInStatuses';
+import {getEmergencyState} from '../emergencyState';
+import ExportButton from './ExportButton';
+import RemindButton from './RemindButton';
+import RespondentList from './RespondentList';
+
+const STATUS_OPTIONS = Object.entries(CHECK_IN_STATUSES).map(
+  ([value, {pluralLabel}]) => ({value, label: pluralLabel}),
+);
+
+const canSendReminder = (emergency, now) =>
+  emergency?.noAnswerCount > 0 && getEmergencyState(emergency, now).isActive;
+
+const CheckInScreen = ({route}) => {
+  const {itemId} = route.params;
+  const query = useEmergency(itemId);
+  const now = useCurrentTime();
+  const [status, setStatus] = useState('need_help');
+  // Null while the search field is closed.
+  const [searchText, setSearchText] = useState(null);
+  const isSearching = searchText !== null;
+  const emergency = hasDisplayableData(query) ? query.data : undefined;
+
+  const renderHeader = () =>
+    isSearching ? (
+      <SearchField autoFocus label="Search by name" onSearch={setSearchText} />
+    ) : (
+      <>
+        <CheckInCounts emergency={emergency} />
+        <SegmentedControl
+          label="Answer"
+          options={STATUS_OPTIONS}
+          value={status}
+          onChange={setStatus}
+        />
+      </>
+    );
+
+  return (
+    <Screen
+      title="Check-in"
+      subtitle={emergency?.title}
+      query={query}
+      actions={
+        emergency && (
+          <>
+            <IconButton
+              icon={isSearching ? 'close' : 'magnify'}
+              label={isSearching ? 'Close search' : 'Find a person'}
+              onPress={() => setSearchText(isSearching ? null : '')}
+            />
+            <ExportButton emergency={emergency} />
+          </>
+        )
+      }
+      footer={
+        !isSearching &&
+        canSendReminder(emergency, now) && (
+          <RemindButton emergency={emergency} />
+        )
+      }>
+      <QueryView
+        query={query}
+        subject="alert"
+        skeleton={<Skeleton variant="rows" />}>
+        {() => (
+          <RespondentList
+            key={itemId}
+            itemId={itemId}
+            filter={isSearching ? {query: searchText} : {status}}
+            header={renderHeader()}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default CheckInScreen;

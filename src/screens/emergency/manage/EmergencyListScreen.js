@@ -1,0 +1,54 @@
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import PagedList from '../../../components/PagedList';
+import Screen from '../../../components/Screen';
+import {useCurrentTime} from '../../../hooks/useCurrentTime';
+import {useEmergencies} from '../../../hooks/useEmergencies';
+import EmergencyRow from '../EmergencyRow';
+import {getEmergencyState} from '../emergencyState';
+
+const EmergencyListScreen = ({navigation}) => {
+  const query = useEmergencies();
+  const now = useCurrentTime(query.items.map(({expiresAt}) => expiresAt));
+
+  const getSectionTitle = emergency =>
+    getEmergencyState(emergency, now).isActive ? 'Active' : 'Past';
+
+  const renderEmergency = ({item}) => (
+    <EmergencyRow
+      emergency={item}
+      onPress={() => navigation.navigate('Emergency', {itemId: item.id})}
+    />
+  );
+
+  return (
+    <Screen
+      title="Emergencies"
+      query={query}
+      footer={
+        <Button
+          variant="danger"
+          icon="alert"
+          label="Send an emergency alert"
+          onPress={() => navigation.navigate('Compose', {isEmergency: true})}
+        />
+      }>
+      <PagedList
+        isGrouped
+        query={query}
+        getSectionTitle={getSectionTitle}
+        renderItem={renderEmergency}
+        emptyState={
+          <EmptyState
+            icon="shield-check-outline"
+            tone="success"
+            title="No emergency alerts"
+            message="After you send an alert, come here to update it, end it and see who is safe."
+          />
+        }
+      />
+    </Screen>
+  );
+};
+
+export default EmergencyListScreen;

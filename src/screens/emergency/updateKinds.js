@@ -1,0 +1,35 @@
+/** How each kind of EmergencyUpdate appears to readers, and in the admin's form. */
+export const UPDATE_KINDS = {
+  update: {
+    label: 'Update',
+    icon: 'bullhorn',
+    tone: 'info',
+    actionLabel: 'Post an update',
+    textLabel: 'What has changed?',
+    textHelp: 'It appears on the alert, above your first message.',
+    submitLabel: 'Post update',
+    successMessage: 'Update posted',
+  },
+  extension: {
+    label: 'Extended',
+    icon: 'clock-plus-outline',
+    tone: 'warning',
+    actionLabel: 'Extend the alert',
+    description: 'Keeps it at the top of the feed for longer',
+    textLabel: 'Message',
+    textHelp: 'Optional. Say why the alert continues.',
+    submitLabel: 'Extend alert',
+    successMessage: 'Alert extended',
+  },
+  all_clear: {
+    label: 'All clear',
+    icon: 'check-circle',
+    tone: 'success',
+    actionLabel: 'End with an all-clear',
+    description: 'Unpins it and says that the emergency is over',
+    textLabel: 'Message',
+    textHelp: 'Optional. Say what people should do now.',
+    submitLabel: 'End alert',
+    successMessage: 'Alert ended',
+  },
+};

@@ -5,7 +5,7 @@ import {
   submitForm,
   updateForm,
 } from './support/forms';
-import {getDeviceState, openLink, restartApp} from './support/phone';
+import {openLink, readSharedText, restartApp} from './support/phone';
 import {publishItem} from './support/posts';
 
 const signInMember = server =>
@@ -38,11 +38,7 @@ const buildConditionalForm = async page => {
 
 const exportCsv = async page => {
   await getButton(page, 'Export').click();
-  await expect
-    .poll(async () => (await getDeviceState(page)).shares)
-    .toHaveLength(1);
-  const [share] = (await getDeviceState(page)).shares;
-  return Buffer.from(share.base64, 'base64').toString('utf8');
+  return readSharedText(page);
 };
 
 test('a member submits a form that an admin built', async ({

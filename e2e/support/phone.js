@@ -54,3 +54,12 @@ export const openLink = (page, route) =>
 /** Returns what the fake native modules have recorded. */
 export const getDeviceState = page =>
   page.evaluate(() => window.previewControls.getState());
+
+/** Waits for the share sheet, and returns the text of the file that it received. */
+export const readSharedText = async page => {
+  await page.waitForFunction(
+    () => window.previewControls.getState().shares.length > 0,
+  );
+  const [share] = (await getDeviceState(page)).shares;
+  return Buffer.from(share.base64, 'base64').toString('utf8');
+};

@@ -85,6 +85,25 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/User'}
         default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteUser
+      summary: Delete an account with its records and stored files
+      description: >-
+        The account's posts, and its replies and decisions on other people's
+        records, stay without an author. Error codes: user_not_found,
+        last_admin and deletion_not_requested.
+      tags: [Privacy]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+        - name: onlyIfRequested
+          in: query
+          description: Refuses the deletion if the user has no open request.
+          allowEmptyValue: true
+          schema: {type: boolean}
+      responses:
+        '204':
+          description: The account is deleted, and its sessions and connections are closed.
+        default: {$ref: '#/components/responses/Error'}
   /admin/users/{id}/sessions:
     delete:
       operationId: revokeUserSessions

@@ -55,3 +55,11 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 	}
 	return nil
 }
+
+// DeleteCodes deletes the sign-in codes of email, which is the result of user.NormalizeEmail.
+func (s *Service) DeleteCodes(ctx context.Context, email string) error {
+	if err := s.db.Session(ctx).Delete(&signInCode{}, "email_hash = ?", s.hashEmail(email)).Error; err != nil {
+		return fmt.Errorf("delete sign-in codes of one address: %w", err)
+	}
+	return nil
+}

@@ -7,7 +7,11 @@ import (
 	"gorm.io/gorm"
 )
 
-type transactionKey struct{}
+type (
+	transactionKey struct{}
+	commitHooksKey struct{}
+	commitHooks    []func(ctx context.Context)
+)
 
 // Session returns the transaction that ctx carries, or else the pool. Every query starts here.
 func (db *DB) Session(ctx context.Context) *gorm.DB {
@@ -23,9 +27,28 @@ func (db *DB) RunInTransaction(ctx context.Context, run func(ctx context.Context
 	if _, ok := getTransaction(ctx); ok {
 		return run(ctx)
 	}
-	return db.orm.WithContext(ctx).Transaction(func(transaction *gorm.DB) error {
+	var hooks commitHooks
+	err := db.orm.WithContext(ctx).Transaction(func(transaction *gorm.DB) error {
+		ctx := context.WithValue(ctx, commitHooksKey{}, &hooks)
 		return run(context.WithValue(ctx, transactionKey{}, transaction))
 	})
+	if err != nil {
+		return err
+	}
+	for _, runHook := range hooks {
+		runHook(ctx)
+	}
+	return nil
+}
+
+// RunAfterCommit defers an effect that a rollback cannot undo until the transaction that ctx
+// carries has committed. Without a transaction, it calls run at once.
+func (db *DB) RunAfterCommit(ctx context.Context, run func(ctx context.Context)) {
+	if hooks, ok := ctx.Value(commitHooksKey{}).(*commitHooks); ok {
+		*hooks = append(*hooks, run)
+		return
+	}
+	run(ctx)
 }
 
 // Lock acquires the advisory lock called name, which all replicas share, until the transaction

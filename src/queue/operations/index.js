@@ -2,6 +2,7 @@ import documentsOperations from './documentsOperations';
 import emergencyOperations from './emergencyOperations';
 import feedOperations from './feedOperations';
 import formsOperations from './formsOperations';
+import supportOperations from './supportOperations';
 
 /**
  * One kind of write that can wait for a connection.
@@ -28,6 +29,7 @@ const OPERATIONS = [
   ...emergencyOperations,
   ...feedOperations,
   ...formsOperations,
+  ...supportOperations,
 ];
 
 export const getQueueOperation = type => {

@@ -1,0 +1,61 @@
+import Button from '../../../components/Button';
+import FormField from '../../../components/FormField';
+import FormSwitchRow from '../../../components/FormSwitchRow';
+import ListSection from '../../../components/ListSection';
+import Notice from '../../../components/Notice';
+import PeoplePicker from '../../../components/people/PeoplePicker';
+import Screen from '../../../components/Screen';
+import {useSession} from '../../../hooks/useSession';
+import ThreadFields from '../thread/ThreadFields';
+import {useNewThreadForm} from './useNewThreadForm';
+
+const NewAdminThreadScreen = ({navigation}) => {
+  const {user} = useSession();
+  const {form, hasLocalDraft, sendThread, isSending, errorMessage} =
+    useNewThreadForm({
+      onCreated: ({id}) => navigation.replace('AdminThread', {threadId: id}),
+    });
+
+  const validateAdmins = admins =>
+    admins.some(({id}) => id !== user.id) || 'Choose at least one other admin';
+
+  return (
+    <Screen
+      title="New conversation"
+      subtitle={hasLocalDraft ? 'Saved on this phone' : 'Admin messages'}
+      isScrollable
+      footer={
+        <>
+          {errorMessage && <Notice tone="danger" message={errorMessage} />}
+          <Button
+            label="Send message"
+            isLoading={isSending}
+            onPress={sendThread}
+          />
+        </>
+      }>
+      <FormField
+        component={PeoplePicker}
+        control={form.control}
+        name="admins"
+        label="Admins"
+        help="Only you and the admins you choose can read it."
+        role="admin"
+        rules={{validate: validateAdmins}}
+      />
+      <ThreadFields form={form} />
+      <ListSection>
+        <FormSwitchRow
+          control={form.control}
+          name="isApprovalRequest"
+          icon="check-decagram-outline"
+          tone="purple"
+          title="Ask for approval"
+          subtitle="The first admin to answer decides"
+        />
+      </ListSection>
+    </Screen>
+  );
+};
+
+export default NewAdminThreadScreen;

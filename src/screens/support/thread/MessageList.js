@@ -1,0 +1,108 @@
+import {useEffect, useMemo, useRef} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import AppText from '../../../components/AppText';
+import PagedListFooter from '../../../components/PagedListFooter';
+import QueryView from '../../../components/QueryView';
+import QueueEntryStatus from '../../../components/QueueEntryStatus';
+import {useStyles} from '../../../context/ThemeContext';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useNextPageRequest} from '../../../hooks/useNextPageRequest';
+import {useSession} from '../../../hooks/useSession';
+import {formatWeekdayDate} from '../../../utils/dates';
+import {buildMessageRows} from './messageRows';
+import MessageSkeleton from './MessageSkeleton';
+
+// A new message scrolls into view only if the reader is near the newest one.
+const SCROLL_ANCHORING = {minIndexForVisible: 0, autoscrollToTopThreshold: 120};
+
+/**
+ * The messages of a `useThread` query, followed by its unsent queue `entries`.
+ * `intro` precedes the first message and `outro` follows the last.
+ */
+const MessageList = ({
+  query,
+  entries,
+  subject,
+  defaultAuthorName,
+  renderMessage,
+  intro,
+  outro,
+}) => {
+  const styles = useStyles(createStyles);
+  const userId = useSession().user.id;
+  const isOnline = useIsOnline();
+  const requestNextPage = useNextPageRequest(query);
+  const listRef = useRef(null);
+  const messages = query.items;
+  const rows = useMemo(
+    () =>
+      buildMessageRows({
+        messages,
+        entries,
+        userId,
+        defaultAuthorName,
+        isOnline,
+      }),
+    [messages, entries, userId, defaultAuthorName, isOnline],
+  );
+  const newestEntryId = entries.at(-1)?.id;
+
+  useEffect(() => {
+    if (newestEntryId) {
+      listRef.current?.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [newestEntryId]);
+
+  const renderRow = ({item}) => (
+    <View style={styles.row}>
+      {item.isFirstOfDay && (
+        <AppText variant="caption" align="center">
+          {formatWeekdayDate(item.createdAt)}
+        </AppText>
+      )}
+      {renderMessage(item)}
+      {item.entry?.status === 'failed' && (
+        <QueueEntryStatus entry={item.entry} />
+      )}
+    </View>
+  );
+
+  return (
+    <QueryView query={query} subject={subject} skeleton={<MessageSkeleton />}>
+      {() => (
+        <FlatList
+          // Offset 0 is the newest message, and stays so when the keyboard opens.
+          inverted
+          ref={listRef}
+          tabIndex={0}
+          data={rows}
+          renderItem={renderRow}
+          ListHeaderComponent={<View>{outro}</View>}
+          ListHeaderComponentStyle={styles.outro}
+          ListFooterComponent={
+            query.hasNextPage ? <PagedListFooter query={query} /> : intro
+          }
+          onEndReached={requestNextPage}
+          onEndReachedThreshold={0.5}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </QueryView>
+  );
+};
+
+const createStyles = theme =>
+  StyleSheet.create({
+    content: {flexGrow: 1, paddingHorizontal: theme.spacing.lg},
+    row: {gap: theme.spacing.md, paddingTop: theme.spacing.md},
+    // Takes the free space, so that a short thread starts at the top.
+    outro: {
+      flexGrow: 1,
+      justifyContent: 'flex-end',
+      paddingVertical: theme.spacing.sm,
+    },
+  });
+
+export default MessageList;

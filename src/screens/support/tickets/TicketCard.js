@@ -1,0 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
+import Badge from '../../../components/Badge';
+import ThreadCard from '../thread/ThreadCard';
+import {describeTicket, TICKET_STATES} from './ticketLabels';
+
+const TicketCard = ({ticket, showsOwner = false}) => {
+  const navigation = useNavigation();
+
+  return (
+    <ThreadCard
+      thread={ticket}
+      badge={<Badge {...TICKET_STATES[ticket.state]} />}
+      detail={describeTicket(ticket, {showsOwner})}
+      onPress={() => navigation.navigate('TicketThread', {ticketId: ticket.id})}
+    />
+  );
+};
+
+export default TicketCard;

@@ -1,0 +1,57 @@
+import {View} from 'react-native';
+import Badge from '../../../components/Badge';
+import Screen from '../../../components/Screen';
+import {useTheme} from '../../../context/ThemeContext';
+import {useRecordEntries} from '../../../hooks/useOfflineQueue';
+import {useSession} from '../../../hooks/useSession';
+import {useTicket} from '../../../hooks/useTickets';
+import {TICKET_REPLY_OPERATION} from '../../../queue/operations/supportOperations';
+import MessageBubble from '../thread/MessageBubble';
+import MessageList from '../thread/MessageList';
+import ClosedTicketFooter from './ClosedTicketFooter';
+import CloseTicketButton from './CloseTicketButton';
+import TicketComposer from './TicketComposer';
+import {describeTicket, TICKET_STATES} from './ticketLabels';
+
+const TicketThreadScreen = ({route}) => {
+  const {ticketId} = route.params;
+  const {spacing} = useTheme();
+  const {user} = useSession();
+  const ticketQuery = useTicket(ticketId);
+  const entries = useRecordEntries(TICKET_REPLY_OPERATION, ticketId);
+  const ticket = ticketQuery.thread;
+  const isOwner = ticket?.userId === user.id;
+  const isClosed = ticket?.state === 'closed';
+  // Closing would make the server refuse the replies that are still queued.
+  const canClose = !isClosed && entries.length === 0;
+
+  const ticketProps = ticket && {
+    title: ticket.subject,
+    subtitle: describeTicket(ticket, {showsOwner: !isOwner}),
+    actions: (
+      <View style={{paddingRight: spacing.md}}>
+        <Badge {...TICKET_STATES[ticket.state]} />
+      </View>
+    ),
+    footer: isClosed ? (
+      <ClosedTicketFooter ticket={ticket} isOwner={isOwner} />
+    ) : (
+      <TicketComposer ticket={ticket} />
+    ),
+  };
+
+  return (
+    <Screen title="Support ticket" query={ticketQuery} {...ticketProps}>
+      <MessageList
+        query={ticketQuery}
+        entries={entries}
+        subject="ticket"
+        defaultAuthorName="Band office"
+        renderMessage={message => <MessageBubble message={message} />}
+        outro={canClose && <CloseTicketButton ticketId={ticketId} />}
+      />
+    </Screen>
+  );
+};
+
+export default TicketThreadScreen;

@@ -28,6 +28,16 @@ const startPreview = async ({serverUrl, isSeeded}) => {
   return {url: viteServer.resolvedUrls.local[0], stop: viteServer.close};
 };
 
+const seedEmptyDatabase = async serverUrl => {
+  const {createDevServerClient} = await import('../seed/devServerClient.mjs');
+  const {seedCommunity} = await import('../seed/index.mjs');
+  const server = createDevServerClient(serverUrl);
+  const {isSetUp} = await server.visitor.get('/community');
+  if (!isSetUp) {
+    await seedCommunity(server);
+  }
+};
+
 const runDevEnvironment = async () => {
   const {values} = parseArgs({options: {empty: {type: 'boolean'}}});
   const isSeeded = !values.empty;
@@ -40,8 +50,7 @@ const runDevEnvironment = async () => {
   runningServices.push(server);
 
   if (isSeeded) {
-    const {seedOnce} = await import('../seed/index.mjs');
-    await seedOnce(server.url);
+    await seedEmptyDatabase(server.url);
   }
 
   runningServices.push(startMetro());

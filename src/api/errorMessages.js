@@ -1,5 +1,4 @@
 import accountMessages from '../screens/account/errorMessages';
-import adminMessages from '../screens/admin/errorMessages';
 import documentsMessages from '../screens/documents/errorMessages';
 import emergencyMessages from '../screens/emergency/errorMessages';
 import feedMessages from '../screens/feed/errorMessages';
@@ -42,7 +41,6 @@ const MESSAGES_BY_CODE = {
   too_long: 'This is too long',
   too_short: 'This is too short',
   ...accountMessages,
-  ...adminMessages,
   ...documentsMessages,
   ...emergencyMessages,
   ...feedMessages,

@@ -46,7 +46,6 @@ type Application struct {
 	PeopleServices
 	RosterServices
 	PrivacyServices
-	AdminHomeServices
 
 	handlers   api.Handlers
 	httpServer *fiber.App

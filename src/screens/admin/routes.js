@@ -1,2 +1,11 @@
-/** @type {import('../../navigation/routes').Route[]} */
-export default [];
+import AdminHomeScreen from './AdminHomeScreen';
+
+export default [
+  {
+    name: 'AdminHome',
+    component: AdminHomeScreen,
+    path: 'admin',
+    access: 'admin',
+    title: 'Admin',
+  },
+];

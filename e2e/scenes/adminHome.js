@@ -1,0 +1,3 @@
+import {createStateScenes} from '../support/stateScenes';
+
+export default createStateScenes('home', {route: '/admin', role: 'admin'});

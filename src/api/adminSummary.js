@@ -1,0 +1,3 @@
+/** @returns {Promise<import('./schema').components['schemas']['AdminSummary']>} */
+export const getAdminSummary = async client =>
+  (await client.get('/admin/summary')).data;

@@ -1,0 +1,128 @@
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {parseDate} from '../../utils/dates';
+import {formatCount, formatNumber, joinDetails} from '../../utils/text';
+
+const formatNonZeroCount = (count, ...nouns) =>
+  count > 0 ? formatCount(count, ...nouns) : undefined;
+
+const formatOldestAge = submittedAt => {
+  const dayCount = differenceInCalendarDays(new Date(), parseDate(submittedAt));
+  return dayCount > 0
+    ? `Oldest is ${formatCount(dayCount, 'day')} old`
+    : 'All from today';
+};
+
+const formatDocumentProgress = summary =>
+  summary.documentRecipientCount > 0
+    ? `${formatNumber(summary.documentResponseCount)} of ${formatNumber(summary.documentRecipientCount)} answered`
+    : undefined;
+
+/** `summary` is an AdminSummary, or an empty object until that has loaded. */
+export const listWaitingEntries = summary => {
+  const permanentEntries = [
+    {
+      routeName: 'SubmissionReviewList',
+      title: 'Submissions',
+      subtitle:
+        summary.oldestSubmittedAt && formatOldestAge(summary.oldestSubmittedAt),
+      count: summary.waitingSubmissionCount,
+      icon: 'clipboard-check',
+      tone: 'info',
+    },
+    {
+      routeName: 'TicketDesk',
+      title: 'Ticket desk',
+      count: summary.openTicketCount,
+      icon: 'lifebuoy',
+      tone: 'teal',
+    },
+    {
+      routeName: 'AdminThreadList',
+      title: 'Admin messages',
+      subtitle: formatNonZeroCount(
+        summary.waitingApprovalCount,
+        'approval requested',
+        'approvals requested',
+      ),
+      count: summary.unreadThreadCount || summary.waitingApprovalCount,
+      icon: 'forum',
+      tone: 'purple',
+    },
+  ];
+  const conditionalEntries = [
+    {
+      routeName: 'UserList',
+      params: {filter: 'pending'},
+      title: 'People to approve',
+      count: summary.waitingUserCount,
+      icon: 'account-clock',
+      tone: 'success',
+    },
+    {
+      routeName: 'DeletionRequests',
+      title: 'Deletion requests',
+      count: summary.deletionRequestCount,
+      icon: 'account-remove',
+      tone: 'danger',
+    },
+  ];
+  return [
+    ...permanentEntries,
+    ...conditionalEntries.filter(entry => entry.count > 0),
+  ];
+};
+
+export const listManageEntries = summary => [
+  {
+    routeName: 'PostList',
+    title: 'Posts',
+    subtitle: joinDetails(
+      formatNonZeroCount(summary.draftItemCount, 'draft'),
+      formatNonZeroCount(summary.scheduledItemCount, 'scheduled', 'scheduled'),
+    ),
+    icon: 'newspaper-variant',
+    tone: 'info',
+  },
+  {
+    routeName: 'FormList',
+    title: 'Form builder',
+    subtitle: formatNonZeroCount(summary.openFormCount, 'open form'),
+    icon: 'form-select',
+    tone: 'warning',
+  },
+  {
+    routeName: 'SentDocuments',
+    title: 'Sent documents',
+    subtitle: formatDocumentProgress(summary),
+    icon: 'file-sign',
+    tone: 'teal',
+  },
+  {
+    routeName: 'UserList',
+    title: 'Users & groups',
+    subtitle: joinDetails(
+      formatNonZeroCount(summary.userCount, 'person', 'people'),
+      formatNonZeroCount(summary.groupCount, 'group'),
+    ),
+    icon: 'account-group',
+    tone: 'success',
+  },
+  {
+    routeName: 'EmergencyList',
+    title: 'Emergencies',
+    icon: 'alert',
+    tone: 'danger',
+  },
+  {
+    routeName: 'ActivityLog',
+    title: 'Activity log',
+    icon: 'history',
+    tone: 'purple',
+  },
+  {
+    routeName: 'CommunitySettings',
+    title: 'Community settings',
+    icon: 'home-group',
+    tone: 'neutral',
+  },
+];

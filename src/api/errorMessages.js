@@ -9,6 +9,7 @@ import inboxMessages from '../screens/inbox/errorMessages';
 import peopleMessages from '../screens/people/errorMessages';
 import postsMessages from '../screens/posts/errorMessages';
 import privacyMessages from '../screens/privacy/errorMessages';
+import rosterMessages from '../screens/roster/errorMessages';
 import supportMessages from '../screens/support/errorMessages';
 import {formatWaitTime} from '../utils/waitTime';
 
@@ -51,6 +52,7 @@ const MESSAGES_BY_CODE = {
   ...peopleMessages,
   ...postsMessages,
   ...privacyMessages,
+  ...rosterMessages,
   ...supportMessages,
 };
 

@@ -6,18 +6,21 @@ export const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
 export const UPLOAD_STALL_TIMEOUT_MS = 15_000;
 
 /**
- * Uploads `part`, the result of `services.files.createUploadPart`. The upload
- * may take any time, and times out only when it stops making progress.
- *
- * @returns {Promise<ServerFile>}
+ * Posts `part`, the result of `services.files.createUploadPart`, to `path`. The
+ * upload may take any time, and times out only when it stops making progress.
  */
-export const uploadFile = async (client, part, {onProgress, signal} = {}) => {
+export const postFile = async (
+  client,
+  path,
+  part,
+  {params, onProgress, signal, stallTimeoutMs = UPLOAD_STALL_TIMEOUT_MS} = {},
+) => {
   const formData = new FormData();
   formData.append('file', part);
 
   const controller = new AbortController();
   const abortUpload = () => controller.abort();
-  let stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+  let stallTimer = setTimeout(abortUpload, stallTimeoutMs);
   signal?.addEventListener('abort', abortUpload);
   if (signal?.aborted) {
     abortUpload();
@@ -25,12 +28,13 @@ export const uploadFile = async (client, part, {onProgress, signal} = {}) => {
 
   const handleUploadProgress = ({progress = 0}) => {
     clearTimeout(stallTimer);
-    stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
+    stallTimer = setTimeout(abortUpload, stallTimeoutMs);
     onProgress?.(progress);
   };
 
   try {
-    const response = await client.post('/files', formData, {
+    const response = await client.post(path, formData, {
+      params,
       headers: {'Content-Type': 'multipart/form-data'},
       onUploadProgress: handleUploadProgress,
       signal: controller.signal,
@@ -41,7 +45,7 @@ export const uploadFile = async (client, part, {onProgress, signal} = {}) => {
     if (controller.signal.aborted && !signal?.aborted) {
       throw new ApiError({
         code: 'timeout',
-        message: `upload made no progress for ${UPLOAD_STALL_TIMEOUT_MS} ms`,
+        message: `upload made no progress for ${stallTimeoutMs} ms`,
       });
     }
     throw error;
@@ -50,6 +54,10 @@ export const uploadFile = async (client, part, {onProgress, signal} = {}) => {
     signal?.removeEventListener('abort', abortUpload);
   }
 };
+
+/** @returns {Promise<ServerFile>} */
+export const uploadFile = (client, part, options) =>
+  postFile(client, '/files', part, options);
 
 /** @returns {Promise<ServerFile>} */
 export const getFileMetadata = async (client, path) =>

@@ -10,6 +10,7 @@ import inboxRoutes from '../screens/inbox/routes';
 import peopleRoutes from '../screens/people/routes';
 import postsRoutes from '../screens/posts/routes';
 import privacyRoutes from '../screens/privacy/routes';
+import rosterRoutes from '../screens/roster/routes';
 import supportRoutes from '../screens/support/routes';
 
 /**
@@ -39,5 +40,6 @@ export default [
   ...peopleRoutes,
   ...postsRoutes,
   ...privacyRoutes,
+  ...rosterRoutes,
   ...supportRoutes,
 ];

@@ -12,6 +12,9 @@ const SPREADSHEET_MIME_TYPES = [
   'text/comma-separated-values',
   'text/tab-separated-values',
   'text/plain',
+  // Windows gives this type to CSV files too. For a real .xls file, the server
+  // explains how to convert it.
+  'application/vnd.ms-excel',
 ];
 
 const SIGNATURE_LENGTH = 8;

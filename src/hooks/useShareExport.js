@@ -1,8 +1,10 @@
-import {useMutation} from '@tanstack/react-query';
+import {useIsMutating, useMutation} from '@tanstack/react-query';
 import {getErrorMessage} from '../api/errorMessages';
 import {useToast} from '../context/ToastContext';
 import {downloadFromServer} from '../files/downloadFromServer';
 import {useFileAccess} from './useFileAccess';
+
+const EXPORT_MUTATION_KEY = ['export'];
 
 /**
  * `shareExport({path, params, fileName, mime})` fetches an export from the
@@ -14,6 +16,7 @@ export const useShareExport = () => {
   const {files, sharing} = access.services;
 
   const {mutate, isPending, error} = useMutation({
+    mutationKey: EXPORT_MUTATION_KEY,
     mutationFn: async ({path, params, fileName, mime}) => {
       const destinationPath = files.createTemporaryPath(fileName);
       await downloadFromServer(access, {path, params, destinationPath});
@@ -26,3 +29,6 @@ export const useShareExport = () => {
 
   return {shareExport: mutate, isExporting: isPending, error};
 };
+
+export const useIsAnyExportRunning = () =>
+  useIsMutating({mutationKey: EXPORT_MUTATION_KEY}) > 0;

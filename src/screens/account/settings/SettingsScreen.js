@@ -1,6 +1,7 @@
 import Screen from '../../../components/Screen';
 import {useSession} from '../../../hooks/useSession';
 import NotificationSettings from '../../inbox/NotificationSettings';
+import PrivacySection from '../../privacy/PrivacySection';
 import AccountCard from '../AccountCard';
 import AboutSection from './AboutSection';
 import DisplaySection from './DisplaySection';
@@ -16,6 +17,7 @@ const SettingsScreen = () => {
       <DisplaySection />
       {isSignedIn ? <ProfileSection user={user} /> : <AccountCard />}
       <NotificationSettings />
+      {isSignedIn && <PrivacySection user={user} />}
       <AboutSection />
       {isSignedIn && <SignOutButton />}
     </Screen>

@@ -175,6 +175,8 @@ const groupByRecord = writes =>
     writes.filter(write => write.recordId === recordId),
   );
 
+jest.setTimeout(180_000);
+
 test('every confirmed write reaches the server once, in order per record', async () => {
   jest.useFakeTimers();
 

@@ -5,12 +5,13 @@ import {
   createHttpError,
 } from '../../../dev/testing/fakeServer';
 import {createItemRoutes, createTestItem} from '../../../dev/testing/items';
-import {renderScreen} from '../../../dev/testing/render';
+import {createTestUser, renderScreen} from '../../../dev/testing/render';
 import ItemDetailScreen from './ItemDetailScreen';
 
 const openItem = item =>
   renderScreen(<ItemDetailScreen route={{params: {itemId: item.id}}} />, {
     server: createFakeServer(createItemRoutes([item])),
+    user: createTestUser(),
   });
 
 beforeEach(() => jest.useFakeTimers());

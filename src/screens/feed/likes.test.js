@@ -123,7 +123,7 @@ test('a feed response that was read before a like does not undo it', async () =>
     'GET /feed',
     () => new Promise(resolve => (sendStaleResponse = resolve)),
   );
-  fireEventAsync.press(screen.getByRole('radio', {name: 'News'}));
+  await fireEventAsync.press(screen.getByRole('radio', {name: 'News'}));
   await waitFor(() => expect(sendStaleResponse).toBeDefined());
   server.on('GET /feed', createFeedPage([{...item, liked: true}]));
   await pressButton('Like Elders lunch');

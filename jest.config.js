@@ -29,5 +29,7 @@ process.env.TZ = 'America/Vancouver';
 
 module.exports = {
   projects: ['ios', 'android'].map(createPlatformProject),
+  // The default is one worker on two cores.
+  ...(process.env.CI && {maxWorkers: '100%'}),
   testTimeout: 60_000,
 };

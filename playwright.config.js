@@ -12,6 +12,8 @@ module.exports = defineConfig({
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // The default is one worker on two cores.
+  workers: process.env.CI ? '100%' : undefined,
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 20_000},

@@ -6,7 +6,10 @@ const MINIMUM_TARGET_SIZE = 48;
 const CONTROL_ROLES = ['button', 'tab', 'radio', 'checkbox', 'switch'];
 
 const listSeriousViolations = async page => {
-  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
+  const {violations} = await new AxeBuilder({page})
+    .options({resultTypes: ['violations']})
+    .setLegacyMode()
+    .analyze();
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));

@@ -27,8 +27,18 @@ const collectPageErrors = (page, pageErrors) => {
 export const test = baseTest.extend({
   textScale: [1, {option: true}],
 
+  /** Dropping a database waits for a checkpoint, so it overlaps the next test. */
+  serverShutdowns: [
+    async ({}, provide) => {
+      const shutdowns = [];
+      await provide(shutdowns);
+      await Promise.all(shutdowns);
+    },
+    {scope: 'worker'},
+  ],
+
   /** A server of this test's own, on an empty database. */
-  server: async ({}, provide, testInfo) => {
+  server: async ({serverShutdowns}, provide, testInfo) => {
     const outputLines = [];
     const {url, stop} = await startDevServer({
       args: ['-temporary'],
@@ -38,7 +48,7 @@ export const test = baseTest.extend({
       throw new Error([error.message, ...outputLines].join('\n'));
     });
     await provide(createDevServerClient(url));
-    await stop();
+    serverShutdowns.push(stop());
     await testInfo.attach('server errors', {
       body: outputLines.filter(line => line.includes('ERROR')).join('\n'),
     });

@@ -78,6 +78,7 @@ export const createFakeServer = (handlers = {}) => {
     'GET /notifications': {items: [], nextCursor: null, unreadCount: 0},
     'GET /feed': {pinnedItems: [], items: [], nextCursor: null},
     'GET /forms': {items: [], nextCursor: null},
+    'GET /document-requests': {items: [], nextCursor: null},
     'GET /submissions': {items: [], nextCursor: null},
     'GET /me': getSessionUser,
     'PATCH /me': request =>

@@ -1,5 +1,6 @@
 import {PDFDocument, PDFHexString} from 'pdf-lib';
 import {createPdfFile, createPhotoFile} from '../../dev/seed/sampleFiles';
+import {createConsentFile} from '../support/documents';
 import {
   createDamagedPdfFile,
   openAttachment,
@@ -8,17 +9,6 @@ import {
 } from '../support/files';
 import {setOnline} from '../support/phone';
 import {addPhoto, attachFile} from '../support/posts';
-
-const createConsentFile = () =>
-  createPdfFile({
-    name: 'Travel consent.pdf',
-    title: 'Consent to arrange medical travel',
-    paragraphs: [
-      'I allow Cedar River Health to book transport and lodging for my appointment.',
-      'I may withdraw this consent at any time by contacting the health centre.',
-    ],
-    pageCount: 2,
-  });
 
 // A viewer asks for a password when the empty one does not match the hash in U.
 const createProtectedPdfFile = async () => {

@@ -1,3 +1,5 @@
+import {prependItem} from './pagination';
+
 export const SERVER_DRAFTS_QUERY_KEY = ['submissions', 'drafts'];
 export const SENT_SUBMISSIONS_QUERY_KEY = ['submissions', 'sent'];
 
@@ -21,14 +23,7 @@ export const removeServerDraft = (queryClient, submissionId) =>
 export const storeSentSubmission = (queryClient, submission) => {
   removeServerDraft(queryClient, submission.id);
   queryClient.setQueryData(getSubmissionQueryKey(submission.id), submission);
-  queryClient.setQueryData(
-    SENT_SUBMISSIONS_QUERY_KEY,
-    (data = {pages: [{items: [], nextCursor: null}], pageParams: [null]}) => {
-      const [firstPage, ...laterPages] = data.pages.map(page =>
-        omitSubmission(page, submission.id),
-      );
-      const items = [submission, ...firstPage.items];
-      return {...data, pages: [{...firstPage, items}, ...laterPages]};
-    },
+  queryClient.setQueryData(SENT_SUBMISSIONS_QUERY_KEY, data =>
+    prependItem(submission, data),
   );
 };

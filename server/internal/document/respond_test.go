@@ -2,7 +2,6 @@ package document_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
@@ -83,14 +82,12 @@ func TestInvalidResponseLeavesTheRequestPending(t *testing.T) {
 func TestOneOfTwoSimultaneousResponsesSucceeds(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	inputs := []apitest.Object{f.buildAuthorization(), rejection}
+	authorization := f.buildAuthorization()
 
-	statuses := make([]int, len(inputs))
-	var requests sync.WaitGroup
-	for index, input := range inputs {
-		requests.Go(func() { statuses[index] = f.postResponse(input).Status })
-	}
-	requests.Wait()
+	statuses := apitest.RunConcurrently(
+		func() *apitest.Response { return f.postResponse(authorization) },
+		func() *apitest.Response { return f.postResponse(rejection) },
+	)
 
 	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict}, statuses)
 	assert.Len(t, f.GetInbox(f.admin).Items, 1)

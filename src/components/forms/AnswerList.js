@@ -1,9 +1,8 @@
-import {StyleSheet, View} from 'react-native';
-import {useStyles} from '../../context/ThemeContext';
 import {formatAnswer} from '../../forms/answerText';
 import {isAnswered} from '../../forms/answerValidation';
 import {listShownFields} from '../../forms/conditions';
 import AppText from '../AppText';
+import DetailRow from '../DetailRow';
 import ListSection from '../ListSection';
 import SignatureImage from '../signature/SignatureImage';
 import Attachment from './Attachment';
@@ -29,37 +28,23 @@ const Answer = ({field, answer}) => {
 };
 
 /** Shows FormValues read-only. */
-const AnswerList = ({form, answers, signature}) => {
-  const styles = useStyles(createStyles);
-
-  return (
-    <>
-      <ListSection title="Answers">
-        {listShownFields(form.fields, answers).map(field => (
-          <View key={field.key} style={styles.row}>
-            <AppText variant="caption">{field.label}</AppText>
-            <Answer field={field} answer={answers[field.key]} />
-          </View>
-        ))}
+const AnswerList = ({form, answers, signature}) => (
+  <>
+    <ListSection title="Answers">
+      {listShownFields(form.fields, answers).map(field => (
+        <DetailRow key={field.key} label={field.label}>
+          <Answer field={field} answer={answers[field.key]} />
+        </DetailRow>
+      ))}
+    </ListSection>
+    {signature && (
+      <ListSection title="Signature">
+        <DetailRow>
+          <SignatureImage signature={signature} />
+        </DetailRow>
       </ListSection>
-      {signature && (
-        <ListSection title="Signature">
-          <View style={styles.row}>
-            <SignatureImage signature={signature} />
-          </View>
-        </ListSection>
-      )}
-    </>
-  );
-};
-
-const createStyles = theme =>
-  StyleSheet.create({
-    row: {
-      gap: theme.spacing.xs,
-      paddingHorizontal: theme.spacing.lg,
-      paddingVertical: theme.spacing.md,
-    },
-  });
+    )}
+  </>
+);
 
 export default AnswerList;

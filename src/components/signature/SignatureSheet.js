@@ -14,10 +14,12 @@ import TypedSignature, {isValidTypedName} from './TypedSignature';
 /**
  * Collects a drawn or typed signature. It awaits onAccept(LocalSignature) and
  * then calls onClose; after a rejection it stays open with the input kept.
+ * skipLabel adds a button that calls onAccept without a signature.
  */
 const SignatureSheet = ({
   isVisible,
   title = 'Sign here',
+  skipLabel,
   onAccept,
   onClose,
   onClosed,
@@ -39,15 +41,21 @@ const SignatureSheet = ({
     setHasFailed(false);
   };
 
-  const handleAccept = async () => {
+  const acceptSignature = async getSignature => {
     try {
-      const method = isTyped ? 'typed' : 'drawn';
-      await onAccept(await exportSignature(services, svgRef.current, method));
+      await onAccept(await getSignature());
       onClose();
     } catch {
       setHasFailed(true);
     }
   };
+
+  const handleAccept = () =>
+    acceptSignature(() =>
+      exportSignature(services, svgRef.current, isTyped ? 'typed' : 'drawn'),
+    );
+
+  const handleSkip = () => acceptSignature(() => undefined);
 
   const handleClosed = () => {
     clearInput();
@@ -62,10 +70,19 @@ const SignatureSheet = ({
       onClose={onClose}
       onClosed={handleClosed}
       footer={
-        <ButtonRow>
-          <Button variant="secondary" label="Clear" onPress={clearInput} />
-          <Button label="Accept" disabled={!canAccept} onPress={handleAccept} />
-        </ButtonRow>
+        <>
+          <ButtonRow>
+            <Button variant="secondary" label="Clear" onPress={clearInput} />
+            <Button
+              label="Accept"
+              disabled={!canAccept}
+              onPress={handleAccept}
+            />
+          </ButtonRow>
+          {skipLabel && (
+            <Button variant="text" label={skipLabel} onPress={handleSkip} />
+          )}
+        </>
       }>
       {hasFailed ? (
         <Notice

@@ -7,6 +7,7 @@ import {useFeed} from '../../hooks/useFeed';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useLikesQuery} from '../../hooks/useLikes';
 import {CATEGORIES} from '../../utils/categories';
+import DocumentPrompt from '../documents/DocumentPrompt';
 import CheckInPanel from '../emergency/answer/CheckInPanel';
 import NotificationPrompt from '../inbox/NotificationPrompt';
 import ApprovalPendingNotice from './ApprovalPendingNotice';
@@ -64,6 +65,7 @@ const FeedScreen = ({navigation}) => {
               onChange={setCategory}
             />
             {pinnedItems.map(renderBanner)}
+            <DocumentPrompt isFeedLoading={query.isFetching} />
             <ApprovalPendingNotice />
             <NotificationPrompt />
           </>

@@ -4,6 +4,7 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import SubmissionAnswers from '../../../components/forms/SubmissionAnswers';
 import SubmissionHistory from '../../../components/forms/SubmissionHistory';
+import PrintRecordButton from '../../../components/PrintRecordButton';
 import Screen from '../../../components/Screen';
 import ScreenScrollView from '../../../components/ScreenScrollView';
 import {useToast} from '../../../context/ToastContext';
@@ -77,6 +78,11 @@ const SubmissionReview = ({query, queueFilter}) => {
           files={submission.files}
         />
         <SubmissionHistory submission={submission} />
+        <PrintRecordButton
+          type="submission"
+          id={submission.id}
+          name={`${submission.form.title}, ${reference}`}
+        />
       </ScreenScrollView>
       <ReviewSheet
         {...sheet}

@@ -3,6 +3,7 @@ import Card from '../../../components/Card';
 import SubmissionAnswers from '../../../components/forms/SubmissionAnswers';
 import SubmissionHistory from '../../../components/forms/SubmissionHistory';
 import SubmissionStatusBadge from '../../../components/forms/SubmissionStatusBadge';
+import PrintRecordButton from '../../../components/PrintRecordButton';
 import Screen from '../../../components/Screen';
 import ScreenScrollView from '../../../components/ScreenScrollView';
 import {formatSentDetails} from '../labels';
@@ -51,6 +52,11 @@ const SentSubmission = ({query}) => {
         <SubmissionAnswers
           revision={getLatestRevision(submission)}
           files={submission.files}
+        />
+        <PrintRecordButton
+          type="submission"
+          id={submission.id}
+          name={submission.form.title}
         />
       </ScreenScrollView>
     </Screen>

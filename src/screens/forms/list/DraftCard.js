@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import Badge from '../../../components/Badge';
+import RecordCard from '../../../components/RecordCard';
 import {useStyles} from '../../../context/ThemeContext';
 import {isSynced} from '../../../drafts/draft';
 import {getProgress} from '../../../forms/questions';
 import {joinDetails} from '../../../utils/text';
 import DeleteDraftButton from '../DeleteDraftButton';
 import {formatSaveTime} from '../labels';
-import RecordCard from './RecordCard';
 
 const listBadges = (draft, isFormClosed) =>
   [

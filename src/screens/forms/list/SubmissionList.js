@@ -1,10 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import EmptyState from '../../../components/EmptyState';
 import PagedList from '../../../components/PagedList';
+import UnsentRecordCard from '../../../components/UnsentRecordCard';
 import {useQueueEntries} from '../../../hooks/useOfflineQueue';
 import {SUBMIT_FORM_OPERATION} from '../../../queue/operations/formsOperations';
 import SubmissionCard from './SubmissionCard';
-import UnsentSubmissionCard from './UnsentSubmissionCard';
 
 // A queued resubmission takes the row of the returned submission.
 const listRows = (entries, submissions) => [
@@ -14,19 +15,27 @@ const listRows = (entries, submissions) => [
     .map(submission => ({id: submission.id, submission})),
 ];
 
-const renderRow = ({item: {entry, submission}}) =>
-  entry ? (
-    <UnsentSubmissionCard entry={entry} />
-  ) : (
-    <SubmissionCard submission={submission} />
-  );
-
 const SubmissionList = ({query, onBrowse}) => {
+  const navigation = useNavigation();
   const entries = useQueueEntries(SUBMIT_FORM_OPERATION);
   const rows = useMemo(
     () => listRows(entries, query.items),
     [entries, query.items],
   );
+
+  const renderRow = ({item: {entry, submission}}) =>
+    entry ? (
+      <UnsentRecordCard
+        entry={entry}
+        onPress={() =>
+          navigation.navigate('SubmissionDetail', {
+            submissionId: entry.recordId,
+          })
+        }
+      />
+    ) : (
+      <SubmissionCard submission={submission} />
+    );
 
   return (
     <PagedList

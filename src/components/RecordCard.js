@@ -1,14 +1,14 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from '../../../components/AppText';
-import Card from '../../../components/Card';
-import Touchable from '../../../components/Touchable';
-import {useStyles} from '../../../context/ThemeContext';
+import AppText from './AppText';
+import Card from './Card';
+import Touchable from './Touchable';
+import {useStyles} from '../context/ThemeContext';
 
 // The badge moves below the text before the text gets narrower than this.
 const MIN_TEXT_WIDTH = 150;
 
 /**
- * The card of a draft or a submission. `action` and `children` may hold
+ * The card of a form or a document. `action` and `children` may hold
  * buttons, so they are outside the area that onPress covers.
  */
 const RecordCard = ({title, details, badge, action, onPress, children}) => {

@@ -1,6 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
-import Badge from '../../../components/Badge';
-import QueueEntryStatus from '../../../components/QueueEntryStatus';
+import Badge from './Badge';
+import QueueEntryStatus from './QueueEntryStatus';
 import RecordCard from './RecordCard';
 
 const UPLOAD_BADGE = {icon: 'cloud-upload-outline', tone: 'teal'};
@@ -15,13 +14,13 @@ const SUMMARIES_BY_STATUS = {
     badge: {...UPLOAD_BADGE, label: 'Sending'},
   },
   failed: {
-    details: 'Tap to see your answers',
+    details: 'Tap to open',
     badge: {label: 'Failed', icon: 'alert-circle-outline', tone: 'danger'},
   },
 };
 
-const UnsentSubmissionCard = ({entry}) => {
-  const navigation = useNavigation();
+/** The RecordCard of a record whose write is in the offline queue. */
+const UnsentRecordCard = ({entry, onPress}) => {
   const {details, badge} = SUMMARIES_BY_STATUS[entry.status];
 
   return (
@@ -29,12 +28,10 @@ const UnsentSubmissionCard = ({entry}) => {
       title={entry.title}
       details={details}
       badge={<Badge {...badge} />}
-      onPress={() =>
-        navigation.navigate('SubmissionDetail', {submissionId: entry.recordId})
-      }>
+      onPress={onPress}>
       {entry.status === 'failed' && <QueueEntryStatus entry={entry} />}
     </RecordCard>
   );
 };
 
-export default UnsentSubmissionCard;
+export default UnsentRecordCard;

@@ -1,0 +1,107 @@
+import {useState} from 'react';
+import ChipGroup from '../../../components/ChipGroup';
+import EmptyState from '../../../components/EmptyState';
+import PagedList from '../../../components/PagedList';
+import QueryView from '../../../components/QueryView';
+import RemindButton from '../../../components/RemindButton';
+import Screen from '../../../components/Screen';
+import SearchField from '../../../components/SearchField';
+import Skeleton from '../../../components/Skeleton';
+import {
+  useSendDocumentReminder,
+  useSentDocument,
+  useSentRequests,
+} from '../../../hooks/useAdminDocuments';
+import {useCommunityDate} from '../../../hooks/useCommunityDate';
+import {hasDisplayableData} from '../../../utils/queries';
+import {BADGES_BY_STATE, formatSentDates} from '../requestStatus';
+import RecipientRow from './RecipientRow';
+import TrackingSummary from './TrackingSummary';
+
+const MIN_RECIPIENT_COUNT_FOR_SEARCH = 10;
+
+const STATE_OPTIONS = [
+  {value: undefined, label: 'Everyone'},
+  ...Object.entries(BADGES_BY_STATE).map(([value, {label}]) => ({
+    value,
+    label,
+  })),
+];
+
+const DocumentTrackingScreen = ({route}) => {
+  const {documentId} = route.params;
+  const today = useCommunityDate();
+  const [state, setState] = useState();
+  const [searchText, setSearchText] = useState('');
+  const documentQuery = useSentDocument(documentId);
+  const requestsQuery = useSentRequests({documentId, state, query: searchText});
+  const reminder = useSendDocumentReminder();
+  const sentDocument = hasDisplayableData(documentQuery)
+    ? documentQuery.data
+    : undefined;
+
+  const refetch = () =>
+    Promise.all([documentQuery.refetch(), requestsQuery.refetch()]);
+
+  const sendReminder = async () =>
+    (await reminder.mutateAsync(documentId)).openCount;
+
+  const renderRecipients = ({dueAt, recipientCount}) => (
+    <PagedList
+      isGrouped
+      query={{...requestsQuery, refetch}}
+      renderItem={({item}) => (
+        <RecipientRow request={{...item, dueAt}} today={today} />
+      )}
+      header={
+        <>
+          <TrackingSummary sentDocument={sentDocument} />
+          {recipientCount >= MIN_RECIPIENT_COUNT_FOR_SEARCH && (
+            <SearchField label="Search by name" onSearch={setSearchText} />
+          )}
+          <ChipGroup
+            isScrollable
+            label="Answer"
+            options={STATE_OPTIONS}
+            value={state}
+            onChange={setState}
+          />
+        </>
+      }
+      emptyState={
+        <EmptyState
+          icon="account-search-outline"
+          title="Nobody found"
+          message="Try another filter or name."
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={sentDocument?.title ?? 'Sent document'}
+      subtitle={sentDocument && formatSentDates(sentDocument, today)}
+      query={documentQuery}
+      footer={
+        sentDocument?.openCount > 0 && (
+          <RemindButton
+            recipientCount={sentDocument.openCount}
+            remindedAt={sentDocument.remindedAt}
+            message="Everyone who hasn’t answered gets a notification."
+            isLoading={reminder.isPending}
+            onSend={sendReminder}
+          />
+        )
+      }>
+      <QueryView
+        query={documentQuery}
+        subject="document"
+        skeleton={<Skeleton variant="rows" />}>
+        {renderRecipients}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default DocumentTrackingScreen;

@@ -1,0 +1,104 @@
+import {useRef, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {Keyboard} from 'react-native';
+import Button from '../../../components/Button';
+import FormField from '../../../components/FormField';
+import FormTextField from '../../../components/FormTextField';
+import Screen from '../../../components/Screen';
+import UnsavedChangesGuard from '../../../components/UnsavedChangesGuard';
+import {useQueueEntry} from '../../../hooks/useOfflineQueue';
+import {DOCUMENT_RESPONSE_OPERATION} from '../../../queue/operations/documentsOperations';
+import {countCodePoints} from '../../../utils/text';
+import {requireText} from '../../../utils/validation';
+import PhotoField from './PhotoField';
+import SignatureStep from './SignatureStep';
+
+const MIN_REASON_LENGTH = 5;
+const MAX_TEXT_LENGTH = 2000;
+
+const FORMS_BY_STATE = {
+  rejected: {
+    title: 'Reject document',
+    buttonProps: {label: 'Reject', variant: 'destructive'},
+    textFieldProps: {
+      name: 'reason',
+      label: 'Reason',
+      help: 'Tell the band office why you don’t agree. You can sign in the next step.',
+      rules: {
+        validate: reason =>
+          countCodePoints(reason.trim()) >= MIN_REASON_LENGTH ||
+          `Give a reason of ${MIN_REASON_LENGTH} or more characters`,
+      },
+    },
+  },
+  corrected: {
+    title: 'Correct document',
+    buttonProps: {label: 'Submit correction'},
+    textFieldProps: {
+      name: 'correctionText',
+      label: 'What needs to change?',
+      help: 'The band office can then send you a corrected version. You can sign in the next step.',
+      rules: requireText('Describe what needs to change'),
+    },
+  },
+};
+
+/** Collects a rejection or a correction. It starts from a refused one, if any. */
+const ResponseFormScreen = ({navigation, route}) => {
+  const {requestId, title, state} = route.params;
+  const {title: formTitle, buttonProps, textFieldProps} = FORMS_BY_STATE[state];
+  const entry = useQueueEntry(DOCUMENT_RESPONSE_OPERATION, requestId);
+  const editedEntry = entry?.payload.state === state ? entry : undefined;
+  const guardRef = useRef(null);
+  const [isSigning, setIsSigning] = useState(false);
+  const {control, formState, getValues, handleSubmit} = useForm({
+    defaultValues: {
+      [textFieldProps.name]: editedEntry?.payload[textFieldProps.name] ?? '',
+      localPhoto: editedEntry?.files.photo ?? null,
+    },
+  });
+
+  const handleValid = () => {
+    Keyboard.dismiss();
+    setIsSigning(true);
+  };
+
+  const handleQueued = () => {
+    guardRef.current.allowLeaving();
+    navigation.replace('DocumentResponseConfirmation', {requestId, title});
+  };
+
+  return (
+    <Screen
+      isScrollable
+      title={formTitle}
+      subtitle={title}
+      footer={<Button {...buttonProps} onPress={handleSubmit(handleValid)} />}>
+      <FormTextField
+        multiline
+        isRequired
+        control={control}
+        maxLength={MAX_TEXT_LENGTH}
+        {...textFieldProps}
+      />
+      {state === 'corrected' && (
+        <FormField component={PhotoField} control={control} name="localPhoto" />
+      )}
+      <SignatureStep
+        isVisible={isSigning}
+        requestId={requestId}
+        title={title}
+        response={{state, ...getValues()}}
+        onQueued={handleQueued}
+        onClose={() => setIsSigning(false)}
+      />
+      <UnsavedChangesGuard
+        ref={guardRef}
+        hasUnsavedChanges={formState.isDirty}
+        message="Your answer hasn’t been sent."
+      />
+    </Screen>
+  );
+};
+
+export default ResponseFormScreen;

@@ -1340,6 +1340,40 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/DocumentRequest'}
         default: {$ref: '#/components/responses/Error'}
+  /document-requests/{id}/record:
+    get:
+      operationId: getDocumentResponseRecord
+      summary: Get the printable record of a document response
+      description: >-
+        For the recipient, and for admins, whose view is recorded in the audit log.
+        A request without a response is a 404.
+      tags: [Records]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: A page that embeds its images and loads no other resource.
+          content:
+            text/html:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
+  /submissions/{id}/record:
+    get:
+      operationId: getSubmissionRecord
+      summary: Get the printable record of a submission
+      description: >-
+        For the owner, and for the form's reviewers, whose view is recorded in the
+        audit log. A draft is a 404.
+      tags: [Records]
+      parameters:
+        - $ref: '#/components/parameters/Id'
+      responses:
+        '200':
+          description: A page with every revision, which embeds its images and loads no other resource.
+          content:
+            text/html:
+              schema: {type: string}
+        default: {$ref: '#/components/responses/Error'}
   /admin/document-requests:
     post:
       operationId: sendDocument

@@ -38,7 +38,8 @@ const RequestNotice = ({request}) => {
   return (
     <Notice
       icon={icon}
-      tone={tone}
+      // The danger tone would announce the member's own rejection as an error.
+      tone={request.state === 'rejected' ? 'neutral' : tone}
       title={request.isCorrectedVersion ? 'Corrected version' : undefined}
       message={renderMessage(request, today)}
     />

@@ -11,7 +11,7 @@ const FAILURE_STATES = ['loading', 'error', 'offline'];
 const waitUntilLoaded = async page => {
   await page.getByRole('button', {name: 'Back'}).waitFor();
   await page
-    .getByRole('progressbar', {name: 'Loading'})
+    .getByRole('progressbar', {name: 'Loading', exact: true})
     .first()
     .waitFor({state: 'hidden'});
 };
@@ -46,7 +46,7 @@ const getGroupRoute = ({elders}) => `/admin/groups/${elders.id}`;
 
 const prepareActivityLog = async ({rita, pending}, admin) => {
   const form = await createForm(admin);
-  const submission = await submitForm(rita, form);
+  const submission = await submitForm(pending, form);
   await admin.get(`/admin/submissions/export?formId=${form.id}`);
   await admin.delete(`/admin/users/${pending.user.id}/sessions`);
   await updateForm(admin, form, {

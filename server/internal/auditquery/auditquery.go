@@ -21,7 +21,7 @@ const (
 	// submissionCondition matches the events whose target is one submission.
 	submissionCondition = "starts_with(audit_events.action, 'submission_')"
 
-	selectUserName  = "SELECT coalesce(nullif(display_name, ''), email) FROM users WHERE "
+	selectUserName  = "SELECT " + user.NameColumn + " FROM users WHERE "
 	selectFormTitle = "SELECT title FROM forms " +
 		"JOIN form_versions ON form_versions.form_id = forms.id AND form_versions.number = forms.version WHERE "
 

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"riverpost/server/internal/application"
 	"riverpost/server/internal/openapi"
 	"riverpost/server/internal/paging"
 	"riverpost/server/internal/user"
@@ -80,6 +81,21 @@ func TestListedUserHasOwnGroupsSortedByName(t *testing.T) {
 
 	expectedGroups := []openapi.GroupReference{{ID: elders.ID, Name: "elders"}, {ID: staff.ID, Name: "Staff"}}
 	assert.Equal(t, expectedGroups, f.getPage("").Items[0].Groups)
+}
+
+func TestPageOfUsersCostsTwoQueries(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	for range paging.PageSize {
+		f.createUser(user.User{}, f.CreateGroup(uuid.NewString()))
+	}
+
+	queryCount := f.CountQueries(func(app *application.Application) {
+		_, err := app.Users.ListUsers(t.Context(), useradmin.Filter{}, "")
+		require.NoError(t, err)
+	})
+
+	assert.Equal(t, 2, queryCount)
 }
 
 func TestUnknownUserIsNotFound(t *testing.T) {

@@ -55,6 +55,8 @@ const PeoplePicker = ({label, value, onChange, role, ...fieldProps}) => {
         renderPerson={person => (
           <PersonCheckbox
             person={person}
+            // The display name of an unapproved account is unverified.
+            note={person.isApprovalPending && 'Waiting for approval'}
             selection={value}
             onChange={onChange}
           />

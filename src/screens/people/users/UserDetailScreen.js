@@ -53,7 +53,7 @@ const UserDetailScreen = ({navigation, route}) => {
           icon="history"
           tone="purple"
           title="Activity"
-          subtitle="What they did, and what admins did for them"
+          subtitle="Admin actions by or about them"
           onPress={() => navigation.push('ActivityLog', {userId})}
         />
         <ListRow

@@ -61,7 +61,7 @@ const UserList = ({initialFilter}) => {
         renderItem={option.value === 'pending' ? renderPendingUser : renderUser}
         header={
           <>
-            <SearchField label="Search name or email" onSearch={setQuery} />
+            <SearchField label="Search people" onSearch={setQuery} />
             <ChipGroup
               isScrollable
               label="Show"

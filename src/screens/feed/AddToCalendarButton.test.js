@@ -18,6 +18,8 @@ const addToCalendar = async (item, options) => {
   await pressButton('Add to calendar');
 };
 
+beforeEach(() => jest.useFakeTimers());
+
 test('permission is not requested before the first press', async () => {
   const {controls} = await renderScreen(<AddToCalendarButton item={EVENT} />);
 

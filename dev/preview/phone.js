@@ -1,4 +1,5 @@
 import {AppRegistry} from 'react-native';
+import {enableScreens} from 'react-native-screens';
 import {name as appName} from '../../app.json';
 import registerApp from '../../src/registerApp';
 import createBrowserServices from '../fakes/browser/createBrowserServices';
@@ -35,6 +36,8 @@ const startApp = async () => {
   window.previewControls = controls;
   parent.dispatchEvent(new CustomEvent('phonestart', {detail: controls}));
 
+  // Detaches inactive tabs, which is the default on a phone only.
+  enableScreens();
   registerApp(services);
   AppRegistry.runApplication(appName, {
     rootTag: document.getElementById('root'),

@@ -48,6 +48,9 @@ const createTicketScene = (name, getStart) => ({
       .getByText(/Opened /)
       .first()
       .waitFor();
+    for (const screenshot of await getButton(page, 'Open screenshot').all()) {
+      await screenshot.locator('img').waitFor({state: 'attached'});
+    }
     return page;
   },
 });

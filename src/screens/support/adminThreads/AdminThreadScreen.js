@@ -1,10 +1,9 @@
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Screen from '../../../components/Screen';
-import Toolbar from '../../../components/Toolbar';
-import {useTheme} from '../../../context/ThemeContext';
+import {useStyles} from '../../../context/ThemeContext';
 import {useAdminThread} from '../../../hooks/useAdminThreads';
 import {useRecordEntries} from '../../../hooks/useOfflineQueue';
 import {ADMIN_MESSAGE_OPERATION} from '../../../queue/operations/supportOperations';
@@ -13,13 +12,17 @@ import MessageList from '../thread/MessageList';
 import AdminComposer from './AdminComposer';
 import ApprovalCard from './ApprovalCard';
 import DecisionSheet from './DecisionSheet';
-import {describeMembers, describeWaitingApprovals} from './threadLabels';
+import {
+  describeMembers,
+  describeReaders,
+  describeWaitingApprovals,
+} from './threadLabels';
 
 const isApprovalRequest = ({approval = 'none'}) => approval !== 'none';
 
 const AdminThreadScreen = ({route}) => {
   const {threadId} = route.params;
-  const {spacing} = useTheme();
+  const styles = useStyles(createStyles);
   const threadQuery = useAdminThread(threadId);
   const entries = useRecordEntries(ADMIN_MESSAGE_OPERATION, threadId);
   // The request outlives its sheet, which keeps the note if it is opened again.
@@ -49,14 +52,13 @@ const AdminThreadScreen = ({route}) => {
       query={threadQuery}
       footer={thread && <AdminComposer thread={thread} />}>
       {waitingRequest && waitingRequest.id !== messages[0].id && (
-        <Toolbar>
-          <Button
-            variant="secondary"
-            icon="check-decagram-outline"
-            label={describeWaitingApprovals(thread)}
-            onPress={() => openSheet(waitingRequest)}
-          />
-        </Toolbar>
+        <Button
+          variant="secondary"
+          icon="check-decagram-outline"
+          label={describeWaitingApprovals(thread)}
+          onPress={() => openSheet(waitingRequest)}
+          style={styles.waitingBar}
+        />
       )}
       <MessageList
         query={threadQuery}
@@ -66,11 +68,8 @@ const AdminThreadScreen = ({route}) => {
         renderMessage={renderMessage}
         intro={
           thread && (
-            <AppText
-              variant="caption"
-              align="center"
-              style={{paddingTop: spacing.md}}>
-              Private to {['you', ...thread.otherMemberNames].join(', ')}
+            <AppText variant="caption" align="center" style={styles.intro}>
+              {describeReaders(thread)}
             </AppText>
           )
         }
@@ -85,5 +84,11 @@ const AdminThreadScreen = ({route}) => {
     </Screen>
   );
 };
+
+const createStyles = theme =>
+  StyleSheet.create({
+    waitingBar: {borderRadius: 0},
+    intro: {paddingTop: theme.spacing.md},
+  });
 
 export default AdminThreadScreen;

@@ -15,5 +15,10 @@ export const describeMembers = ({otherMemberNames}) =>
     ? `With ${otherMemberNames.join(', ')}`
     : 'Only you';
 
+export const describeReaders = ({otherMemberNames}) =>
+  otherMemberNames.length > 0
+    ? `Only ${otherMemberNames.join(', ')} and you can read this`
+    : 'Only you can read this';
+
 export const describeWaitingApprovals = ({waitingApprovalCount}) =>
   `${formatCount(waitingApprovalCount, 'request')} to decide`;

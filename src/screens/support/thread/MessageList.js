@@ -5,6 +5,7 @@ import PagedListFooter from '../../../components/PagedListFooter';
 import QueryView from '../../../components/QueryView';
 import QueueEntryStatus from '../../../components/QueueEntryStatus';
 import {useStyles} from '../../../context/ThemeContext';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useNextPageRequest} from '../../../hooks/useNextPageRequest';
 import {useSession} from '../../../hooks/useSession';
@@ -46,6 +47,8 @@ const MessageList = ({
     [messages, entries, userId, defaultAuthorName, isOnline],
   );
   const newestEntryId = entries.at(-1)?.id;
+  // An open thread gets no banner, so this is a screen reader's only cue.
+  useAnnouncement(query.thread?.isUnread && `New activity in this ${subject}`);
 
   useEffect(() => {
     if (newestEntryId) {

@@ -13,7 +13,7 @@ const OfficePhoneCard = ({message}) => {
         <ListRow
           icon="phone"
           tone="success"
-          title={`Call ${officePhone}`}
+          title={officePhone}
           subtitle={message}
           onPress={() => callNumber(officePhone)}
         />

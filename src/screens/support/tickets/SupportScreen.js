@@ -15,7 +15,7 @@ const SupportScreen = screenProps => {
   }
   return (
     <Screen title="Support" subtitle="Help with using the app" isScrollable>
-      <OfficePhoneCard message="Can’t sign in? The band office can help." />
+      <OfficePhoneCard message="Can’t sign in? Call the band office." />
       <EmptyState
         icon="lifebuoy"
         title="Sign in to ask for help"

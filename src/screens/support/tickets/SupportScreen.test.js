@@ -50,7 +50,7 @@ test('a visitor is offered the office’s phone number', async () => {
   await renderApp({route: '/tickets'});
 
   expect(
-    await screen.findByRole('button', {name: /Call 250-555-0142/}),
+    await screen.findByRole('button', {name: /250-555-0142/}),
   ).toBeOnTheScreen();
 });
 

@@ -1,7 +1,7 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Badge from '../../../components/Badge';
 import Screen from '../../../components/Screen';
-import {useTheme} from '../../../context/ThemeContext';
+import {useStyles, useTheme} from '../../../context/ThemeContext';
 import {useRecordEntries} from '../../../hooks/useOfflineQueue';
 import {useSession} from '../../../hooks/useSession';
 import {useTicket} from '../../../hooks/useTickets';
@@ -15,7 +15,8 @@ import {describeTicket, TICKET_STATES} from './ticketLabels';
 
 const TicketThreadScreen = ({route}) => {
   const {ticketId} = route.params;
-  const {spacing} = useTheme();
+  const {isLargeText} = useTheme();
+  const styles = useStyles(createStyles);
   const {user} = useSession();
   const ticketQuery = useTicket(ticketId);
   const entries = useRecordEntries(TICKET_REPLY_OPERATION, ticketId);
@@ -24,14 +25,14 @@ const TicketThreadScreen = ({route}) => {
   const isClosed = ticket?.state === 'closed';
   // Closing would make the server refuse the replies that are still queued.
   const canClose = !isClosed && entries.length === 0;
+  const stateBadge = ticket && <Badge {...TICKET_STATES[ticket.state]} />;
 
   const ticketProps = ticket && {
     title: ticket.subject,
     subtitle: describeTicket(ticket, {showsOwner: !isOwner}),
-    actions: (
-      <View style={{paddingRight: spacing.md}}>
-        <Badge {...TICKET_STATES[ticket.state]} />
-      </View>
+    // At large text sizes the badge would add a line to the header.
+    actions: !isLargeText && (
+      <View style={styles.headerBadge}>{stateBadge}</View>
     ),
     footer: isClosed ? (
       <ClosedTicketFooter ticket={ticket} isOwner={isOwner} />
@@ -48,10 +49,21 @@ const TicketThreadScreen = ({route}) => {
         subject="ticket"
         defaultAuthorName="Band office"
         renderMessage={message => <MessageBubble message={message} />}
-        outro={canClose && <CloseTicketButton ticketId={ticketId} />}
+        outro={
+          <>
+            {isLargeText && <View style={styles.listBadge}>{stateBadge}</View>}
+            {canClose && <CloseTicketButton ticketId={ticketId} />}
+          </>
+        }
       />
     </Screen>
   );
 };
+
+const createStyles = theme =>
+  StyleSheet.create({
+    headerBadge: {paddingRight: theme.spacing.md},
+    listBadge: {alignItems: 'center'},
+  });
 
 export default TicketThreadScreen;

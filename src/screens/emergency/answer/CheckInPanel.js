@@ -1,15 +1,16 @@
-import {useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {getErrorMessage} from '../../../api/errorMessages';
 import QueueStatus from '../../../components/QueueStatus';
+import Sheet from '../../../components/Sheet';
 import {useToast} from '../../../context/ToastContext';
 import {useCheckIn} from '../../../hooks/useCheckIn';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useRequireSignIn} from '../../../hooks/useRequireSignIn';
 import {useSession} from '../../../hooks/useSession';
+import {useSheetForm} from '../../../hooks/useSheetForm';
 import {CHECK_IN_OPERATION} from '../../../queue/operations/emergencyOperations';
 import {isActiveEmergency} from '../../../utils/feed';
-import AnswerSheet from '../AnswerSheet';
+import AnswerFields, {toAnswerValues} from '../AnswerFields';
 import {ANSWER_OPTIONS} from './AnswerButtons';
 import AnswerSummary from './AnswerSummary';
 import CheckInPrompt from './CheckInPrompt';
@@ -22,14 +23,27 @@ const CheckInPanel = ({item}) => {
   const requireSignIn = useRequireSignIn();
   const now = useCurrentTime([item.expiresAt]);
   const {checkIn, isSent, sendAnswer} = useCheckIn(item);
-  const [visibleSheet, setVisibleSheet] = useState(null);
+  const noteSheet = useSheetForm({
+    defaultValues: {status: 'need_help', note: ''},
+    onSave: sendAnswer,
+    saveLabel: 'Send note',
+    successMessage: 'Note saved',
+  });
+  const changeSheet = useSheetForm({
+    values: toAnswerValues(checkIn),
+    onSave: sendAnswer,
+    saveLabel: 'Send answer',
+    successMessage: 'Answer saved',
+  });
 
   // A request for help goes out at once, so it never depends on typing a note.
   const sendFirstAnswer = async status => {
     try {
       await sendAnswer({status});
       AccessibilityInfo.announceForAccessibility('Answer saved');
-      setVisibleSheet(status === 'need_help' ? 'note' : null);
+      if (status === 'need_help') {
+        noteSheet.openSheet();
+      }
     } catch (error) {
       showToast(getErrorMessage(error), {tone: 'danger'});
     }
@@ -48,33 +62,29 @@ const CheckInPanel = ({item}) => {
           checkIn={checkIn}
           isSent={isSent}
           user={user}
-          onChange={() => setVisibleSheet('change')}
+          onChange={changeSheet.openSheet}
         />
       )}
       {!checkIn && isActiveEmergency(item, now) && (
         <CheckInPrompt user={user} onAnswer={handleAnswer} />
       )}
       <QueueStatus type={CHECK_IN_OPERATION} recordId={item.id} />
-      <AnswerSheet
-        isVisible={visibleSheet === 'note'}
-        title="What do you need?"
-        noteHelp="Optional. Say where you are and who is with you."
-        submitLabel="Send note"
-        onSubmit={({note}) => sendAnswer({status: 'need_help', note})}
-        onClose={() => setVisibleSheet(null)}>
+      <Sheet title="What do you need?" {...noteSheet.sheetProps}>
         <HelpRequestNotice isSent={isSent && checkIn?.status === 'need_help'} />
-      </AnswerSheet>
-      <AnswerSheet
-        isVisible={visibleSheet === 'change'}
-        title="Change your answer"
-        checkIn={checkIn}
-        statusLabel="How are you now?"
-        statusOptions={ANSWER_OPTIONS}
-        noteHelp="Optional. Only you and admins see it."
-        submitLabel="Send answer"
-        onSubmit={sendAnswer}
-        onClose={() => setVisibleSheet(null)}
-      />
+        <AnswerFields
+          form={noteSheet.form}
+          noteHelp="Optional. Say where you are and who is with you."
+        />
+      </Sheet>
+      <Sheet title="Change your answer" {...changeSheet.sheetProps}>
+        <AnswerFields
+          form={changeSheet.form}
+          checkIn={checkIn}
+          statusLabel="How are you now?"
+          statusOptions={ANSWER_OPTIONS}
+          noteHelp="Optional. Only you and admins see it."
+        />
+      </Sheet>
     </>
   );
 };

@@ -95,6 +95,20 @@ test('a failed recording shows the error and keeps the note', async () => {
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('No fuel');
 });
 
+test('an unsaved note does not carry over to another person', async () => {
+  await openCheckIn();
+  await pressButton(/^Sam Paul/);
+  await fireEventAsync.changeText(
+    await screen.findByLabelText('Note'),
+    'No fuel',
+  );
+  await confirmDialog('Close');
+
+  await pressButton(/^Rose Charlie/);
+
+  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
+});
+
 test('a reminder reports the number that the server reminded', async () => {
   await openCheckIn();
 

@@ -1,9 +1,11 @@
+import {useImperativeHandle, useState} from 'react';
 import AppText from '../../../components/AppText';
-import {useToast} from '../../../context/ToastContext';
+import Sheet from '../../../components/Sheet';
 import {useRecordCheckIn} from '../../../hooks/useEmergencies';
+import {useSheetForm} from '../../../hooks/useSheetForm';
 import {getPersonName} from '../../../utils/people';
 import {joinDetails} from '../../../utils/text';
-import AnswerSheet from '../AnswerSheet';
+import AnswerFields, {toAnswerValues} from '../AnswerFields';
 import {CHECK_IN_STATUSES} from '../checkInStatuses';
 
 const STATUS_OPTIONS = ['safe', 'need_help'].map(value => ({
@@ -11,30 +13,38 @@ const STATUS_OPTIONS = ['safe', 'need_help'].map(value => ({
   label: CHECK_IN_STATUSES[value].label,
 }));
 
-const RecordAnswerSheet = ({itemId, respondent, isVisible, onClose}) => {
-  const showToast = useToast();
+/** Call `ref.current.open(respondent)` to show it. */
+const RecordAnswerSheet = ({itemId, ref}) => {
   const recordCheckIn = useRecordCheckIn();
+  const [respondent, setRespondent] = useState({});
+  const {form, sheetProps, openSheet} = useSheetForm({
+    // A new userId resets the form, so a note never carries over to another person.
+    values: {userId: respondent.id, ...toAnswerValues(respondent.checkIn)},
+    onSave: answer => recordCheckIn.mutateAsync({itemId, ...answer}),
+    saveLabel: 'Record answer',
+    successMessage: 'Answer recorded',
+  });
 
-  const handleSubmit = async answer => {
-    await recordCheckIn.mutateAsync({itemId, userId: respondent.id, ...answer});
-    showToast('Answer recorded');
-  };
+  useImperativeHandle(ref, () => ({
+    open: nextRespondent => {
+      setRespondent(nextRespondent);
+      openSheet();
+    },
+  }));
 
   return (
-    <AnswerSheet
-      isVisible={isVisible}
-      title={getPersonName(respondent)}
-      checkIn={respondent.checkIn}
-      statusLabel="What did they tell you?"
-      statusOptions={STATUS_OPTIONS}
-      noteHelp="Optional. Admins and this person see it."
-      submitLabel="Record answer"
-      onSubmit={handleSubmit}
-      onClose={onClose}>
+    <Sheet title={getPersonName(respondent)} {...sheetProps}>
       <AppText variant="secondary" selectable>
         {joinDetails(respondent.phone, respondent.email)}
       </AppText>
-    </AnswerSheet>
+      <AnswerFields
+        form={form}
+        checkIn={respondent.checkIn}
+        statusLabel="What did they tell you?"
+        statusOptions={STATUS_OPTIONS}
+        noteHelp="Optional. Admins and this person see it."
+      />
+    </Sheet>
   );
 };
 

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef} from 'react';
 import EmptyState from '../../../components/EmptyState';
 import PagedList from '../../../components/PagedList';
 import {useRespondents} from '../../../hooks/useEmergencies';
@@ -33,7 +33,7 @@ const NO_RESULTS_STATE = {
 /** `filter` is `{status}` or `{query}`. Pulling to refresh also calls `onRefresh`. */
 const RespondentList = ({itemId, filter, header, onRefresh}) => {
   const query = useRespondents(itemId, filter);
-  const [sheet, setSheet] = useState({respondent: null, isVisible: false});
+  const sheetRef = useRef(null);
 
   const refetch = () => Promise.all([query.refetch(), onRefresh()]);
 
@@ -41,7 +41,7 @@ const RespondentList = ({itemId, filter, header, onRefresh}) => {
     <RespondentRow
       respondent={respondent}
       hasStatusLabel={!filter.status}
-      onPress={() => setSheet({respondent, isVisible: true})}
+      onPress={() => sheetRef.current.open(respondent)}
     />
   );
 
@@ -58,14 +58,7 @@ const RespondentList = ({itemId, filter, header, onRefresh}) => {
           />
         }
       />
-      {sheet.respondent && (
-        <RecordAnswerSheet
-          key={sheet.respondent.id}
-          {...sheet}
-          itemId={itemId}
-          onClose={() => setSheet({...sheet, isVisible: false})}
-        />
-      )}
+      <RecordAnswerSheet ref={sheetRef} itemId={itemId} />
     </>
   );
 };

@@ -21,7 +21,7 @@ const CountTiles = ({tiles}) => {
         <AppText variant="pageTitle" color={tone}>
           {formatNumber(count)}
         </AppText>
-        <AppText variant="secondary" color={tone}>
+        <AppText variant="label" color={tone}>
           {label}
         </AppText>
       </View>
@@ -33,11 +33,18 @@ const CountTiles = ({tiles}) => {
 
 const createStyles = theme =>
   StyleSheet.create({
-    tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm},
+    tiles: {
+      flexDirection: theme.isLargeText ? 'column' : 'row',
+      gap: theme.spacing.sm,
+    },
     tile: {
-      flexGrow: 1,
-      minWidth: '30%',
-      padding: theme.spacing.sm,
+      ...(theme.isLargeText
+        ? {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'}
+        : {flex: 1}),
+      columnGap: theme.spacing.md,
+      paddingVertical: theme.spacing.sm,
+      // Without right padding, three labels fit side by side at 320 pt.
+      paddingLeft: theme.spacing.sm,
       borderRadius: theme.radius.button,
     },
   });

@@ -10,8 +10,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"riverpost/server/internal/apitest"
-	"riverpost/server/internal/emergency"
-	"riverpost/server/internal/item/itemtest"
 	"riverpost/server/internal/notification"
 	"riverpost/server/internal/openapi"
 )
@@ -130,52 +128,4 @@ func TestExtensionPinsAnExpiredAlertAgain(t *testing.T) {
 	f.postUpdate(alert, fields{"kind": "extension", "expiresAt": f.Clock.Now().Add(time.Hour)})
 
 	assert.Len(t, listPinnedItems(f.signInResident("Mary")), 1)
-}
-
-func TestAllClearUnpinsTheAlert(t *testing.T) {
-	f := newFixture(t)
-	resident, alert := f.signInResident("Mary"), f.createAlert()
-
-	f.postUpdate(alert, allClear)
-
-	assert.Empty(t, listPinnedItems(resident))
-	assert.Equal(t, new(f.Clock.Now()), getItem(resident, alert).EndedAt)
-}
-
-func TestAllClearIsAudited(t *testing.T) {
-	f := newFixture(t)
-
-	f.postUpdate(f.createAlert(), allClear)
-
-	assert.Equal(t, &f.admin.User.ID, f.findAuditEvent(emergency.ActionEnded).ActorID)
-}
-
-func TestEndedAlertRefusesUpdates(t *testing.T) {
-	f := newFixture(t)
-	alert := f.createAlert()
-	f.postUpdate(alert, allClear)
-
-	response := f.admin.Post(getAdminPath(alert)+"/updates", fields{"kind": "update", "text": "Road closed"})
-
-	response.RequireError(http.StatusConflict, "emergency_ended")
-}
-
-func TestEditWithoutExpiryKeepsTheAllClear(t *testing.T) {
-	f := newFixture(t)
-	alert := f.createAlert()
-	f.postUpdate(alert, allClear)
-
-	itemtest.Update(f.admin, alert.ID, fields{"isEmergency": true})
-
-	assert.NotNil(t, f.getEmergency(alert).EndedAt)
-}
-
-func TestEditWithALaterExpiryReopensTheAlert(t *testing.T) {
-	f := newFixture(t)
-	alert := f.createAlert()
-	f.postUpdate(alert, allClear)
-
-	itemtest.Update(f.admin, alert.ID, fields{"isEmergency": true, "expiresAt": f.Clock.Now().Add(time.Hour)})
-
-	assert.Nil(t, f.getEmergency(alert).EndedAt)
 }

@@ -16,7 +16,7 @@ const UpdateList = ({updates}) => {
         <View style={styles.metaRow}>
           <Badge label={label} icon={icon} tone={tone} />
           <AppText variant="caption">
-            {formatDayAndTime(update.createdAt)}
+            Posted {formatDayAndTime(update.createdAt)}
           </AppText>
         </View>
         {update.expiresAt && (

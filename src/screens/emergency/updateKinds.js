@@ -26,7 +26,7 @@ export const UPDATE_KINDS = {
     icon: 'check-circle',
     tone: 'success',
     actionLabel: 'End with an all-clear',
-    description: 'Unpins it and says that the emergency is over',
+    description: 'Unpins it and says that it’s over',
     textLabel: 'Message',
     textHelp: 'Optional. Say what people should do now.',
     submitLabel: 'End alert',

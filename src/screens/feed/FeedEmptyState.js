@@ -3,7 +3,7 @@ import EmptyState from '../../components/EmptyState';
 import {useSession} from '../../hooks/useSession';
 import {getCategory} from '../../utils/categories';
 
-const FeedEmptyState = ({category, onShowAll, onRefresh}) => {
+const FeedEmptyState = ({category, hasPinnedItems, onShowAll, onRefresh}) => {
   const navigation = useNavigation();
   const {isAdmin, isSignedIn} = useSession();
 
@@ -21,7 +21,7 @@ const FeedEmptyState = ({category, onShowAll, onRefresh}) => {
     if (isAdmin) {
       return {
         message: 'Share news, an event or a job with your community.',
-        actionLabel: 'Write the first post',
+        actionLabel: hasPinnedItems ? 'Write a post' : 'Write the first post',
         onAction: () => navigation.navigate('Compose'),
       };
     }
@@ -42,7 +42,7 @@ const FeedEmptyState = ({category, onShowAll, onRefresh}) => {
   return (
     <EmptyState
       icon="newspaper-variant-outline"
-      title="Nothing posted yet"
+      title={hasPinnedItems ? 'No other posts' : 'Nothing posted yet'}
       {...getNextStep()}
     />
   );

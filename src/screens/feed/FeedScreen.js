@@ -73,6 +73,7 @@ const FeedScreen = ({navigation}) => {
         emptyState={
           <FeedEmptyState
             category={category}
+            hasPinnedItems={pinnedItems.length > 0}
             onShowAll={() => setCategory(undefined)}
             onRefresh={isOnline ? query.refetch : undefined}
           />

@@ -8,7 +8,7 @@ import {formatDayAndTime} from '../../../utils/dates';
 import PhoneNumberRow from '../../account/settings/PhoneNumberRow';
 import {CHECK_IN_STATUSES} from '../checkInStatuses';
 
-const TITLES = {safe: 'You’re marked safe', need_help: 'You asked for help'};
+const TITLES = {safe: 'You said you’re safe', need_help: 'You asked for help'};
 
 const formatDelivery = ({isRecordedByAdmin, answeredAt}, isSent) => {
   if (!isSent) {

@@ -1,6 +1,5 @@
 import {AccessibilityInfo} from 'react-native';
 import {getErrorMessage} from '../../../api/errorMessages';
-import QueueStatus from '../../../components/QueueStatus';
 import Sheet from '../../../components/Sheet';
 import {useToast} from '../../../context/ToastContext';
 import {useCheckIn} from '../../../hooks/useCheckIn';
@@ -8,10 +7,10 @@ import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useRequireSignIn} from '../../../hooks/useRequireSignIn';
 import {useSession} from '../../../hooks/useSession';
 import {useSheetForm} from '../../../hooks/useSheetForm';
-import {CHECK_IN_OPERATION} from '../../../queue/operations/emergencyOperations';
 import {isActiveEmergency} from '../../../utils/feed';
 import AnswerFields, {toAnswerValues} from '../AnswerFields';
 import {ANSWER_OPTIONS} from './AnswerButtons';
+import AnswerQueueStatus from './AnswerQueueStatus';
 import AnswerSummary from './AnswerSummary';
 import CheckInPrompt from './CheckInPrompt';
 import HelpRequestNotice from './HelpRequestNotice';
@@ -57,6 +56,7 @@ const CheckInPanel = ({item}) => {
 
   return (
     <>
+      <AnswerQueueStatus itemId={item.id} />
       {user && checkIn && (
         <AnswerSummary
           checkIn={checkIn}
@@ -68,7 +68,6 @@ const CheckInPanel = ({item}) => {
       {!checkIn && isActiveEmergency(item, now) && (
         <CheckInPrompt user={user} onAnswer={handleAnswer} />
       )}
-      <QueueStatus type={CHECK_IN_OPERATION} recordId={item.id} />
       <Sheet title="What do you need?" {...noteSheet.sheetProps}>
         <HelpRequestNotice isSent={isSent && checkIn?.status === 'need_help'} />
         <AnswerFields

@@ -66,7 +66,7 @@ test('one tap in the feed marks the member safe', async () => {
   await answer('I’m safe');
 
   expect(listSentAnswers(server)).toMatchObject([{status: 'safe'}]);
-  expect(screen.getByText('You’re marked safe')).toBeOnTheScreen();
+  expect(screen.getByText('You said you’re safe')).toBeOnTheScreen();
 });
 
 test('a request for help is sent before its note', async () => {

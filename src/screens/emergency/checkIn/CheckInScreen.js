@@ -1,18 +1,23 @@
 import {useState} from 'react';
 import IconButton from '../../../components/IconButton';
 import QueryView from '../../../components/QueryView';
+import RemindButton from '../../../components/RemindButton';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
 import SegmentedControl from '../../../components/SegmentedControl';
 import Skeleton from '../../../components/Skeleton';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
-import {useEmergency} from '../../../hooks/useEmergencies';
+import {
+  useEmergency,
+  useSendCheckInReminder,
+} from '../../../hooks/useEmergencies';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import {hasDisplayableData} from '../../../utils/queries';
+import {joinDetails} from '../../../utils/text';
 import CheckInCounts from '../CheckInCounts';
 import {CHECK_IN_STATUSES} from '../checkInStatuses';
 import {getEmergencyState} from '../emergencyState';
 import ExportButton from './ExportButton';
-import RemindButton from './RemindButton';
 import RespondentList from './RespondentList';
 
 const STATUS_OPTIONS = Object.entries(CHECK_IN_STATUSES).map(
@@ -25,7 +30,9 @@ const canSendReminder = (emergency, now) =>
 const CheckInScreen = ({route}) => {
   const {itemId} = route.params;
   const query = useEmergency(itemId);
+  const sendReminder = useSendCheckInReminder();
   const now = useCurrentTime();
+  const isOnline = useIsOnline();
   const [status, setStatus] = useState('need_help');
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState(null);
@@ -50,7 +57,9 @@ const CheckInScreen = ({route}) => {
   return (
     <Screen
       title="Check-in"
-      subtitle={emergency?.title}
+      subtitle={
+        emergency && joinDetails(emergency.title, isOnline && 'updated live')
+      }
       query={query}
       actions={
         emergency && (
@@ -67,7 +76,13 @@ const CheckInScreen = ({route}) => {
       footer={
         !isSearching &&
         canSendReminder(emergency, now) && (
-          <RemindButton emergency={emergency} />
+          <RemindButton
+            recipientCount={emergency.noAnswerCount}
+            remindedAt={emergency.remindedAt}
+            message="Everyone who hasn’t answered gets a notification and an email asking if they are safe."
+            isLoading={sendReminder.isPending}
+            onSend={() => sendReminder.mutateAsync(itemId)}
+          />
         )
       }>
       <QueryView

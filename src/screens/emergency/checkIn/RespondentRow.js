@@ -14,7 +14,7 @@ const RespondentRow = ({respondent, hasStatusLabel, onPress}) => {
     hasStatusLabel && label,
     checkIn?.isRecordedByAdmin && 'Recorded by staff',
     checkIn ? formatTimeOrDate(checkIn.answeredAt) : phone,
-    !phone && 'No phone number',
+    !phone && checkIn?.status !== 'safe' && 'No phone',
   );
 
   return (

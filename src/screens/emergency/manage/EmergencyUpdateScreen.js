@@ -12,8 +12,8 @@ import {useToast} from '../../../context/ToastContext';
 import {useRecipientCount} from '../../../hooks/useAdminItems';
 import {usePostEmergencyUpdate} from '../../../hooks/useEmergencies';
 import {applyFieldErrors} from '../../../utils/fieldErrors';
+import {formatPeopleCount} from '../../../utils/people';
 import {requireText} from '../../../utils/validation';
-import {formatRecipientCount} from '../../posts/postText';
 import {UPDATE_KINDS} from '../updateKinds';
 import ExtensionFields from './ExtensionFields';
 
@@ -33,7 +33,7 @@ const EmergencyUpdateScreen = ({navigation, route}) => {
   const recipients =
     recipientCount === undefined
       ? 'everyone who can see the alert'
-      : formatRecipientCount(recipientCount);
+      : formatPeopleCount(recipientCount);
 
   const handleSuccess = () => {
     showToast(labels.successMessage);

@@ -45,7 +45,7 @@ const getAccountRoute = ({mary}) => `/admin/users/${mary.id}`;
 const getGroupRoute = ({elders}) => `/admin/groups/${elders.id}`;
 
 const prepareActivityLog = async ({rita, pending}, admin) => {
-  const form = await createForm(admin);
+  const form = await createForm(admin, {audience: 'public'});
   const submission = await submitForm(pending, form);
   await admin.get(`/admin/submissions/export?formId=${form.id}`);
   await admin.delete(`/admin/users/${pending.user.id}/sessions`);

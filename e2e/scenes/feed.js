@@ -114,7 +114,8 @@ const createDetailScene = (name, publish) => ({
     const item = await publish(admin);
     const page = await openApp({route: `/items/${item.id}`});
     await page.getByRole('heading', {name: item.title}).waitFor();
-    await expect(page.locator('img')).toHaveCount(item.imagePaths.length);
+    const photos = page.getByRole('button', {name: 'Open photo'});
+    await expect(photos.locator('img')).toHaveCount(item.imagePaths.length);
     return page;
   },
 });

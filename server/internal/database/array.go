@@ -45,6 +45,16 @@ func (a *TextArray) Scan(source any) error {
 	return typeMap.Scan(pgtype.TextArrayOID, pgtype.TextFormatCode, []byte(literal), (*[]string)(a))
 }
 
+// Dimensions implements pgtype.ArrayGetter. Without that interface, pgx calls Value, parses the
+// literal and encodes it again.
+func (a TextArray) Dimensions() []pgtype.ArrayDimension { return buildDimensions(len(a)) }
+
+// Index implements pgtype.ArrayGetter.
+func (a TextArray) Index(index int) any { return a[index] }
+
+// IndexType implements pgtype.ArrayGetter.
+func (TextArray) IndexType() any { return "" }
+
 // UUIDArray is a PostgreSQL uuid[], bound and scanned like a TextArray.
 type UUIDArray []uuid.UUID
 
@@ -70,4 +80,17 @@ func (a *UUIDArray) Scan(source any) error {
 	}
 	*a = ids
 	return nil
+}
+
+// Dimensions implements pgtype.ArrayGetter.
+func (a UUIDArray) Dimensions() []pgtype.ArrayDimension { return buildDimensions(len(a)) }
+
+// Index implements pgtype.ArrayGetter.
+func (a UUIDArray) Index(index int) any { return pgtype.UUID{Bytes: a[index], Valid: true} }
+
+// IndexType implements pgtype.ArrayGetter.
+func (UUIDArray) IndexType() any { return pgtype.UUID{} }
+
+func buildDimensions(length int) []pgtype.ArrayDimension {
+	return []pgtype.ArrayDimension{{Length: int32(length), LowerBound: 1}}
 }

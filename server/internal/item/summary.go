@@ -12,8 +12,9 @@ const summaryColumns = `items.id, items.category, items.title, items.excerpt, it
 	items.is_emergency, items.expires_at, items.ended_at, items.check_in_requested,
 	items.event_start, items.event_end, items.job_closes_at, items.publish_at, items.updated_at`
 
-// likedColumn takes the reader's user id as its parameter.
-const likedColumn = "EXISTS (SELECT FROM likes WHERE likes.item_id = items.id AND likes.user_id = ?) AS liked"
+// likedColumn takes the reader's user id as its parameter. OFFSET 0 keeps it an index lookup per
+// item, instead of a hash of all the reader's likes.
+const likedColumn = "EXISTS (SELECT FROM likes WHERE likes.item_id = items.id AND likes.user_id = ? OFFSET 0) AS liked"
 
 // Summary is the part of an Item that a feed card shows.
 type Summary struct {

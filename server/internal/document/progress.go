@@ -10,7 +10,7 @@ import (
 
 	"riverpost/server/internal/database"
 	"riverpost/server/internal/paging"
-	"riverpost/server/internal/text"
+	"riverpost/server/internal/search"
 	"riverpost/server/internal/user"
 )
 
@@ -57,7 +57,7 @@ type Summary struct {
 func (s *Service) ListProgress(ctx context.Context, searchQuery, cursor string) (paging.Page[Progress], error) {
 	query := s.DB.Session(ctx).Preload(clause.Associations)
 	if searchQuery != "" {
-		query = query.Where("search_text LIKE ?", text.BuildContainsPattern(searchQuery))
+		query = search.Filter(query, "search_text LIKE ?", searchQuery)
 	}
 	page, err := documentOrder.FindPage(query, cursor)
 	if err != nil {

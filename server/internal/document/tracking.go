@@ -7,7 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"riverpost/server/internal/paging"
-	"riverpost/server/internal/text"
+	"riverpost/server/internal/search"
 )
 
 var recipientOrder = paging.Order[Request, string]{
@@ -45,7 +45,7 @@ func (f TrackingFilter) apply(query *gorm.DB) *gorm.DB {
 		query = query.Where("document_requests.state = ?", f.State)
 	}
 	if f.Query != "" {
-		query = query.Where("users.search_text LIKE ?", text.BuildContainsPattern(f.Query))
+		query = search.Filter(query, "users.search_text LIKE ?", f.Query)
 	}
 	return query
 }

@@ -10,7 +10,7 @@ import (
 
 	"riverpost/server/internal/item"
 	"riverpost/server/internal/paging"
-	"riverpost/server/internal/text"
+	"riverpost/server/internal/search"
 	"riverpost/server/internal/user"
 )
 
@@ -60,7 +60,7 @@ func (s *Service) ListRespondents(
 	}
 	query := s.queryRespondents(ctx, alert).Select(respondentColumns)
 	if filter.Query != "" {
-		query = query.Where("users.search_text LIKE ?", text.BuildContainsPattern(filter.Query))
+		query = search.Filter(query, "users.search_text LIKE ?", filter.Query)
 	}
 	switch filter.Status {
 	case StatusNeedHelp:

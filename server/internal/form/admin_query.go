@@ -9,7 +9,7 @@ import (
 
 	"riverpost/server/internal/database"
 	"riverpost/server/internal/paging"
-	"riverpost/server/internal/text"
+	"riverpost/server/internal/search"
 	"riverpost/server/internal/user"
 )
 
@@ -56,7 +56,7 @@ func (s *Service) ListForAdmin(
 		query = query.Where(BuildReviewerCondition(actor))
 	}
 	if filter.Query != "" {
-		query = query.Where("forms.search_text LIKE ?", text.BuildContainsPattern(filter.Query))
+		query = search.Filter(query, "forms.search_text LIKE ?", filter.Query)
 	}
 	return newTitleOrder(AdminForm.getCursor).FindPage(query, cursor)
 }

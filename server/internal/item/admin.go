@@ -7,7 +7,7 @@ import (
 
 	"riverpost/server/internal/audience"
 	"riverpost/server/internal/paging"
-	"riverpost/server/internal/text"
+	"riverpost/server/internal/search"
 	"riverpost/server/internal/user"
 )
 
@@ -38,7 +38,7 @@ func (s *Service) ListItems(ctx context.Context, filter ListFilter) (paging.Page
 		query = query.Where("items.status = ?", filter.Status)
 	}
 	if filter.Query != "" {
-		query = query.Where("items.search_text LIKE ?", text.BuildContainsPattern(filter.Query))
+		query = search.Filter(query, "items.search_text LIKE ?", filter.Query)
 	}
 	return adminOrder.FindPage(query, filter.Cursor)
 }

@@ -10,6 +10,7 @@ import (
 
 	"riverpost/server/internal/audience"
 	"riverpost/server/internal/paging"
+	"riverpost/server/internal/search"
 	"riverpost/server/internal/text"
 	"riverpost/server/internal/user"
 )
@@ -63,9 +64,8 @@ func (s *Service) GetFeed(ctx context.Context, actor user.User, filter FeedFilte
 }
 
 func (s *Service) searchFeed(ctx context.Context, actor user.User, filter FeedFilter) (paging.Page[Summary], error) {
-	query := s.queryVisibleItems(ctx, actor).
-		Select(summaryColumns+", "+likedColumn, actor.ID).
-		Where("items.search_text LIKE ?", text.BuildContainsPattern(filter.Query))
+	query := s.queryVisibleItems(ctx, actor).Select(summaryColumns+", "+likedColumn, actor.ID)
+	query = search.Filter(query, "items.search_text LIKE ?", filter.Query)
 	if filter.Category != "" {
 		query = query.Where("items.category = ?", filter.Category)
 	}

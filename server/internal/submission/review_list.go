@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"riverpost/server/internal/paging"
+	"riverpost/server/internal/search"
 	"riverpost/server/internal/text"
 	"riverpost/server/internal/user"
 )
@@ -80,8 +81,7 @@ func (f Filter) apply(query *gorm.DB) *gorm.DB {
 		return query.Where("submissions.reference_number = ?::bigint", match[1])
 	}
 	if f.Query != "" {
-		pattern := text.BuildContainsPattern(f.Query)
-		return query.Where("submissions.user_id IN (SELECT id FROM users WHERE search_text LIKE ?)", pattern)
+		return search.Filter(query, "submissions.user_id IN (SELECT id FROM users WHERE search_text LIKE ?)", f.Query)
 	}
 	return query
 }

@@ -12,7 +12,7 @@ import (
 	"riverpost/server/internal/database"
 	"riverpost/server/internal/paging"
 	"riverpost/server/internal/profile"
-	"riverpost/server/internal/text"
+	"riverpost/server/internal/search"
 	"riverpost/server/internal/user"
 )
 
@@ -122,7 +122,7 @@ func (f Filter) apply(query *gorm.DB) *gorm.DB {
 		query = query.Where(statusConditions[f.Status])
 	}
 	for word := range strings.FieldsSeq(f.Query) {
-		query = query.Where("users.search_text LIKE ?", text.BuildContainsPattern(word))
+		query = search.Filter(query, "users.search_text LIKE ?", word)
 	}
 	return query
 }

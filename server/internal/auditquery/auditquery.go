@@ -41,6 +41,11 @@ const (
 				(` + selectFormTitle + `forms.id = audit_events.target_id))
 		END AS target_name,
 		? AS is_restricted`
+
+	// eventsByUserTable lists each event under its actor and under its subject. PostgreSQL merges
+	// the two index ranges, whereas "actor_id = ? OR subject_id = ?" sorts all of a user's events.
+	eventsByUserTable = "(SELECT *, actor_id user_id, TRUE is_actor FROM audit_events " +
+		"UNION ALL SELECT *, subject_id, FALSE FROM audit_events) AS audit_events"
 )
 
 var newestFirst = paging.Order[Event, time.Time]{
@@ -84,8 +89,8 @@ func (s *Service) ListEvents(ctx context.Context, actor user.User, filter Filter
 	isRestricted := buildRestrictedCondition(actor)
 	query := s.db.Session(ctx).Select(eventColumns, isRestricted)
 	if filter.UserID != nil {
-		query = query.Where("(audit_events.actor_id = ? OR (audit_events.subject_id = ? AND NOT ?))",
-			*filter.UserID, *filter.UserID, isRestricted)
+		query = query.Table(eventsByUserTable).Where("audit_events.user_id = ?", *filter.UserID).
+			Where("(audit_events.is_actor OR (audit_events.actor_id IS DISTINCT FROM audit_events.user_id AND NOT ?))", isRestricted)
 	}
 	if len(filter.Actions) > 0 {
 		query = query.Where("audit_events.action IN ?", filter.Actions)

@@ -63,6 +63,7 @@ func New(options Options) (*fiber.App, error) {
 		DisablePreParseMultipartForm: true,
 	})
 	app.Server().CloseOnShutdown = true
+	app.Server().KeepHijackedConns = true
 
 	app.Use(logRequests(options.Logger), discardUnreadBody, recoverPanics(options.Logger))
 	if options.ExtendRouter != nil {

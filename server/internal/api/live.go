@@ -27,7 +27,7 @@ func (h LiveHandler) OpenWebSocket(
 	if err != nil {
 		return nil, err
 	}
-	return fiberResponse(func(c *fiber.Ctx) error { return serveWebSocket(c, h.Hub, caller.Token) }), nil
+	return fiberResponse(func(c *fiber.Ctx) error { return upgradeToWebSocket(c, h.Hub, caller.Token) }), nil
 }
 
 // OpenEventStream handles GET /event-stream.

@@ -4,37 +4,41 @@ import (
 	"context"
 	"fmt"
 	"io"
-	"net"
 	"sync"
 	"time"
 
-	"github.com/gofiber/contrib/websocket"
+	"github.com/fasthttp/websocket"
+	fiberwebsocket "github.com/gofiber/contrib/websocket"
 	"github.com/gofiber/fiber/v2"
 
 	"riverpost/server/internal/live"
 )
 
-var webSocketConfig = websocket.Config{
+var webSocketConfig = fiberwebsocket.Config{
 	Subprotocols: []string{"riverpost.v1"},
 	// Clients send only control frames, and a write buffer is held only during a write.
 	ReadBufferSize:  128,
 	WriteBufferPool: &sync.Pool{},
 }
 
-func serveWebSocket(c *fiber.Ctx, hub *live.Hub, token string) error {
-	networkConnection := c.Context().Conn()
-	return websocket.New(func(socket *websocket.Conn) {
-		release := hub.Connect(token, webSocketTransport{socket: socket, networkConnection: networkConnection})
-		defer release()
-		// NextReader answers pings, and returns when the connection ends or the client sends a
-		// message, which the protocol does not allow.
-		_, _, _ = socket.NextReader()
+// upgradeToWebSocket requires the server's KeepHijackedConns. Its handler returns at once, which
+// releases the request's memory for the life of the connection.
+func upgradeToWebSocket(c *fiber.Ctx, hub *live.Hub, token string) error {
+	return fiberwebsocket.New(func(socket *fiberwebsocket.Conn) {
+		go serveWebSocket(socket.Conn, hub, token)
 	}, webSocketConfig)(c)
 }
 
+func serveWebSocket(socket *websocket.Conn, hub *live.Hub, token string) {
+	release := hub.Connect(token, webSocketTransport{socket: socket})
+	defer release()
+	// NextReader answers pings, and returns when the connection ends or the client sends a
+	// message, which the protocol does not allow.
+	_, _, _ = socket.NextReader()
+}
+
 type webSocketTransport struct {
-	socket            *websocket.Conn
-	networkConnection net.Conn
+	socket *websocket.Conn
 }
 
 func (t webSocketTransport) WriteFrame(frame []byte) error {
@@ -44,9 +48,8 @@ func (t webSocketTransport) WriteFrame(frame []byte) error {
 	return t.socket.WriteMessage(websocket.TextMessage, frame)
 }
 
-// Close uses networkConnection because fasthttp ignores Close on a hijacked connection.
 func (t webSocketTransport) Close() {
-	t.networkConnection.Close()
+	t.socket.Close()
 }
 
 func serveEventStream(ctx context.Context, output io.Writer, hub *live.Hub, token string) error {

@@ -31,5 +31,6 @@ module.exports = defineConfig({
   projects: [
     {name: 'acceptance', testMatch: '*.spec.js'},
     {name: 'screenshots', testMatch: 'screenshots.js'},
+    {name: 'benchmark', testMatch: 'benchmark.js'},
   ],
 });

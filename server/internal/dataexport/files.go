@@ -51,12 +51,17 @@ func (c *collector) addFiles(fileIDs ...*uuid.UUID) {
 }
 
 func (c *collector) collectFiles(ctx context.Context) error {
-	query := c.DB.Session(ctx).Where("id = ANY(?)", c.fileIDs)
 	if c.export.IsOwnCopy {
-		query = query.Or("uploader_id = ?", c.subject.ID)
+		uploads, err := c.Files.ListUploadedFiles(ctx, c.subject.ID)
+		if err != nil {
+			return err
+		}
+		for _, upload := range uploads {
+			c.addFiles(&upload.ID)
+		}
 	}
 	var storedFiles []file.File
-	if err := query.Order("created_at, id").Find(&storedFiles).Error; err != nil {
+	if err := c.DB.Session(ctx).Order("created_at, id").Find(&storedFiles, "id = ANY(?)", c.fileIDs).Error; err != nil {
 		return err
 	}
 	c.export.Files = make([]File, len(storedFiles))

@@ -4,20 +4,24 @@ import (
 	"slices"
 	"strings"
 
+	"golang.org/x/text/width"
+
 	"riverpost/server/internal/user"
 )
 
 // groupIndex finds groups by the names in a file. A group that does not exist yet has no ID.
 type groupIndex struct {
-	groupsByKey map[string]user.Group
+	groupsByName map[string]user.Group
+	groupsByKey  map[string]user.Group
 	// maxPartCount is the most parts into which splitGroupNames divides an existing group's name.
 	maxPartCount int
 }
 
 func newGroupIndex(groups []user.Group) groupIndex {
-	index := groupIndex{groupsByKey: map[string]user.Group{}, maxPartCount: 1}
+	index := groupIndex{groupsByName: map[string]user.Group{}, groupsByKey: map[string]user.Group{}, maxPartCount: 1}
 	for _, group := range groups {
 		parts := splitGroupNames(group.Name)
+		index.groupsByName[strings.ToLower(group.Name)] = group
 		index.groupsByKey[buildGroupKey(parts)] = group
 		index.maxPartCount = max(index.maxPartCount, len(parts))
 	}
@@ -40,6 +44,10 @@ func (i groupIndex) resolveGroups(names []string) []user.Group {
 // A new group keeps the spelling of its first occurrence.
 func (i groupIndex) resolveFirstGroup(names []string) (group user.Group, partCount int) {
 	for partCount = min(len(names), i.maxPartCount); partCount > 0; partCount-- {
+		// The name comes first, because existing groups can share a key.
+		if group, exists := i.groupsByName[strings.ToLower(strings.Join(names[:partCount], ", "))]; exists {
+			return group, partCount
+		}
 		if group, exists := i.groupsByKey[buildGroupKey(names[:partCount])]; exists {
 			return group, partCount
 		}
@@ -49,7 +57,9 @@ func (i groupIndex) resolveFirstGroup(names []string) (group user.Group, partCou
 	return group, 1
 }
 
-// buildGroupKey ignores case, and the curly apostrophe that phone keyboards substitute.
+// buildGroupKey ignores case, character width, a final period, and the curly apostrophe that phone
+// keyboards substitute.
 func buildGroupKey(parts []string) string {
-	return strings.ReplaceAll(strings.ToLower(strings.Join(parts, ",")), "’", "'")
+	key := strings.ToLower(width.Fold.String(strings.Join(parts, ",")))
+	return strings.ReplaceAll(strings.TrimSuffix(key, "."), "’", "'")
 }

@@ -46,7 +46,7 @@ func TestTypeIsDetectedFromContent(t *testing.T) {
 func TestPreviewListsEachNewGroupOnce(t *testing.T) {
 	f := newFixture(t)
 
-	preview := f.previewRoster("email,groups\nann@example.org,Youth; YOUTH\nbob@example.org,youth")
+	preview := f.previewRoster("email,groups\nann@example.org,Youth; YOUTH\nbob@example.org,youth.; Ｙｏｕｔｈ")
 
 	assert.Equal(t, []openapi.RosterNewGroup{{Name: "Youth", MemberCount: 2}}, preview.NewGroups)
 }
@@ -59,6 +59,16 @@ func TestExistingGroupMatchesDespiteCaseApostropheAndComma(t *testing.T) {
 	preview := f.previewRoster("email;groups\nann@example.org;ELDERS' CIRCLE, health, wellness")
 
 	assert.Equal(t, []string{"Elders’ circle", "Health, Wellness"}, preview.Created[0].AddedGroups)
+}
+
+func TestGroupsWithSimilarNamesStayDistinct(t *testing.T) {
+	f := newFixture(t)
+	f.CreateGroup("Admin")
+	f.CreateGroup("Admin.")
+
+	preview := f.previewRoster("email,groups\nann@example.org,admin; admin.")
+
+	assert.Equal(t, []string{"Admin", "Admin."}, preview.Created[0].AddedGroups)
 }
 
 func TestPhoneWithOtherPunctuationIsUnchanged(t *testing.T) {

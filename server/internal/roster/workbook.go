@@ -28,6 +28,10 @@ func getCompoundFileError(content []byte) error {
 
 // readWorkbook returns the only visible sheet that has a header.
 func readWorkbook(content []byte) (table, error) {
+	archive, err := openArchive(content)
+	if err != nil {
+		return table{}, err
+	}
 	workbook, err := openWorkbook(content)
 	if err != nil {
 		return table{}, err
@@ -36,7 +40,7 @@ func readWorkbook(content []byte) (table, error) {
 
 	var result table
 	for _, sheetName := range workbook.GetSheetList() {
-		sheet, err := readSheet(workbook, sheetName)
+		sheet, err := readSheet(archive, workbook, sheetName)
 		switch _, hasHeader := findHeader(sheet.rows); {
 		case err != nil:
 			return table{}, err
@@ -55,9 +59,6 @@ func readWorkbook(content []byte) (table, error) {
 }
 
 func openWorkbook(content []byte) (*excelize.File, error) {
-	if err := validateUnpackedSize(content); err != nil {
-		return nil, err
-	}
 	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{
 		// A number format can round a phone number or append decimals to it.
 		RawCellValue: true,
@@ -70,27 +71,26 @@ func openWorkbook(content []byte) (*excelize.File, error) {
 	return workbook, nil
 }
 
-// validateUnpackedSize can rely on the declared sizes, because archive/zip reads no further.
-func validateUnpackedSize(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return ErrInvalidWorkbook.WithCause(err)
-	}
-	remainingBytes := uint64(MaxUnpackedBytes)
-	for _, entry := range archive.File {
-		if entry.UncompressedSize64 > remainingBytes {
-			return ErrWorkbookTooLarge
-		}
-		remainingBytes -= entry.UncompressedSize64
-	}
-	return nil
-}
-
 // readSheet returns no rows for a hidden sheet.
-func readSheet(workbook *excelize.File, sheetName string) (table, error) {
+func readSheet(archive *zip.Reader, workbook *excelize.File, sheetName string) (table, error) {
 	if isVisible, err := workbook.GetSheetVisible(sheetName); err == nil && !isVisible {
 		return table{}, nil
 	}
+	sheet, err := readRows(workbook, sheetName)
+	if err != nil || len(sheet.rows) == 0 {
+		return sheet, err
+	}
+	references, err := listMergedRanges(archive, sheetName)
+	if err != nil {
+		return table{}, ErrInvalidWorkbook.WithCause(err)
+	}
+	for _, reference := range references {
+		sheet.fillMergedRange(reference)
+	}
+	return sheet, nil
+}
+
+func readRows(workbook *excelize.File, sheetName string) (table, error) {
 	rows, err := workbook.Rows(sheetName)
 	if err != nil {
 		return table{}, ErrInvalidWorkbook.WithCause(err)

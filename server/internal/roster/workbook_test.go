@@ -32,6 +32,14 @@ func createArchive(t *testing.T, declaredSizeBytes uint64) string {
 	return content.String()
 }
 
+// corruptSheet changes one byte of the first sheet's compressed content.
+func corruptSheet(content string) string {
+	const sheetPath, offsetBytes = "xl/worksheets/sheet1.xml", 250
+	corrupted := []byte(content)
+	corrupted[strings.Index(content, sheetPath)+len(sheetPath)+offsetBytes]++
+	return string(corrupted)
+}
+
 func TestWorkbookVariationGivesEntriesOfCleanFile(t *testing.T) {
 	variations := map[string]func(*excelize.File) error{
 		"clean":            func(*excelize.File) error { return nil },
@@ -79,6 +87,7 @@ func TestUnreadableWorkbookIsRefusedWithItsCause(t *testing.T) {
 		"password":      {string(encrypted), roster.ErrEncryptedWorkbook},
 		"xls":           {"\xD0\xCF\x11\xE0\xA1\xB1\x1A\xE1\x00\x00", roster.ErrLegacyWorkbook},
 		"truncated":     {clean[:len(clean)/2], roster.ErrInvalidWorkbook},
+		"corrupt sheet": {corruptSheet(clean), roster.ErrInvalidWorkbook},
 		"other archive": {createArchive(t, 0), roster.ErrInvalidWorkbook},
 		"unpacked size": {createArchive(t, roster.MaxUnpackedBytes+1), roster.ErrWorkbookTooLarge},
 		"column count":  {encodeChangedWorkbook(t, fillLastColumn), roster.ErrWorkbookTooLarge},
@@ -92,6 +101,17 @@ func TestUnreadableWorkbookIsRefusedWithItsCause(t *testing.T) {
 			assert.ErrorIs(t, err, testCase.expectedError)
 		})
 	}
+}
+
+func TestMergedCellAppliesToEachOfItsRows(t *testing.T) {
+	content := encodeChangedWorkbook(t, func(w *excelize.File) error {
+		return errors.Join(w.MergeCell(sheetName, "D2", "D3"), w.SetCellStr(sheetName, "A4", "ann@example.org"))
+	})
+
+	entries := parseEntries(t, content)
+
+	assert.Equal(t, []string{"Elders", "Staff"}, entries[1].GroupNames)
+	assert.Empty(t, entries[2].GroupNames)
 }
 
 func TestSheetWithoutHeaderIsReported(t *testing.T) {

@@ -20,7 +20,7 @@ const getHeading = (report, isImported) => {
 };
 
 const formatNewGroup = ({name, memberCount}) =>
-  `${name} (${formatNumber(memberCount)})`;
+  `${name}\u00A0(${formatNumber(memberCount)})`;
 
 const renderIgnoredNames = (title, names) =>
   names.length > 0 && (

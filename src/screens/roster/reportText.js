@@ -17,17 +17,19 @@ const SKIP_REASON_FORMATTERS = {
     `“${value}” has no heading above it. Look for a stray comma in this row.`,
 };
 
+const joinLines = (...lines) => lines.filter(Boolean).join('\n');
+
 export const countChanges = report => report.createdCount + report.updatedCount;
 
 /** Each `describe` function returns the title and subtitle of one report row. */
 export const describeCreation = ({email, newName, newPhone, addedGroups}) => ({
-  title: newName ?? email,
-  subtitle: joinDetails(newName && email, newPhone, addedGroups.join(', ')),
+  title: newName ?? 'No name',
+  subtitle: joinLines(email, joinDetails(newPhone, addedGroups.join(', '))),
 });
 
 export const describeUpdate = change => ({
   title: change.currentName ?? change.email,
-  subtitle: joinDetails(
+  subtitle: joinLines(
     change.newName && `New name: ${change.newName}`,
     change.newPhone && `New phone: ${change.newPhone}`,
     change.addedGroups.length > 0 && `Joins ${change.addedGroups.join(', ')}`,

@@ -120,6 +120,8 @@ export default [
     route: `/admin/documents/${UNKNOWN_ID}`,
     role: 'admin',
   }),
-  createScene('correction', openTracking, openResponse('Mary Joe')),
+  createScene('correction', openTracking, openResponse('Mary Joe'), page =>
+    page.getByLabel('Signature').locator('img').waitFor({state: 'attached'}),
+  ),
   createScene('unsigned-rejection', openTracking, openResponse('Renée')),
 ];

@@ -53,6 +53,7 @@ export const useDocumentRequests = () => {
   const openRequests = openQuery.data.filter(({id}) => !closedIds.has(id));
   return {
     ...closedQuery,
+    dataUpdatedAt: openQuery.dataUpdatedAt,
     refetch,
     items: [...openRequests, ...closedQuery.items],
   };

@@ -33,21 +33,18 @@ type ResponseInput struct {
 // An overdue request accepts a response too.
 func (s *Service) Respond(ctx context.Context, actor user.User, id uuid.UUID, input ResponseInput) (Request, error) {
 	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-		// The loser of a race waits for the row lock, and then reads the winner's state.
-		request, err := s.findRequest(ctx, s.selectByRecipient(ctx, actor.ID).Clauses(clause.Locking{Strength: "UPDATE"}), id)
-		switch {
-		case err != nil:
+		request, err := s.GetOwn(ctx, actor, id)
+		if err != nil {
 			return err
-		case request.State != StatePending:
-			return ErrAlreadyAnswered
-		case request.ReplacementID != nil:
-			return ErrReplaced
+		}
+		if !request.IsOpen() {
+			return getConflictError(request)
 		}
 		if err := s.applyResponse(ctx, &request, input); err != nil {
 			return err
 		}
-		if err := s.DB.Session(ctx).Omit(clause.Associations).Updates(&request).Error; err != nil {
-			return fmt.Errorf("store response to document request %s: %w", id, err)
+		if err := s.storeResponse(ctx, request); err != nil {
+			return err
 		}
 		return s.notifyAdmins(ctx, request)
 	})
@@ -55,6 +52,30 @@ func (s *Service) Respond(ctx context.Context, actor user.User, id uuid.UUID, in
 		return Request{}, err
 	}
 	return s.GetOwn(ctx, actor, id)
+}
+
+// storeResponse is one conditional update, so the loser of a race matches no row.
+func (s *Service) storeResponse(ctx context.Context, answered Request) error {
+	update := s.DB.Session(ctx).Omit(clause.Associations).Where(openCondition).Updates(&answered)
+	if update.Error != nil {
+		return fmt.Errorf("store response to document request %s: %w", answered.ID, update.Error)
+	}
+	if update.RowsAffected > 0 {
+		return nil
+	}
+	current, err := s.GetOwn(ctx, answered.Recipient, answered.ID)
+	if err != nil {
+		return err
+	}
+	return getConflictError(current)
+}
+
+// getConflictError returns the reason why closed, which is not open, accepts no response.
+func getConflictError(closed Request) error {
+	if closed.State == StatePending {
+		return ErrReplaced
+	}
+	return ErrAlreadyAnswered
 }
 
 // applyResponse validates input, and sets the response fields of request.

@@ -7,6 +7,7 @@ import RemindButton from '../../../components/RemindButton';
 import Screen from '../../../components/Screen';
 import SearchField from '../../../components/SearchField';
 import Skeleton from '../../../components/Skeleton';
+import Toolbar from '../../../components/Toolbar';
 import {
   useSendDocumentReminder,
   useSentDocument,
@@ -18,7 +19,7 @@ import {BADGES_BY_STATE, formatSentDates} from '../requestStatus';
 import RecipientRow from './RecipientRow';
 import TrackingSummary from './TrackingSummary';
 
-const MIN_RECIPIENT_COUNT_FOR_SEARCH = 10;
+const MIN_RECIPIENT_COUNT_FOR_SEARCH = 5;
 
 const STATE_OPTIONS = [
   {value: undefined, label: 'Everyone'},
@@ -46,7 +47,7 @@ const DocumentTrackingScreen = ({route}) => {
   const sendReminder = async () =>
     (await reminder.mutateAsync(documentId)).openCount;
 
-  const renderRecipients = ({dueAt, recipientCount}) => (
+  const renderRecipients = ({dueAt}) => (
     <PagedList
       isGrouped
       query={{...requestsQuery, refetch}}
@@ -55,10 +56,8 @@ const DocumentTrackingScreen = ({route}) => {
       )}
       header={
         <>
-          <TrackingSummary sentDocument={sentDocument} />
-          {recipientCount >= MIN_RECIPIENT_COUNT_FOR_SEARCH && (
-            <SearchField label="Search by name" onSearch={setSearchText} />
-          )}
+          {/* The summary would push search results under the keyboard. */}
+          {!searchText && <TrackingSummary sentDocument={sentDocument} />}
           <ChipGroup
             isScrollable
             label="Answer"
@@ -94,6 +93,11 @@ const DocumentTrackingScreen = ({route}) => {
           />
         )
       }>
+      {sentDocument?.recipientCount >= MIN_RECIPIENT_COUNT_FOR_SEARCH && (
+        <Toolbar>
+          <SearchField label="Search by name" onSearch={setSearchText} />
+        </Toolbar>
+      )}
       <QueryView
         query={documentQuery}
         subject="document"

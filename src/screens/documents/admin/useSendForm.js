@@ -43,7 +43,7 @@ export const useSendForm = ({params, onSent}) => {
 
   // The invalid field may be scrolled out of view.
   const handleInvalid = () =>
-    showToast('Check the fields marked in red.', {tone: 'danger'});
+    showToast('Some details are missing or need a change.', {tone: 'danger'});
 
   const handleConfirm = () =>
     sendDocument.mutate(toSendInput(form.getValues()), {

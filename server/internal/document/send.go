@@ -16,11 +16,12 @@ import (
 	"riverpost/server/internal/user"
 )
 
+// A subquery is one index lookup per row. As a join this is quadratic, because the planner has no
+// statistics on the new document and expects one request.
 const linkReplacementsStatement = `
-	UPDATE document_requests AS previous SET replacement_id = replacement.id
-	FROM document_requests AS replacement
-	WHERE previous.document_id = ? AND previous.replacement_id IS NULL
-		AND replacement.document_id = ? AND replacement.recipient_user_id = previous.recipient_user_id`
+	UPDATE document_requests AS previous SET replacement_id = (
+		SELECT id FROM document_requests WHERE document_id = ? AND recipient_user_id = previous.recipient_user_id)
+	WHERE document_id = ? AND recipient_user_id = ANY(?) AND replacement_id IS NULL`
 
 // SendInput is what an admin enters to send a document.
 type SendInput struct {
@@ -59,7 +60,7 @@ func (s *Service) Send(ctx context.Context, actor user.User, input SendInput) (P
 		if err != nil {
 			return err
 		}
-		if err := s.linkReplacements(ctx, sent); err != nil {
+		if err := s.linkReplacements(ctx, sent, recipientIDs); err != nil {
 			return err
 		}
 		entry := audit.Entry{Action: ActionSent, TargetID: sent.ID, Details: audit.Details{"recipientCount": len(recipientIDs)}}
@@ -90,11 +91,11 @@ func (s *Service) insertDocument(ctx context.Context, actor user.User, sent Docu
 	return nil
 }
 
-func (s *Service) linkReplacements(ctx context.Context, sent Document) error {
+func (s *Service) linkReplacements(ctx context.Context, sent Document, recipientIDs database.UUIDArray) error {
 	if sent.PreviousDocumentID == nil {
 		return nil
 	}
-	if err := s.DB.Session(ctx).Exec(linkReplacementsStatement, *sent.PreviousDocumentID, sent.ID).Error; err != nil {
+	if err := s.DB.Session(ctx).Exec(linkReplacementsStatement, sent.ID, *sent.PreviousDocumentID, recipientIDs).Error; err != nil {
 		return fmt.Errorf("link requests of document %s to their replacements: %w", *sent.PreviousDocumentID, err)
 	}
 	return nil

@@ -50,13 +50,12 @@ func createDocumentRequestTable(tx *gorm.DB) error {
 	}
 	return createTables(tx, []any{&DocumentRequest{}},
 		`ALTER TABLE document_requests
-			ADD UNIQUE (document_id, recipient_user_id),
+			ADD UNIQUE (document_id, recipient_user_id) INCLUDE (state, replacement_id),
 			ADD CHECK ((state = 'pending') = (responded_at IS NULL)),
 			ADD CHECK ((state = 'rejected') = (reason IS NOT NULL)),
 			ADD CHECK ((state = 'corrected') = (correction_text IS NOT NULL)),
 			ADD CHECK (state <> 'authorized' OR signature_file_id IS NOT NULL)`,
 		`CREATE INDEX idx_document_requests_recipient ON document_requests (recipient_user_id, created_at, id)`,
-		`CREATE INDEX idx_document_requests_state ON document_requests (document_id, state, replacement_id)`,
 		// A document for one person may name them, so it is deleted with its last recipient. A file
 		// without an uploader is removed as soon as nothing refers to it.
 		`CREATE FUNCTION delete_document_without_requests() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -19,7 +19,7 @@ import (
 )
 
 // Marker is in the subject's name and address, and in every text and file name of their records.
-const Marker = "Xwemalhkwu"
+const Marker = "SubjectMarker"
 
 // Phone is the subject's phone number.
 const Phone = "250-555-0177"
@@ -42,7 +42,7 @@ func New(t testing.TB) *Fixture {
 	f.Admin = f.SignInAdmin()
 	f.RegisterDevice(f.Admin)
 	account := user.User{
-		Email: "xwemalhkwu@example.org", DisplayName: "ᒫᑲᕆᐟ " + Marker, Phone: new(Phone), ApprovedAt: new(f.Clock.Now()),
+		Email: "subjectmarker@example.org", DisplayName: "ᒫᑲᕆᐟ " + Marker, Phone: new(Phone), ApprovedAt: new(f.Clock.Now()),
 	}
 	f.Subject = f.SignIn(usertest.Create(t, f.DB, account))
 	f.SubjectPath = "/admin/users/" + f.Subject.User.ID.String()

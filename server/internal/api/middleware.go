@@ -3,6 +3,7 @@ package api
 import (
 	"context"
 	"strings"
+	"time"
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/compress"
@@ -11,12 +12,16 @@ import (
 
 // listMiddleware returns the middleware of op in the order in which it runs.
 func listMiddleware(op operation, options Options, limitSignIns fiber.Handler) []fiber.Handler {
-	middleware := []fiber.Handler{setDeadline(op), setResponseHeaders(op)}
+	middleware := []fiber.Handler{setDeadline(handlerTimeout), setResponseHeaders(op)}
 	if op.access == accessPublic && strings.HasPrefix(op.path, "/auth/") {
 		middleware = append(middleware, limitSignIns)
 	}
 	if op.access != accessPublic {
 		middleware = append(middleware, authorizeRequest(options.Auth, op.access))
+		if op.isUpload || op.isStream {
+			// Authorization keeps the short timeout, so an unresponsive database is reported promptly.
+			middleware = append(middleware, setDeadline(transferTimeout))
+		}
 	}
 	if len(op.parameters) > 0 {
 		middleware = append(middleware, validateParameters(op.parameters))
@@ -44,13 +49,10 @@ func listMiddleware(op operation, options Options, limitSignIns fiber.Handler) [
 }
 
 // setDeadline bounds the handler's context, which Fiber does not cancel when the client disconnects.
-func setDeadline(op operation) fiber.Handler {
-	timeout := handlerTimeout
-	if op.isUpload || op.isStream {
-		timeout = transferTimeout
-	}
+// It replaces an earlier deadline.
+func setDeadline(timeout time.Duration) fiber.Handler {
 	return func(c *fiber.Ctx) error {
-		ctx, cancel := context.WithTimeout(c.UserContext(), timeout)
+		ctx, cancel := context.WithTimeout(context.WithoutCancel(c.UserContext()), timeout)
 		defer cancel()
 		c.SetUserContext(ctx)
 		return c.Next()

@@ -85,9 +85,12 @@ func (h CheckInHandler) ExportCheckIns(
 	if err != nil {
 		return nil, err
 	}
-	body := pipeBody(ctx, func(ctx context.Context, output io.Writer) error {
+	body, err := openExportBody(ctx, func(ctx context.Context, output io.Writer) error {
 		return h.Emergencies.ExportCSV(ctx, getActor(ctx), alert, output)
 	})
+	if err != nil {
+		return nil, err
+	}
 	return streamResponse{ContentType: csvexport.ContentType, FileName: "Check-in.csv", Body: body}, nil
 }
 

@@ -100,9 +100,12 @@ func (h PrivacyHandler) streamArchive(ctx context.Context, userID uuid.UUID) (st
 	if err != nil {
 		return streamResponse{}, err
 	}
-	body := pipeBody(ctx, func(_ context.Context, output io.Writer) error {
+	body, err := openExportBody(ctx, func(_ context.Context, output io.Writer) error {
 		return h.DataExports.WriteArchive(export, output)
 	})
+	if err != nil {
+		return streamResponse{}, err
+	}
 	return streamResponse{ContentType: dataexport.ContentType, FileName: "Riverpost data.zip", Body: body}, nil
 }
 

@@ -63,9 +63,12 @@ func (h ReviewHandler) ExportSubmissions(
 ) (openapi.ExportSubmissionsResponseObject, error) {
 	params := request.Params
 	filter := submission.Filter{FormID: params.FormID, Statuses: toSubmissionStatuses(params.Status), Query: params.Query}
-	body := pipeBody(ctx, func(ctx context.Context, output io.Writer) error {
+	body, err := openExportBody(ctx, func(ctx context.Context, output io.Writer) error {
 		return h.Submissions.ExportCSV(ctx, getActor(ctx), filter, output)
 	})
+	if err != nil {
+		return nil, err
+	}
 	return streamResponse{ContentType: csvexport.ContentType, FileName: "Submissions.csv", Body: body}, nil
 }
 

@@ -1,6 +1,7 @@
 package api
 
 import (
+	"bufio"
 	"context"
 	"errors"
 	"fmt"
@@ -83,6 +84,25 @@ func pipeBody(ctx context.Context, write func(ctx context.Context, output io.Wri
 		writer.CloseWithError(write(ctx, writer))
 	}()
 	return pipedBody{ReadCloser: reader, cancel: cancel}
+}
+
+// openExportBody is pipeBody, but waits for the first byte. A failure before it is returned, so
+// the client gets an error status instead of an incomplete response.
+func openExportBody(ctx context.Context, write func(ctx context.Context, output io.Writer) error) (io.ReadCloser, error) {
+	body := pipeBody(ctx, write)
+	stopTimeout := context.AfterFunc(ctx, func() { body.Close() })
+	defer stopTimeout()
+
+	reader := bufio.NewReader(body)
+	if _, err := reader.Peek(1); err != nil {
+		return nil, errors.Join(err, ctx.Err(), body.Close())
+	}
+	return bufferedBody{Reader: reader, Closer: body}, nil
+}
+
+type bufferedBody struct {
+	io.Reader
+	io.Closer
 }
 
 type pipedBody struct {

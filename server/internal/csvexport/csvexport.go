@@ -2,7 +2,9 @@
 package csvexport
 
 import (
+	"bufio"
 	"encoding/csv"
+	"errors"
 	"io"
 	"regexp"
 	"strings"
@@ -24,15 +26,18 @@ var negativeNumberPattern = regexp.MustCompile(`^-\d+([.,]\d+)?$`)
 
 // Writer writes rows through a fixed-size buffer.
 type Writer struct {
-	csv *csv.Writer
+	csv    *csv.Writer
+	buffer *bufio.Writer
 }
 
 // NewWriter starts a file on output, with header as its first row.
 func NewWriter(output io.Writer, header []string) (*Writer, error) {
-	if _, err := io.WriteString(output, byteOrderMark); err != nil {
+	// The byte order mark is buffered too, so a query that fails at once has written nothing.
+	buffer := bufio.NewWriter(output)
+	if _, err := buffer.WriteString(byteOrderMark); err != nil {
 		return nil, err
 	}
-	writer := &Writer{csv: csv.NewWriter(output)}
+	writer := &Writer{csv: csv.NewWriter(buffer), buffer: buffer}
 	writer.csv.UseCRLF = true
 	return writer, writer.WriteRow(header)
 }
@@ -49,7 +54,7 @@ func (w *Writer) WriteRow(cells []string) error {
 // Flush writes the buffered rows. Call it after the last row.
 func (w *Writer) Flush() error {
 	w.csv.Flush()
-	return w.csv.Error()
+	return errors.Join(w.csv.Error(), w.buffer.Flush())
 }
 
 func escapeFormula(cell string) string {

@@ -35,6 +35,8 @@ type Operation struct {
 	// Path is the template, such as "/items/{id}".
 	Path       string
 	Definition *openapi3.Operation
+	// Parameters includes those that the operation inherits from its path.
+	Parameters openapi3.Parameters
 }
 
 // String returns the method and the path template.
@@ -52,10 +54,16 @@ func ListOperations(t testing.TB, pathPrefix string) []Operation {
 	require.NoError(t, err)
 	var operations []Operation
 	for _, path := range slices.Sorted(maps.Keys(document.Paths.Map())) {
-		definitions := document.Paths.Value(path).Operations()
+		pathItem := document.Paths.Value(path)
+		definitions := pathItem.Operations()
 		for _, method := range slices.Sorted(maps.Keys(definitions)) {
 			if strings.HasPrefix(path, pathPrefix) {
-				operations = append(operations, Operation{Method: method, Path: path, Definition: definitions[method]})
+				operations = append(operations, Operation{
+					Method:     method,
+					Path:       path,
+					Definition: definitions[method],
+					Parameters: slices.Concat(pathItem.Parameters, definitions[method].Parameters),
+				})
 			}
 		}
 	}

@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"riverpost/server/internal/mail"
+	"riverpost/server/internal/mail/smtptest"
 )
 
 func newMessage(recipient string) mail.Message {
@@ -21,9 +22,9 @@ func newMessage(recipient string) mail.Message {
 // deliverMessage returns message as an SMTP server received it.
 func deliverMessage(t *testing.T, message mail.Message) *netmail.Message {
 	t.Helper()
-	server := startSMTPServer(t)
-	require.NoError(t, server.newMailer(t).Send(t.Context(), message))
-	received, err := netmail.ReadMessage(strings.NewReader(server.listDeliveries()[0].content))
+	server := smtptest.StartServer(t)
+	require.NoError(t, server.NewMailer(t).Send(t.Context(), message))
+	received, err := netmail.ReadMessage(strings.NewReader(server.ListDeliveries()[0].Content))
 	require.NoError(t, err)
 	return received
 }
@@ -47,27 +48,27 @@ func TestLineBreakInSubjectAddsNoHeader(t *testing.T) {
 }
 
 func TestSendBatchReusesOneConnection(t *testing.T) {
-	server := startSMTPServer(t)
+	server := smtptest.StartServer(t)
 
-	server.newMailer(t).SendBatch(t.Context(), []mail.Message{newMessage("mary@example.org"), newMessage("joe@example.org")})
+	server.NewMailer(t).SendBatch(t.Context(), []mail.Message{newMessage("mary@example.org"), newMessage("joe@example.org")})
 
-	deliveries := server.listDeliveries()
+	deliveries := server.ListDeliveries()
 	require.Len(t, deliveries, 2)
-	assert.Same(t, deliveries[0].session, deliveries[1].session)
+	assert.Same(t, deliveries[0].Session, deliveries[1].Session)
 }
 
 func TestRefusedRecipientDoesNotStopTheBatch(t *testing.T) {
-	server := startSMTPServer(t)
+	server := smtptest.StartServer(t)
 
-	results := server.newMailer(t).SendBatch(t.Context(), []mail.Message{newMessage("unknown@example.org"), newMessage("joe@example.org")})
+	results := server.NewMailer(t).SendBatch(t.Context(), []mail.Message{newMessage("unknown@example.org"), newMessage("joe@example.org")})
 
 	require.ErrorIs(t, results[0], mail.ErrRecipientRefused)
 	require.NoError(t, results[1])
-	assert.Equal(t, []string{"joe@example.org"}, server.listDeliveries()[0].recipients)
+	assert.Equal(t, []string{"joe@example.org"}, server.ListDeliveries()[0].Recipients)
 }
 
 func TestTemporaryAndPolicyFailuresAreNotPermanentRefusals(t *testing.T) {
-	mailer := startSMTPServer(t).newMailer(t)
+	mailer := smtptest.StartServer(t).NewMailer(t)
 
 	for _, recipient := range []string{"full@example.org", "relay@example.org"} {
 		err := mailer.Send(t.Context(), newMessage(recipient))
@@ -78,9 +79,9 @@ func TestTemporaryAndPolicyFailuresAreNotPermanentRefusals(t *testing.T) {
 }
 
 func TestSendErrorsOmitTheRecipient(t *testing.T) {
-	mailer := startSMTPServer(t).newMailer(t)
+	mailer := smtptest.StartServer(t).NewMailer(t)
 
-	for recipient := range recipientErrors {
+	for recipient := range smtptest.RecipientErrors {
 		err := mailer.Send(t.Context(), newMessage(recipient))
 
 		require.Error(t, err)
@@ -89,11 +90,13 @@ func TestSendErrorsOmitTheRecipient(t *testing.T) {
 }
 
 func TestSendCompletesWhileABatchIsBlocked(t *testing.T) {
-	server := startSMTPServer(t)
-	mailer := server.newMailer(t)
+	server := smtptest.StartServer(t)
+	mailer := server.NewMailer(t)
 	batchResults := make(chan []error)
-	go func() { batchResults <- mailer.SendBatch(t.Context(), []mail.Message{newMessage(blockingRecipient)}) }()
-	resumeBatch := <-server.blockedSessions
+	go func() {
+		batchResults <- mailer.SendBatch(t.Context(), []mail.Message{newMessage(smtptest.BlockingRecipient)})
+	}()
+	resumeBatch := <-server.BlockedSessions
 
 	err := mailer.Send(t.Context(), newMessage("mary@example.org"))
 	close(resumeBatch)
@@ -103,14 +106,14 @@ func TestSendCompletesWhileABatchIsBlocked(t *testing.T) {
 }
 
 func TestSTARTTLSModeSendsNothingToAServerWithoutTLS(t *testing.T) {
-	server := startSMTPServer(t)
-	server.config.TLS = "starttls"
+	server := smtptest.StartServer(t)
+	server.Config.TLS = "starttls"
 
-	results := server.newMailer(t).SendBatch(t.Context(), []mail.Message{newMessage("mary@example.org"), newMessage("joe@example.org")})
+	results := server.NewMailer(t).SendBatch(t.Context(), []mail.Message{newMessage("mary@example.org"), newMessage("joe@example.org")})
 
 	require.ErrorContains(t, results[0], "STARTTLS")
 	require.ErrorContains(t, results[1], "STARTTLS")
-	assert.Empty(t, server.listDeliveries())
+	assert.Empty(t, server.ListDeliveries())
 }
 
 func TestNewSMTPMailerNamesTheInvalidVariable(t *testing.T) {

@@ -1,0 +1,126 @@
+package integration
+
+// accessTable holds, by operationId, the status that each role gets for the entry of validRequests.
+// The columns are: visitor, owner, other member, suspended account, admin, non-reviewing admin.
+var accessTable = map[string][roleCount]int{
+	// Accounts and the installation.
+	"getLiveness":      {200, 200, 200, 200, 200, 200},
+	"getReadiness":     {200, 200, 200, 200, 200, 200},
+	"getCommunity":     {200, 200, 200, 200, 200, 200},
+	"deleteSession":    {401, 204, 204, 401, 204, 204},
+	"getMe":            {401, 200, 200, 401, 200, 200},
+	"getAdminSummary":  {401, 403, 403, 401, 200, 200},
+	"sendSignInCode":   {204, 204, 204, 204, 204, 204},
+	"verifySignInCode": {200, 200, 200, 403, 200, 200},
+	"updateMe":         {401, 200, 200, 401, 200, 200},
+	"updateCommunity":  {401, 403, 403, 401, 200, 200},
+
+	// Posts.
+	"getFeed":           {200, 200, 200, 401, 200, 200},
+	"listLikedItems":    {401, 200, 200, 401, 200, 200},
+	"listAdminItems":    {401, 403, 403, 401, 200, 200},
+	"getItem":           {404, 200, 404, 401, 200, 404},
+	"likeItem":          {401, 204, 404, 401, 204, 404},
+	"unlikeItem":        {401, 204, 204, 401, 204, 204},
+	"getAdminItem":      {401, 403, 403, 401, 200, 200},
+	"listItems":         {200, 200, 200, 401, 200, 200},
+	"getRecipientCount": {401, 403, 403, 401, 200, 200},
+	"createItem":        {401, 403, 403, 401, 201, 201},
+	"updateItem":        {401, 403, 403, 401, 200, 200},
+	"deleteItem":        {401, 403, 403, 401, 204, 204},
+	"archiveItem":       {401, 403, 403, 401, 204, 204},
+	"restoreItem":       {401, 403, 403, 401, 204, 204},
+
+	// Emergencies.
+	"listEmergencies":     {401, 403, 403, 401, 200, 200},
+	"getOwnCheckIn":       {401, 200, 404, 401, 200, 404},
+	"getEmergency":        {401, 403, 403, 401, 200, 200},
+	"listRespondents":     {401, 403, 403, 401, 200, 200},
+	"exportCheckIns":      {401, 403, 403, 401, 200, 200},
+	"answerCheckIn":       {401, 200, 404, 401, 200, 404},
+	"recordCheckIn":       {401, 403, 403, 401, 200, 200},
+	"postEmergencyUpdate": {401, 403, 403, 401, 201, 201},
+	"sendCheckInReminder": {401, 403, 403, 401, 200, 200},
+
+	// Files.
+	"downloadFile":    {404, 200, 404, 401, 200, 404},
+	"getFileMetadata": {404, 200, 404, 401, 200, 404},
+	"uploadFile":      {401, 201, 201, 401, 201, 201},
+
+	// Notifications.
+	"listNotifications":     {401, 200, 200, 401, 200, 200},
+	"listRecentPushes":      {200, 200, 200, 401, 200, 200},
+	"openEventStream":       {200, 200, 200, 401, 200, 200},
+	"openWebSocket":         {101, 101, 101, 401, 101, 101},
+	"registerDevice":        {200, 200, 200, 401, 200, 200},
+	"unregisterDevice":      {204, 204, 204, 204, 204, 204},
+	"markNotificationsRead": {401, 204, 204, 401, 204, 204},
+
+	// Forms and submissions.
+	"listForms":                {200, 200, 200, 401, 200, 200},
+	"listAdminForms":           {401, 403, 403, 401, 200, 200},
+	"listSubmissions":          {401, 200, 200, 401, 200, 200},
+	"listSubmissionsForReview": {401, 403, 403, 401, 200, 200},
+	"exportSubmissions":        {401, 403, 403, 401, 200, 200},
+	"getForm":                  {404, 200, 404, 401, 200, 404},
+	"getFormAvailability":      {200, 200, 200, 401, 200, 200},
+	"getAdminForm":             {401, 403, 403, 401, 200, 200},
+	"getSubmission":            {401, 200, 404, 401, 404, 404},
+	"getSubmissionRecord":      {401, 200, 404, 401, 200, 404},
+	"getSubmissionForReview":   {401, 403, 403, 401, 200, 404},
+	"createForm":               {401, 403, 403, 401, 201, 201},
+	"updateForm":               {401, 403, 403, 401, 200, 200},
+	"saveDraft":                {401, 200, 404, 401, 404, 404},
+	"deleteDraft":              {401, 204, 204, 401, 204, 204}, // Another user's draft is ignored, as an unknown id is.
+	"submitForm":               {401, 200, 404, 401, 404, 404},
+	"reviewSubmission":         {401, 403, 403, 401, 200, 404},
+
+	// Documents.
+	"listDocumentRequests":       {401, 200, 200, 401, 200, 200},
+	"listSentDocuments":          {401, 403, 403, 401, 200, 200},
+	"getDocumentRequest":         {401, 200, 404, 401, 404, 404},
+	"getDocumentResponseRecord":  {401, 200, 404, 401, 200, 200},
+	"getAnsweredDocumentRequest": {401, 403, 403, 401, 200, 200},
+	"getSentDocument":            {401, 403, 403, 401, 200, 200},
+	"listSentDocumentRequests":   {401, 403, 403, 401, 200, 200},
+	"respondToDocumentRequest":   {401, 200, 404, 401, 404, 404},
+	"sendDocument":               {401, 403, 403, 401, 201, 201},
+	"sendDocumentReminder":       {401, 403, 403, 401, 200, 200},
+
+	// Tickets and admin threads.
+	"listTickets":         {401, 200, 200, 401, 200, 200},
+	"listDeskTickets":     {401, 403, 403, 401, 200, 200},
+	"listAdminThreads":    {401, 403, 403, 401, 200, 200},
+	"createTicket":        {401, 201, 201, 401, 201, 201},
+	"getTicket":           {401, 200, 404, 401, 200, 200},
+	"addTicketMessage":    {401, 201, 404, 401, 201, 201},
+	"markTicketRead":      {401, 204, 404, 401, 204, 204},
+	"closeTicket":         {401, 200, 404, 401, 200, 200},
+	"createAdminThread":   {401, 403, 403, 401, 201, 201},
+	"getAdminThread":      {401, 403, 403, 401, 200, 404},
+	"addAdminMessage":     {401, 403, 403, 401, 201, 404},
+	"markAdminThreadRead": {401, 403, 403, 401, 204, 404},
+	"decideApproval":      {401, 403, 403, 401, 200, 404},
+
+	// Users, groups and personal data.
+	"listUsers":               {401, 403, 403, 401, 200, 200},
+	"listGroups":              {401, 403, 403, 401, 200, 200},
+	"listAuditEvents":         {401, 403, 403, 401, 200, 200},
+	"listDeletionRequests":    {401, 403, 403, 401, 200, 200},
+	"requestDeletion":         {401, 200, 200, 401, 200, 200},
+	"withdrawDeletionRequest": {401, 200, 200, 401, 200, 200},
+	"exportOwnData":           {401, 200, 200, 401, 200, 200},
+	"getUser":                 {401, 403, 403, 401, 200, 200},
+	"previewDeletion":         {401, 403, 403, 401, 200, 200},
+	"exportUserData":          {401, 403, 403, 401, 200, 200},
+	"deleteUser":              {401, 403, 403, 401, 204, 204},
+	"revokeUserSessions":      {401, 403, 403, 401, 204, 204},
+	"createUser":              {401, 403, 403, 401, 201, 201},
+	"updateUser":              {401, 403, 403, 401, 200, 200},
+	"importRoster":            {401, 403, 403, 401, 200, 200},
+	"createGroup":             {401, 403, 403, 401, 201, 201},
+	"updateGroup":             {401, 403, 403, 401, 200, 200},
+	"deleteGroup":             {401, 403, 403, 401, 204, 204},
+	"addGroupMembers":         {401, 403, 403, 401, 204, 204},
+	"removeGroupMember":       {401, 403, 403, 401, 204, 204},
+}

@@ -34,17 +34,18 @@ const CountTiles = ({tiles}) => {
 const createStyles = theme =>
   StyleSheet.create({
     tiles: {
-      flexDirection: theme.isLargeText ? 'column' : 'row',
+      ...(!theme.isLargeText && {flexDirection: 'row', flexWrap: 'wrap'}),
       gap: theme.spacing.sm,
     },
     tile: {
       ...(theme.isLargeText
         ? {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'}
-        : {flex: 1}),
+        : {flexGrow: 1, minWidth: '28%'}),
       columnGap: theme.spacing.md,
       paddingVertical: theme.spacing.sm,
-      // Without right padding, three labels fit side by side at 320 pt.
       paddingLeft: theme.spacing.sm,
+      // With less right padding, three labels fit side by side at 320 pt.
+      paddingRight: theme.spacing.xs,
       borderRadius: theme.radius.button,
     },
   });

@@ -5,13 +5,15 @@ import {createStateScenes} from '../support/stateScenes';
 
 const SECONDS_PER_DAY = 24 * 60 * 60;
 
+const EVENT = {
+  category: 'event',
+  title: 'ᓀᐦᐃᔭᐍᐏᐣ language circle for Elders, parents and youth at the hall',
+  eventStart: '2031-01-23T11:00:00-08:00',
+};
+
 const POSTS = [
   {daysAgo: 3, category: 'document', title: 'Community health plan'},
-  {
-    daysAgo: 1,
-    category: 'event',
-    title: 'ᓀᐦᐃᔭᐍᐏᐣ language circle for Elders, parents and youth at the hall',
-  },
+  {daysAgo: 1, ...EVENT},
   {daysAgo: 1, category: 'job', title: 'Community health nurse'},
   {daysAgo: 0, title: 'New clinic hours'},
   {daysAgo: 0, title: 'Boil water advisory', isEmergency: true},
@@ -72,7 +74,7 @@ export default [
     role: 'visitor',
     states: ['empty'],
   }),
-  createBannerScene('banner', {category: 'event', title: POSTS[1].title}),
+  createBannerScene('banner', EVENT),
   createBannerScene('banner-emergency', {
     title: 'Boil water advisory',
     isEmergency: true,

@@ -41,6 +41,8 @@ export const setOnline = async (page, isOnline) => {
 
 /** Discards the app's memory and keeps its storage, keychain and files. */
 export const restartApp = async page => {
+  // A reload aborts the IndexedDB transactions that are still open.
+  await page.evaluate(() => window.previewControls.waitForWrites());
   await page.reload();
   await waitForAppStart(page);
 };

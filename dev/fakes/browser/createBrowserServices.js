@@ -13,10 +13,11 @@ const createBrowserServices = async ({
   initialUrl = null,
   platform = 'android',
 }) => {
+  const store = await openPersistentStore();
   const {modules, controls} = createFakeModules({
     platform,
     initialUrl,
-    store: await openPersistentStore(),
+    store,
     host: browserHost,
   });
 
@@ -34,7 +35,11 @@ const createBrowserServices = async ({
 
   return {
     services,
-    controls: {...controls, getLiveConnectionCount: () => liveConnectionCount},
+    controls: {
+      ...controls,
+      waitForWrites: store.waitForWrites,
+      getLiveConnectionCount: () => liveConnectionCount,
+    },
   };
 };
 

@@ -1,4 +1,4 @@
-import {createStore, del, entries, set} from 'idb-keyval';
+import {createStore, del, entries, keys, set} from 'idb-keyval';
 
 /** Returns a Map-like store that reads from memory and writes to IndexedDB. */
 const openPersistentStore = async () => {
@@ -16,6 +16,10 @@ const openPersistentStore = async () => {
     delete: key => {
       values.delete(key);
       return del(key, database);
+    },
+    // IndexedDB starts a read after the earlier writes have committed.
+    waitForWrites: async () => {
+      await keys(database);
     },
   };
 };

@@ -3,6 +3,7 @@ package item
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -46,20 +47,19 @@ func (s *Service) GetFeed(ctx context.Context, actor user.User, filter FeedFilte
 	if err != nil {
 		return Feed{}, err
 	}
-	var summaries []Summary
+	summaries := make([]Summary, 0, paging.PageSize+1)
 	query := buildFeedQuery(actor, filter.Category, upperBound, now)
 	if err := s.db.Session(ctx).Raw("?", query).Find(&summaries).Error; err != nil {
 		return Feed{}, fmt.Errorf("query feed: %w", err)
 	}
 
-	var pinned, unpinned []Summary
+	var pinned []Summary
 	for _, summary := range summaries {
-		if !summary.isPinned(now) {
-			unpinned = append(unpinned, summary)
-		} else if filter.Cursor == "" {
+		if filter.Cursor == "" && summary.isPinned(now) {
 			pinned = append(pinned, summary)
 		}
 	}
+	unpinned := slices.DeleteFunc(summaries, func(summary Summary) bool { return summary.isPinned(now) })
 	return Feed{Page: paging.NewPage(unpinned, Summary.getCursor), PinnedItems: pinned}, nil
 }
 

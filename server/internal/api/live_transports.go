@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"io"
 	"sync"
-	"time"
 
 	"github.com/fasthttp/websocket"
 	fiberwebsocket "github.com/gofiber/contrib/websocket"
@@ -41,10 +40,9 @@ type webSocketTransport struct {
 	socket *websocket.Conn
 }
 
+// WriteFrame sets no deadline, because those timers cost a tenth of a fan-out. A blocked write ends
+// when the hub closes the connection at live.MaxPendingFrameCount, which heartbeats count toward.
 func (t webSocketTransport) WriteFrame(frame []byte) error {
-	if err := t.socket.SetWriteDeadline(time.Now().Add(writeTimeout)); err != nil {
-		return err
-	}
 	return t.socket.WriteMessage(websocket.TextMessage, frame)
 }
 

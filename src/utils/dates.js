@@ -42,8 +42,8 @@ export const getDateInTimeZone = (instant, timeZone) => {
     .join('-');
 };
 
-/** "7:40 a.m." */
-export const formatTime = value => formatPattern(value, 'h:mm aaaa');
+/** "7:40 a.m.", with a no-break space */
+export const formatTime = value => formatPattern(value, 'h:mm\u00A0aaaa');
 
 /** "February 3, 2027" */
 export const formatLongDate = value => formatPattern(value, 'MMMM d, yyyy');

@@ -42,7 +42,7 @@ test.each([
 
 test('formatDateTime converts an instant to local time', () => {
   expect(formatDateTime('2027-07-24T18:00:00Z', NOW)).toBe(
-    'Sat, Jul 24 · 11:00 a.m.',
+    'Sat, Jul 24 · 11:00\u00A0a.m.',
   );
 });
 
@@ -58,18 +58,18 @@ test.each([
 });
 
 test.each([
-  ['2027-01-08T07:40', 'today at 7:40 a.m.'],
-  ['2027-01-07T19:00', 'yesterday at 7:00 p.m.'],
-  ['2027-01-09T12:00', 'tomorrow at 12:00 p.m.'],
-  ['2027-01-05T00:05', 'Jan 5 at 12:05 a.m.'],
+  ['2027-01-08T07:40', 'today at 7:40\u00A0a.m.'],
+  ['2027-01-07T19:00', 'yesterday at 7:00\u00A0p.m.'],
+  ['2027-01-09T12:00', 'tomorrow at 12:00\u00A0p.m.'],
+  ['2027-01-05T00:05', 'Jan 5 at 12:05\u00A0a.m.'],
 ])('formatDayAndTime formats %s as "%s"', (value, expected) => {
   expect(formatDayAndTime(value, NOW)).toBe(expected);
 });
 
 test.each([
-  ['2027-01-08T18:00', '6:00 p.m.'],
-  ['2027-01-10T18:00', 'Sun 6:00 p.m.'],
-  ['2027-01-15T18:00', 'Jan 15, 6:00 p.m.'],
+  ['2027-01-08T18:00', '6:00\u00A0p.m.'],
+  ['2027-01-10T18:00', 'Sun 6:00\u00A0p.m.'],
+  ['2027-01-15T18:00', 'Jan 15, 6:00\u00A0p.m.'],
 ])('formatDeadline formats %s as "%s"', (value, expected) => {
   expect(formatDeadline(value, NOW)).toBe(expected);
 });

@@ -9,9 +9,12 @@ test.each([
 });
 
 test.each([
-  [undefined, '11:00 a.m.'],
-  ['2027-01-23T15:00', '11:00 a.m. to 3:00 p.m.'],
-  ['2027-01-24T15:00', '11:00 a.m. to Sunday, January 24 at 3:00 p.m.'],
+  [undefined, '11:00\u00A0a.m.'],
+  ['2027-01-23T15:00', '11:00\u00A0a.m. to 3:00\u00A0p.m.'],
+  [
+    '2027-01-24T15:00',
+    '11:00\u00A0a.m. to Sunday, January 24 at 3:00\u00A0p.m.',
+  ],
 ])('an event that ends at %s reads "%s"', (eventEnd, expected) => {
   expect(formatEventTimes({eventStart: '2027-01-23T11:00', eventEnd})).toBe(
     expected,

@@ -48,5 +48,5 @@ test('the oldest message of each local day is marked', () => {
 test('a message without an author name gets the default one', () => {
   const [row] = buildRows([createTestMessage({createdAt: '2027-01-05T10:31'})]);
 
-  expect(row.caption).toBe('Band office · 10:31 a.m.');
+  expect(row.caption).toBe('Band office · 10:31\u00A0a.m.');
 });

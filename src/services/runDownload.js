@@ -3,6 +3,13 @@ import ServiceError from './ServiceError';
 const IDLE_TIMEOUT_MS = 15_000;
 const PROGRESS_INTERVAL_MS = 100;
 
+// The server sends no file as HTML, so such a response comes from a proxy.
+const hasHtmlContentType = (responseHeaders = {}) =>
+  Object.entries(responseHeaders).some(
+    ([name, value]) =>
+      name.toLowerCase() === 'content-type' && /^text\/html\b/i.test(value),
+  );
+
 /** Runs one react-native-fs download job and resolves for any HTTP status. */
 const runDownload = (fileSystem, {url, headers, toFile, onProgress, signal}) =>
   new Promise((resolve, reject) => {
@@ -37,11 +44,16 @@ const runDownload = (fileSystem, {url, headers, toFile, onProgress, signal}) =>
       resumable: () => rejectAsFailed(),
     });
 
-    job.promise.then(
-      ({statusCode, bytesWritten}) =>
-        resolve({status: statusCode, sizeBytes: bytesWritten ?? 0}),
-      rejectAsFailed,
-    );
+    const handleResponse = response => {
+      const {statusCode: status, bytesWritten = 0} = response;
+      if (status === 200 && hasHtmlContentType(response.headers)) {
+        rejectAsFailed(new Error('response has Content-Type text/html'));
+      } else {
+        resolve({status, sizeBytes: bytesWritten});
+      }
+    };
+
+    job.promise.then(handleResponse, rejectAsFailed);
     signal?.addEventListener('abort', () => {
       rejectAsCancelled();
       fileSystem.stopDownload(job.jobId);

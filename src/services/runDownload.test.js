@@ -53,6 +53,22 @@ test('an error status is returned and keeps the existing file', async () => {
   expect(await files.readText(REQUEST.path)).toBe('old');
 });
 
+test.each(['Content-Type', 'content-type'])(
+  'a response with %s text/html fails and is not saved',
+  async headerName => {
+    const {files} = createDevice({
+      status: 200,
+      headers: {[headerName]: 'text/html; charset=utf-8'},
+      content: '<h1>Down for maintenance</h1>',
+    });
+
+    await expect(files.downloadFile(REQUEST)).rejects.toMatchObject({
+      code: 'network_error',
+    });
+    expect(await files.getFileInfo(REQUEST.path)).toBeNull();
+  },
+);
+
 test('a download without a network fails', async () => {
   const {files, controls} = createDevice();
   controls.setOnline(false);

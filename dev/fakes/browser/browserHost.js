@@ -41,7 +41,11 @@ const createFileUri = (disk, path) => {
 
 const download = async ({url, headers, signal}) => {
   const response = await fetch(url, {headers, signal, cache: 'no-store'});
-  return {status: response.status, content: await readBytes(response)};
+  return {
+    status: response.status,
+    headers: Object.fromEntries(response.headers),
+    content: await readBytes(response),
+  };
 };
 
 // createImageBitmap applies the EXIF orientation, as the native resizer does.

@@ -12,13 +12,14 @@ export const createFakeDownloader = ({disk, deviceState, host}) => {
     if (signal.aborted) {
       throw new Error('Download has been aborted');
     }
+    const result = {statusCode: response.status, headers: response.headers};
     if (response.status < 200 || response.status > 299) {
-      return {statusCode: response.status};
+      return result;
     }
     const bytes = toBytes(response.content);
     progress({bytesWritten: bytes.length, contentLength: bytes.length});
     await disk.writeBytes(toFile, bytes);
-    return {statusCode: response.status, bytesWritten: bytes.length};
+    return {...result, bytesWritten: bytes.length};
   };
 
   return {

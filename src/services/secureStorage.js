@@ -24,9 +24,13 @@ const createSecureStorageService = ({keychain, asyncStorage}) => {
     await keyIndex.setItem(key, 'true');
   };
 
+  // Either removal hides the secret from getItem, so one runs even if the
+  // other fails.
   const removeItem = async key => {
-    await keyIndex.removeItem(key);
-    await keychain.resetGenericPassword({service: key});
+    await Promise.all([
+      keychain.resetGenericPassword({service: key}),
+      keyIndex.removeItem(key),
+    ]);
   };
 
   return {getItem, setItem, removeItem};

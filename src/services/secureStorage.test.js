@@ -20,6 +20,25 @@ test('a removed secret is deleted from the keychain', async () => {
   ).toBe(false);
 });
 
+test('a secret is removed even if the index cannot be written', async () => {
+  const {keychain, asyncStorage} = createFakeServices().modules;
+  const keyIndex = {
+    ...asyncStorage.createAsyncStorage('index'),
+    removeItem: () => Promise.reject(new Error('disk is full')),
+  };
+  const secureStorage = createSecureStorageService({
+    keychain,
+    asyncStorage: {createAsyncStorage: () => keyIndex},
+  });
+  await secureStorage.setItem('sessionToken', 'secret');
+
+  await expect(secureStorage.removeItem('sessionToken')).rejects.toThrow(
+    'disk is full',
+  );
+
+  expect(await secureStorage.getItem('sessionToken')).toBeNull();
+});
+
 test('a secret stays on the device and is readable while it is locked', async () => {
   const {services, modules} = createFakeServices();
 

@@ -1,5 +1,6 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const globals = require('globals');
+const hermesLintRules = require('./dev/hermesLintRules');
 
 const NATIVE_ONLY_MODULES = [
   '@bam.tech/react-native-image-resizer',
@@ -32,9 +33,13 @@ const axiosPattern = {
   group: ['axios'],
   message: 'Screens and components call hooks, which call src/api.',
 };
+const dateFnsPath = {
+  name: 'date-fns',
+  message: 'Metro does not tree-shake. Import from date-fns/<function>.',
+};
 
 const restrictImports = (...patterns) => ({
-  'no-restricted-imports': ['error', {patterns}],
+  'no-restricted-imports': ['error', {paths: [dateFnsPath], patterns}],
 });
 
 module.exports = [
@@ -62,7 +67,10 @@ module.exports = [
   {
     files: ['index.js', 'src/**/*.js'],
     ignores: ['**/*.test.js'],
-    rules: restrictImports(nativeModulePattern, devPattern),
+    rules: {
+      ...restrictImports(nativeModulePattern, devPattern),
+      ...hermesLintRules,
+    },
   },
   {
     files: ['src/screens/**/*.js', 'src/components/**/*.js'],

@@ -1,5 +1,5 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
-import {isBefore} from 'date-fns';
+import {isBefore} from 'date-fns/isBefore';
 import {useEffect} from 'react';
 import {
   getSubmissionForReview,

@@ -1,4 +1,4 @@
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import ServiceError from './ServiceError';
 
 const MAX_DIMENSION_PX = 2048;

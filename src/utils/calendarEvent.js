@@ -1,4 +1,4 @@
-import {addHours} from 'date-fns';
+import {addHours} from 'date-fns/addHours';
 import ICAL from 'ical.js';
 
 const DEFAULT_DURATION_HOURS = 1;

@@ -3,11 +3,8 @@
 const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
-const {serverUrl} = require('../../app.json');
-const {
-  assertHttpsServerUrl,
-  assertNoDevelopmentSources,
-} = require('./releaseChecks');
+const {privacyPolicyUrl, serverUrl} = require('../../app.json');
+const {assertHttpsUrl, assertNoDevelopmentSources} = require('./releaseChecks');
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const HERMESC_PATHS = {
@@ -60,7 +57,8 @@ const buildRelease = platform => {
 };
 
 try {
-  assertHttpsServerUrl(serverUrl);
+  assertHttpsUrl('serverUrl', serverUrl);
+  assertHttpsUrl('privacyPolicyUrl', privacyPolicyUrl);
   ['android', 'ios'].forEach(buildRelease);
 } catch (error) {
   process.stderr.write(`${error.message}\n`);

@@ -2,10 +2,10 @@ const path = require('node:path');
 
 const DEVELOPMENT_DIRECTORIES = ['dev', 'e2e'];
 
-/** Throws unless `serverUrl` is an HTTPS URL. */
-const assertHttpsServerUrl = serverUrl => {
-  if (!URL.canParse(serverUrl) || new URL(serverUrl).protocol !== 'https:') {
-    throw new Error(`serverUrl "${serverUrl}" in app.json is not an HTTPS URL`);
+/** Throws unless `url`, the value of `key` in app.json, is an HTTPS URL. */
+const assertHttpsUrl = (key, url) => {
+  if (!URL.canParse(url) || new URL(url).protocol !== 'https:') {
+    throw new Error(`${key} "${url}" in app.json is not an HTTPS URL`);
   }
 };
 
@@ -24,4 +24,4 @@ const assertNoDevelopmentSources = (sources, projectDirectory) => {
   }
 };
 
-module.exports = {assertHttpsServerUrl, assertNoDevelopmentSources};
+module.exports = {assertHttpsUrl, assertNoDevelopmentSources};

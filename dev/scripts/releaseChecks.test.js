@@ -1,16 +1,17 @@
-const {
-  assertHttpsServerUrl,
-  assertNoDevelopmentSources,
-} = require('./releaseChecks');
+const {assertHttpsUrl, assertNoDevelopmentSources} = require('./releaseChecks');
 
 test('an HTTPS server URL is accepted', () => {
-  expect(() => assertHttpsServerUrl('https://app.example.org')).not.toThrow();
+  expect(() =>
+    assertHttpsUrl('serverUrl', 'https://app.example.org'),
+  ).not.toThrow();
 });
 
 test.each(['http://app.example.org', 'app.example.org', undefined])(
   'the server URL %s is refused',
   serverUrl => {
-    expect(() => assertHttpsServerUrl(serverUrl)).toThrow('not an HTTPS URL');
+    expect(() => assertHttpsUrl('serverUrl', serverUrl)).toThrow(
+      'not an HTTPS URL',
+    );
   },
 );
 

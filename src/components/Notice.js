@@ -6,13 +6,12 @@ import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
-/** A tinted message. message and children are both text content. */
+/** A tinted message. Screen readers announce it when tone is danger. */
 const Notice = ({
   tone = 'info',
   icon = getToneIcon(tone),
   title,
-  children,
-  message = children,
+  message,
   actionLabel,
   onAction,
 }) => {

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
+import {useStyles} from '../context/ThemeContext';
 import AppText from './AppText';
 import Card from './Card';
 import Touchable from './Touchable';
-import {useStyles} from '../context/ThemeContext';
 
 // The badge moves below the text before the text gets narrower than this.
 const MIN_TEXT_WIDTH = 150;

@@ -8,6 +8,8 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 
+export const SKY_COLOR = '#03214A';
+
 const TREE_PATH = 'M0-50 9-30H5l10 17H9L20 5H2v7h-4V5h-18l11-18h-6l10-17h-4z';
 const TREE_TRANSFORMS = [
   'translate(28 226) scale(1.1)',
@@ -28,7 +30,7 @@ const SignInBackground = ({style}) => (
       preserveAspectRatio="xMidYMid slice">
       <Defs>
         <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor="#03214A" />
+          <Stop offset="0" stopColor={SKY_COLOR} />
           <Stop offset="0.6" stopColor="#1479CF" />
         </LinearGradient>
       </Defs>

@@ -10,7 +10,7 @@ const LINE_WIDTHS = {
 };
 const DEFAULT_COUNTS = {cards: 4, rows: 6, detail: 1};
 
-/** Grey shapes that stand for content while it loads. */
+/** Placeholders in the shape of the content that is loading. */
 const Skeleton = ({variant = 'cards', count = DEFAULT_COUNTS[variant]}) => {
   const styles = useStyles(createStyles);
   const indexes = Array.from({length: count}, (_, index) => index);

@@ -1,7 +1,7 @@
 import {DARK_COLORS, LIGHT_COLORS} from './colors';
-import {createTypography, FONT_SIZE, MAX_FONT_SCALE} from './typography';
+import {createTypography, MAX_FONT_SCALE} from './typography';
 
-const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
+const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 const RADIUS = {
   badge: 6,
   input: 10,
@@ -31,7 +31,6 @@ export const createTheme = ({
     radius: RADIUS,
     touchTarget: TOUCH_TARGET,
     shadow: SHADOW,
-    fontSize: FONT_SIZE,
     typography: createTypography(textScale),
     textScale,
     fontScale,

@@ -5,58 +5,47 @@ const MAX_TITLE_SCALE = 1.5;
 // Count badges overlap icons, which do not scale.
 const MAX_BADGE_SCALE = 1.4;
 
-export const FONT_SIZE = {
-  badge: 12,
-  caption: 13,
-  label: 14,
-  secondary: 15,
-  body: 16,
-  cardTitle: 18,
-  headerTitle: 19,
-  pageTitle: 24,
-};
-
 const VARIANTS = {
   pageTitle: {
-    fontSize: FONT_SIZE.pageTitle,
+    fontSize: 24,
     lineHeight: 30,
     fontWeight: '700',
     maxScale: MAX_TITLE_SCALE,
   },
   headerTitle: {
-    fontSize: FONT_SIZE.headerTitle,
+    fontSize: 19,
     lineHeight: 24,
     fontWeight: '700',
     maxScale: MAX_TITLE_SCALE,
   },
   headerSubtitle: {
-    fontSize: FONT_SIZE.caption,
+    fontSize: 13,
     lineHeight: 18,
     color: 'textSecondary',
     maxScale: MAX_TITLE_SCALE,
   },
-  cardTitle: {fontSize: FONT_SIZE.cardTitle, lineHeight: 24, fontWeight: '700'},
-  body: {fontSize: FONT_SIZE.body, lineHeight: 24},
-  bodyStrong: {fontSize: FONT_SIZE.body, lineHeight: 22, fontWeight: '500'},
+  cardTitle: {fontSize: 18, lineHeight: 24, fontWeight: '700'},
+  body: {fontSize: 16, lineHeight: 24},
+  bodyStrong: {fontSize: 16, lineHeight: 22, fontWeight: '500'},
   secondary: {
-    fontSize: FONT_SIZE.secondary,
+    fontSize: 15,
     lineHeight: 21,
     color: 'textSecondary',
   },
-  control: {fontSize: FONT_SIZE.secondary, lineHeight: 20, fontWeight: '500'},
-  label: {fontSize: FONT_SIZE.label, lineHeight: 20, fontWeight: '500'},
+  control: {fontSize: 15, lineHeight: 20, fontWeight: '500'},
+  label: {fontSize: 14, lineHeight: 20, fontWeight: '500'},
   caption: {
-    fontSize: FONT_SIZE.caption,
+    fontSize: 13,
     lineHeight: 18,
     color: 'textSecondary',
   },
   captionStrong: {
-    fontSize: FONT_SIZE.caption,
+    fontSize: 13,
     lineHeight: 18,
     fontWeight: '500',
   },
   badge: {
-    fontSize: FONT_SIZE.badge,
+    fontSize: 12,
     lineHeight: 16,
     fontWeight: '700',
     maxScale: MAX_BADGE_SCALE,

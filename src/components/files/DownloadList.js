@@ -29,7 +29,7 @@ const DownloadRow = ({download: {file, title, savedAt}, onRemove}) => {
       onPress={() => navigation.navigate('DocumentViewer', {file, title})}
       action={
         <IconButton
-          icon="trash-can-outline"
+          icon="delete-outline"
           color="textSecondary"
           label={`Remove ${title}`}
           onPress={onRemove}
@@ -45,12 +45,6 @@ const DownloadList = () => {
   const downloadsQuery = useDownloads();
   const removeMutation = useRemoveDownload();
   const [selectedDownload, setSelectedDownload] = useState(null);
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  const handleRemovePress = download => {
-    setSelectedDownload(download);
-    setIsConfirming(true);
-  };
 
   const handleConfirm = () =>
     removeMutation.mutate(selectedDownload.file.path, {
@@ -68,7 +62,7 @@ const DownloadList = () => {
         renderItem={({item}) => (
           <DownloadRow
             download={item}
-            onRemove={() => handleRemovePress(item)}
+            onRemove={() => setSelectedDownload(item)}
           />
         )}
         emptyState={
@@ -80,13 +74,13 @@ const DownloadList = () => {
         }
       />
       <ConfirmDialog
-        isVisible={isConfirming}
+        isVisible={selectedDownload !== null}
         title="Remove this download?"
         message={`“${selectedDownload?.title}” will no longer be kept in your downloads.`}
         confirmLabel="Remove"
         isDestructive
         onConfirm={handleConfirm}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => setSelectedDownload(null)}
       />
     </>
   );

@@ -79,16 +79,14 @@ const ADMIN_ENTRY = {
 const MoreScreen = ({navigation}) => {
   const {isAdmin} = useSession();
   const {data: community} = useCommunity();
-  const {routeNames} = navigation.getParent().getState();
 
-  const renderEntry = ({routeName, ...rowProps}) =>
-    routeNames.includes(routeName) && (
-      <ListRow
-        key={routeName}
-        onPress={() => navigation.navigate(routeName)}
-        {...rowProps}
-      />
-    );
+  const renderEntry = ({routeName, ...rowProps}) => (
+    <ListRow
+      key={routeName}
+      onPress={() => navigation.navigate(routeName)}
+      {...rowProps}
+    />
+  );
 
   return (
     <Screen title="More" subtitle={community?.name} isTab isScrollable>

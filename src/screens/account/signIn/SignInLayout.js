@@ -9,11 +9,10 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SKY_COLOR} from '../../../components/SignInBackground';
 import {useStyles} from '../../../context/ThemeContext';
 import SignInHero from './SignInHero';
 
-// The top color of SignInBackground, continued behind the status bar.
-const SKY_COLOR = '#03214A';
 const MAX_FORM_WIDTH = 480;
 
 /** A full-bleed picture above a panel that holds the current step. */

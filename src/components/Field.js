@@ -9,7 +9,9 @@ const Field = ({label, help, error, isRequired = false, children}) => {
   return (
     <View style={styles.field}>
       {Boolean(label) && (
-        <AppText variant="control">
+        <AppText
+          variant="control"
+          accessibilityHint={isRequired ? 'Required' : undefined}>
           {isRequired ? `${label}\u00A0*` : label}
         </AppText>
       )}

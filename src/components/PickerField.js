@@ -59,6 +59,7 @@ const PickerField = ({
         <Touchable
           aria-label={fieldProps.label}
           accessibilityValue={{text}}
+          accessibilityHint={fieldProps.error || fieldProps.help}
           disabled={disabled}
           onPress={handleOpen}
           style={styles.button}>
@@ -82,7 +83,6 @@ const PickerField = ({
           value={initialDate}
           minimumDate={minimumDate}
           isDark={isDark}
-
           onConfirm={handleConfirm}
           onCancel={() => setIsPickerVisible(false)}
         />

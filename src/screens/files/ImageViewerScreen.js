@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import {ThemeProvider, useTheme} from '../../context/ThemeContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFileMetadata} from '../../hooks/useFileMetadata';
 import ImagePage from './ImagePage';
 import ShareImageButton from './ShareImageButton';
@@ -14,6 +15,8 @@ const ImageViewerScreen = ({route}) => {
   const [index, setIndex] = useState(initialIndex);
   const {data: file} = useFileMetadata(paths[index]);
   const position = `${index + 1} of ${paths.length}`;
+  const photoLabel = `Photo ${position}`;
+  useAnnouncement(photoLabel);
 
   const hasImageAtOffset = offset => Boolean(paths[index + offset]);
 
@@ -32,9 +35,7 @@ const ImageViewerScreen = ({route}) => {
         disabled={!hasImageAtOffset(-1)}
         onPress={() => moveByOffset(-1)}
       />
-      <AppText variant="bodyStrong" aria-live="polite">
-        {position}
-      </AppText>
+      <AppText variant="bodyStrong">{position}</AppText>
       <IconButton
         icon="chevron-right"
         tone="neutral"
@@ -54,7 +55,7 @@ const ImageViewerScreen = ({route}) => {
         <ImagePage
           key={index}
           path={paths[index]}
-          label={`Photo ${position}`}
+          label={photoLabel}
           onSwipe={moveByOffset}
         />
       </Screen>

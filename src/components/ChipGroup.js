@@ -1,7 +1,9 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useStyles} from '../context/ThemeContext';
 import {getOptionState} from '../utils/selection';
 import Chip from './Chip';
+import ChipScrollView from './ChipScrollView';
 
 /** Chips that wrap or, with isScrollable, scroll on one line from edge to edge. */
 const ChipGroup = ({
@@ -13,6 +15,10 @@ const ChipGroup = ({
   isScrollable = false,
 }) => {
   const styles = useStyles(createStyles);
+  const [layoutsByValue, setLayoutsByValue] = useState({});
+
+  const handleChipLayout = (option, {layout}) =>
+    setLayoutsByValue(layouts => ({...layouts, [option.value]: layout}));
 
   const renderChip = option => {
     const {isSelected, nextValue} = getOptionState({
@@ -27,6 +33,7 @@ const ChipGroup = ({
         label={option.label}
         icon={isMultiple && isSelected ? 'check' : option.icon}
         isSelected={isSelected}
+        onLayout={event => handleChipLayout(option, event.nativeEvent)}
         onPress={() => onChange(nextValue)}
       />
     );
@@ -45,13 +52,9 @@ const ChipGroup = ({
     return chips;
   }
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}>
+    <ChipScrollView selectedLayout={layoutsByValue[value]}>
       {chips}
-    </ScrollView>
+    </ChipScrollView>
   );
 };
 
@@ -60,12 +63,6 @@ const createStyles = theme =>
     chips: {flexDirection: 'row', columnGap: theme.spacing.sm},
     wrapped: {flexWrap: 'wrap'},
     singleLine: {paddingHorizontal: theme.spacing.lg},
-    scrollView: {
-      flexGrow: 0,
-      flexShrink: 0,
-      marginHorizontal: -theme.spacing.lg,
-      marginVertical: -theme.spacing.xs,
-    },
   });
 
 export default ChipGroup;

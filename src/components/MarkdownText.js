@@ -4,6 +4,7 @@ import {useStyles} from '../context/ThemeContext';
 import {markdownParser} from '../utils/markdown';
 import AppText from './AppText';
 import MarkdownLink from './MarkdownLink';
+import PhoneNumberText from './PhoneNumberText';
 
 const getTextProps = ({type}) => {
   if (type.startsWith('heading')) {
@@ -20,7 +21,12 @@ const getListMarker = (listItem, list) =>
 // These rules draw all text through AppText, so that it follows the theme and
 // the text size setting. A rule's parents are ordered nearest first.
 const RULES = {
-  text: node => node.content,
+  text: (node, _children, parents) =>
+    parents.some(({type}) => type === 'link') ? (
+      node.content
+    ) : (
+      <PhoneNumberText key={node.key} text={node.content} />
+    ),
   code_inline: node => node.content,
   textgroup: (node, children, [parent], styles) => (
     <AppText

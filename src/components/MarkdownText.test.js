@@ -36,6 +36,35 @@ test('a bare address becomes a link', async () => {
   expect(screen.getByRole('link')).toHaveTextContent('office@example.org');
 });
 
+test.each([
+  ['250-555-0100', 'tel:2505550100'],
+  ['(250) 555-0100', 'tel:2505550100'],
+  ['1.800.555.0100', 'tel:18005550100'],
+])('the phone number %s opens %s', async (phoneNumber, expectedUrl) => {
+  const {controls} = await renderMarkdown(`Call ${phoneNumber}.`);
+
+  fireEvent.press(screen.getByRole('link', {name: phoneNumber}));
+
+  await waitFor(() =>
+    expect(controls.getState().openedUrls).toEqual([expectedUrl]),
+  );
+});
+
+test.each(['6205550100', '2027-01-08', '9250-555-01001'])(
+  '%s is not a phone number',
+  async text => {
+    await renderMarkdown(text);
+
+    expect(screen.queryByRole('link')).not.toBeOnTheScreen();
+  },
+);
+
+test('a phone number inside a link is not linked again', async () => {
+  await renderMarkdown('[250-555-0100](https://example.org/contact)');
+
+  expect(screen.getAllByRole('link')).toHaveLength(1);
+});
+
 test('a remote image is replaced by its alternative text', async () => {
   await renderMarkdown('![The new hall](https://example.org/hall.png)');
 

@@ -1,4 +1,4 @@
-import {Fragment, useState} from 'react';
+import {Fragment} from 'react';
 import ChipGroup from '../../components/ChipGroup';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
@@ -20,13 +20,19 @@ const CATEGORY_OPTIONS = [
   ...CATEGORIES.map(({value, pluralLabel}) => ({value, label: pluralLabel})),
 ];
 
-const FeedScreen = ({navigation}) => {
-  const [category, setCategory] = useState();
+// A link can carry any value.
+const parseCategory = parameter =>
+  CATEGORIES.find(({value}) => value === parameter)?.value;
+
+const FeedScreen = ({navigation, route}) => {
+  const category = parseCategory(route.params?.category);
   const {data: community} = useCommunity();
   const isOnline = useIsOnline();
   const {query, pinnedItems, items} = useFeed(category);
   // Makes the Liked tab readable offline, without delaying the feed.
   useLikesQuery({enabled: query.isSuccess});
+
+  const setCategory = value => navigation.setParams({category: value});
 
   const renderBanner = item => (
     <Fragment key={item.id}>
@@ -55,6 +61,7 @@ const FeedScreen = ({navigation}) => {
       <ItemList
         query={query}
         items={items}
+        filter={category}
         header={
           <>
             <ChipGroup

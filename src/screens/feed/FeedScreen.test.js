@@ -9,6 +9,7 @@ import {FlatList, RefreshControl} from 'react-native';
 import {
   createFakeServer,
   createHttpError,
+  failWith,
 } from '../../../dev/testing/fakeServer';
 import {pressButton} from '../../../dev/testing/interactions';
 import {
@@ -41,9 +42,7 @@ const scrollToEnd = () =>
   fireEventAsync(screen.UNSAFE_getByType(FlatList), 'endReached');
 const pullToRefresh = () =>
   fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
-const failRequest = () => {
-  throw createHttpError(500, 'internal_error');
-};
+const failRequest = failWith(createHttpError(500, 'internal_error'));
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -61,6 +60,22 @@ describe('listing', () => {
 
     expect(await screen.findByText(job.title)).toBeOnTheScreen();
     expect(screen.queryByText(news.title)).not.toBeOnTheScreen();
+  });
+
+  test('a category chosen in Search filters the feed', async () => {
+    await openFeed();
+    await pressButton('Search');
+
+    await pressButton('Jobs');
+
+    expect(await screen.findByRole('radio', {name: 'Jobs'})).toBeChecked();
+    expect(screen.queryByText(news.title)).not.toBeOnTheScreen();
+  });
+
+  test('a link to an unknown category lists every category', async () => {
+    await renderApp({route: '/feed?category=unknown'});
+
+    expect(await screen.findByRole('radio', {name: /^All/})).toBeChecked();
   });
 
   test('reaching the end loads the next page', async () => {

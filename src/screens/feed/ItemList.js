@@ -1,18 +1,22 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import PagedList from '../../components/PagedList';
 import {useCommunityDate} from '../../hooks/useCommunityDate';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useNewItems} from '../../hooks/useNewItems';
 import ItemCard from './ItemCard';
 
-/** A PagedList of item cards. */
-const ItemList = listProps => {
+/** A PagedList of item cards. It scrolls to the top when filter changes. */
+const ItemList = ({filter, ...listProps}) => {
   const listRef = useRef(null);
   const now = useCurrentTime();
   const today = useCommunityDate();
   const {isNewItem} = useNewItems();
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({offset: 0, animated: false});
+  }, [filter]);
 
   const renderCard = ({item}) => (
     <ItemCard

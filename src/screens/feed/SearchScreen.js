@@ -1,10 +1,12 @@
 import {useState} from 'react';
+import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SearchField from '../../components/SearchField';
 import Toolbar from '../../components/Toolbar';
 import {useFeedSearch} from '../../hooks/useFeed';
+import CategoryLinks from './CategoryLinks';
 import ItemList from './ItemList';
 
 const SearchScreen = () => {
@@ -17,24 +19,27 @@ const SearchScreen = () => {
         <SearchField autoFocus label="Search posts" onSearch={setSearchText} />
       </Toolbar>
       {searchText === '' ? (
-        <ScreenScrollView>
-          <EmptyState
-            icon="magnify"
-            title="Find a post"
-            message="Type a word or two, like “clinic” or “summer job”."
-          />
+        <ScreenScrollView keyboardDismissMode="on-drag">
+          <AppText variant="secondary">
+            Type a word or two, like “clinic” or “nurse”.
+          </AppText>
+          <CategoryLinks />
         </ScreenScrollView>
       ) : (
         <ItemList
           key={searchText}
           query={query}
+          keyboardDismissMode="on-drag"
           emptyState={
-            <EmptyState
-              icon="magnify-close"
-              tone="neutral"
-              title="No posts found"
-              message={`Nothing matches “${searchText}”. Check the spelling or try another word.`}
-            />
+            <>
+              <EmptyState
+                icon="magnify-close"
+                tone="neutral"
+                title="No posts found"
+                message={`Nothing matches “${searchText}”. Check the spelling or try another word.`}
+              />
+              <CategoryLinks />
+            </>
           }
         />
       )}

@@ -29,7 +29,7 @@ const AddToCalendarButton = ({item}) => {
     try {
       await shareCalendarFile();
     } catch {
-      showToast("We couldn't share this event. Try again.", {tone: 'danger'});
+      showToast('We couldn’t share this event. Try again.', {tone: 'danger'});
     }
   };
 
@@ -41,7 +41,7 @@ const AddToCalendarButton = ({item}) => {
   };
   const shareAction = {
     label: 'Share calendar file',
-    description: 'Send an .ics file to your calendar app or your email.',
+    description: 'Send the event to your calendar app or your email.',
     icon: 'calendar-export',
     tone: 'purple',
     onPress: handleSharePress,
@@ -59,7 +59,7 @@ const AddToCalendarButton = ({item}) => {
         title={
           isDenied
             ? 'Allow calendar access in settings'
-            : "We couldn't add this to your calendar"
+            : 'We couldn’t add this to your calendar'
         }
         actions={isDenied ? [settingsAction, shareAction] : [shareAction]}
         onClose={() => setIsSheetVisible(false)}

@@ -141,6 +141,6 @@ describe('when permission is denied', () => {
 
     await pressButton('Share calendar file');
 
-    expect(await screen.findByText(/couldn't share/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t share/)).toBeOnTheScreen();
   });
 });

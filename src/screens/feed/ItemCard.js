@@ -10,14 +10,14 @@ import {LIKE_OPERATION} from '../../queue/operations/feedOperations';
 import {getCardStyle} from '../../theme/commonStyles';
 import {formatRelativeTime} from '../../utils/dates';
 import ItemCardSummary from './ItemCardSummary';
-import {formatKeyDate} from './itemLabels';
+import {getKeyDate} from './itemLabels';
 import LikeButton from './LikeButton';
 
 /** now is epoch milliseconds; today is the community's YYYY-MM-DD date. */
 const ItemCard = ({item, isNew, now, today}) => {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const keyDate = formatKeyDate(item, today);
+  const keyDate = getKeyDate(item, today);
 
   const handlePress = () =>
     navigation.navigate('ItemDetail', {itemId: item.id});
@@ -31,8 +31,10 @@ const ItemCard = ({item, isNew, now, today}) => {
       <View style={styles.metaRow}>
         <View style={styles.dates}>
           {keyDate && (
-            <AppText variant="label" color="link">
-              {keyDate}
+            <AppText
+              variant="label"
+              color={keyDate.isPast ? 'textSecondary' : 'link'}>
+              {keyDate.label}
             </AppText>
           )}
           <AppText variant="caption">

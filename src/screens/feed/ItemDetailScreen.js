@@ -4,6 +4,7 @@ import QueryView from '../../components/QueryView';
 import QueueStatus from '../../components/QueueStatus';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
+import {useCommunityDate} from '../../hooks/useCommunityDate';
 import {useItem} from '../../hooks/useItems';
 import {useNewItems} from '../../hooks/useNewItems';
 import {useSession} from '../../hooks/useSession';
@@ -13,6 +14,7 @@ import {hasDisplayableData} from '../../utils/queries';
 import CheckInPanel from '../emergency/answer/CheckInPanel';
 import AddToCalendarButton from './AddToCalendarButton';
 import ItemContent from './ItemContent';
+import {isPastEvent} from './itemLabels';
 import LikeButton from './LikeButton';
 import LinkedForm from './LinkedForm';
 
@@ -21,8 +23,11 @@ const ItemDetailScreen = ({navigation, route}) => {
   const query = useItem(itemId);
   const {isSignedIn, isAdmin} = useSession();
   const {markItemOpened} = useNewItems();
+  const today = useCommunityDate();
   const isLoaded = hasDisplayableData(query);
   const item = isLoaded ? query.data : undefined;
+  const isUpcomingEvent =
+    Boolean(item?.eventStart) && !isPastEvent(item, today);
 
   // Runs again after sign-in, because a member has their own opened items.
   useEffect(() => {
@@ -49,7 +54,7 @@ const ItemDetailScreen = ({navigation, route}) => {
           </>
         )
       }
-      footer={item?.eventStart && <AddToCalendarButton item={item} />}>
+      footer={isUpcomingEvent && <AddToCalendarButton item={item} />}>
       <QueryView query={query} subject="post">
         {() => (
           <ScreenScrollView key={itemId} onRefresh={query.refetch}>

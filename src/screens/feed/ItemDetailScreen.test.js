@@ -20,8 +20,8 @@ test('an event shows its date, times and location', async () => {
   await openItem(
     createTestItem({
       category: 'event',
-      eventStart: '2027-07-24T18:00:00Z',
-      eventEnd: '2027-07-24T22:00:00Z',
+      eventStart: '2032-07-24T18:00:00Z',
+      eventEnd: '2032-07-24T22:00:00Z',
       eventLocation: 'Community hall',
     }),
   );
@@ -29,6 +29,15 @@ test('an event shows its date, times and location', async () => {
   expect(await screen.findByText(/^Saturday, July 24/)).toBeOnTheScreen();
   expect(screen.getByText('11:00 a.m. to 3:00 p.m.')).toBeOnTheScreen();
   expect(screen.getByText('Community hall')).toBeOnTheScreen();
+});
+
+test('a past event cannot be added to the calendar', async () => {
+  await openItem(
+    createTestItem({category: 'event', eventStart: '2020-01-31T20:00:00Z'}),
+  );
+
+  expect(await screen.findByText('This event is over')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Add to calendar'})).toBeNull();
 });
 
 test('a job past its closing date says that it is closed', async () => {

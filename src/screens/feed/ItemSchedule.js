@@ -2,26 +2,33 @@ import ListRow from '../../components/ListRow';
 import ListSection from '../../components/ListSection';
 import {useCommunityDate} from '../../hooks/useCommunityDate';
 import {formatWeekdayDate} from '../../utils/dates';
-import {formatEventTimes, formatJobClosing, isJobClosed} from './itemLabels';
+import {
+  formatEventTimes,
+  formatJobClosing,
+  isJobClosed,
+  isPastEvent,
+} from './itemLabels';
 
 /** An event's time and location, or a job's closing date. */
 const ItemSchedule = ({item}) => {
   const {eventStart, eventLocation, jobClosesAt} = item;
   const today = useCommunityDate();
   const isClosed = isJobClosed(jobClosesAt, today);
+  const isPast = isPastEvent(item, today);
+  const eventTone = isPast ? 'neutral' : 'purple';
 
   return (
     <ListSection>
       {Boolean(eventStart) && (
         <ListRow
           icon="calendar-clock"
-          tone="purple"
+          tone={eventTone}
           title={formatWeekdayDate(eventStart)}
-          subtitle={formatEventTimes(item)}
+          subtitle={isPast ? 'This event is over' : formatEventTimes(item)}
         />
       )}
       {Boolean(eventLocation) && (
-        <ListRow icon="map-marker" tone="purple" title={eventLocation} />
+        <ListRow icon="map-marker" tone={eventTone} title={eventLocation} />
       )}
       {Boolean(jobClosesAt) && (
         <ListRow

@@ -5,10 +5,15 @@ import {
   formatTime,
   formatWeekdayDate,
   parseDate,
+  toDateOnly,
 } from '../../utils/dates';
 
 /** closesAt and today are YYYY-MM-DD; a job is open through its closing day. */
 export const isJobClosed = (closesAt, today) => closesAt < today;
+
+/** An event is past from the day after its last day; today is YYYY-MM-DD. */
+export const isPastEvent = ({eventStart, eventEnd}, today) =>
+  Boolean(eventStart) && toDateOnly(eventEnd ?? eventStart) < today;
 
 /** "Closes Jan 29", "Closes today" or "Closed Jan 5" */
 export const formatJobClosing = (
@@ -35,10 +40,25 @@ export const formatEventTimes = ({eventStart, eventEnd}) => {
   return `${formatTime(start)} to ${endText}`;
 };
 
-/** Returns an event's start or a job's closing date for its card, or null. */
-export const formatKeyDate = (item, today) => {
-  if (item.eventStart) {
-    return formatDateTime(item.eventStart);
+/** Returns the {label, isPast} of an event's start or a job's closing date, or null. */
+export const getKeyDate = (item, today) => {
+  if (isPastEvent(item, today)) {
+    return {
+      label: `Held ${formatShortDate(item.eventStart, parseDate(today))}`,
+      isPast: true,
+    };
   }
-  return item.jobClosesAt ? formatJobClosing(item.jobClosesAt, today) : null;
+  if (item.eventStart) {
+    return {
+      label: formatDateTime(item.eventStart, parseDate(today)),
+      isPast: false,
+    };
+  }
+  if (item.jobClosesAt) {
+    return {
+      label: formatJobClosing(item.jobClosesAt, today),
+      isPast: isJobClosed(item.jobClosesAt, today),
+    };
+  }
+  return null;
 };

@@ -1,4 +1,4 @@
-import {formatEventTimes, formatJobClosing} from './itemLabels';
+import {formatEventTimes, formatJobClosing, getKeyDate} from './itemLabels';
 
 test.each([
   ['2027-01-29', 'Closes Jan 29'],
@@ -19,4 +19,13 @@ test.each([
   expect(formatEventTimes({eventStart: '2027-01-23T11:00', eventEnd})).toBe(
     expected,
   );
+});
+
+test.each([
+  ['2027-01-24', {label: 'Sat, Jan 23 · 11:00\u00A0a.m.', isPast: false}],
+  ['2027-01-25', {label: 'Held Jan 23', isPast: true}],
+])('on %s an event of January 23 to 24 has the date %j', (today, expected) => {
+  const event = {eventStart: '2027-01-23T11:00', eventEnd: '2027-01-24T15:00'};
+
+  expect(getKeyDate(event, today)).toEqual(expected);
 });

@@ -1,40 +1,13 @@
-import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import ListSection from '../../components/ListSection';
 import Screen from '../../components/Screen';
 import {useCommunity} from '../../hooks/useCommunity';
-import {
-  useFailedEntryCount,
-  useQueueEntries,
-} from '../../hooks/useOfflineQueue';
 import {useSession} from '../../hooks/useSession';
 import ApprovalPendingNotice from '../feed/ApprovalPendingNotice';
 import AccountCard from './AccountCard';
-
-const QueueBadge = () => {
-  const entryCount = useQueueEntries().length;
-  const failedCount = useFailedEntryCount();
-
-  if (failedCount > 0) {
-    return (
-      <Badge
-        label={`${failedCount} not sent`}
-        icon="alert-circle-outline"
-        tone="danger"
-      />
-    );
-  }
-  if (entryCount > 0) {
-    return (
-      <Badge
-        label={`${entryCount} waiting`}
-        icon="cloud-upload-outline"
-        tone="teal"
-      />
-    );
-  }
-  return null;
-};
+import CallOfficeRow from './CallOfficeRow';
+import QueueBadge from './QueueBadge';
+import SignOutButton from './SignOutButton';
 
 const MENU_ENTRIES = [
   {
@@ -77,7 +50,7 @@ const ADMIN_ENTRY = {
 };
 
 const MoreScreen = ({navigation}) => {
-  const {isAdmin} = useSession();
+  const {isSignedIn, isAdmin} = useSession();
   const {data: community} = useCommunity();
 
   const renderEntry = ({routeName, ...rowProps}) => (
@@ -93,7 +66,11 @@ const MoreScreen = ({navigation}) => {
       <AccountCard />
       <ApprovalPendingNotice />
       {isAdmin && <ListSection>{renderEntry(ADMIN_ENTRY)}</ListSection>}
-      <ListSection>{MENU_ENTRIES.map(renderEntry)}</ListSection>
+      <ListSection>
+        {MENU_ENTRIES.map(renderEntry)}
+        <CallOfficeRow />
+      </ListSection>
+      {isSignedIn && <SignOutButton />}
     </Screen>
   );
 };

@@ -3,10 +3,10 @@ import {useSession} from '../../../hooks/useSession';
 import NotificationSettings from '../../inbox/NotificationSettings';
 import PrivacySection from '../../privacy/PrivacySection';
 import AccountCard from '../AccountCard';
+import SignOutButton from '../SignOutButton';
 import AboutSection from './AboutSection';
 import DisplaySection from './DisplaySection';
 import ProfileSection from './ProfileSection';
-import SignOutButton from './SignOutButton';
 
 const SettingsScreen = () => {
   const {user, isSignedIn} = useSession();

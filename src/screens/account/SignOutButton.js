@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import Button from '../../../components/Button';
-import ConfirmDialog from '../../../components/ConfirmDialog';
-import Notice from '../../../components/Notice';
-import {useRuntime} from '../../../context/RuntimeContext';
-import {useAsyncPress} from '../../../hooks/useAsyncPress';
-import {useQueueEntries} from '../../../hooks/useOfflineQueue';
-import {formatCount} from '../../../utils/text';
+import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import Notice from '../../components/Notice';
+import {useRuntime} from '../../context/RuntimeContext';
+import {useAsyncPress} from '../../hooks/useAsyncPress';
+import {useQueueEntries} from '../../hooks/useOfflineQueue';
+import {formatCount} from '../../utils/text';
 
 const SignOutButton = () => {
   const {signOut} = useRuntime();

@@ -1,0 +1,24 @@
+import ListRow from '../../components/ListRow';
+import {useCommunity} from '../../hooks/useCommunity';
+import {usePhoneCall} from '../../hooks/usePhoneCall';
+
+/** Renders nothing if the community has no office phone number. */
+const CallOfficeRow = () => {
+  const officePhone = useCommunity().data?.officePhone;
+  const callNumber = usePhoneCall();
+
+  if (!officePhone) {
+    return null;
+  }
+  return (
+    <ListRow
+      icon="phone-outline"
+      tone="success"
+      title="Call the band office"
+      subtitle={officePhone}
+      onPress={() => callNumber(officePhone)}
+    />
+  );
+};
+
+export default CallOfficeRow;

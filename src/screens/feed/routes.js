@@ -3,6 +3,7 @@ import ItemDetailScreen from './ItemDetailScreen';
 import LikedScreen from './LikedScreen';
 import SearchScreen from './SearchScreen';
 
+/** @type {import('../../navigation/routes').Route[]} */
 export default [
   {name: 'Feed', component: FeedScreen, path: 'feed', access: 'visitor'},
   {name: 'Search', component: SearchScreen, path: 'search', access: 'visitor'},
@@ -18,6 +19,6 @@ export default [
     path: 'liked',
     access: 'member',
     title: 'Liked',
-    signInMessage: 'Sign in to keep the posts you like.',
+    signInMessage: 'The posts you like are kept here.',
   },
 ];

@@ -9,7 +9,8 @@ export default [
     path: 'inbox',
     access: 'member',
     title: 'Inbox',
-    signInMessage: 'Sign in to see alerts and replies from the band office.',
+    signInMessage:
+      'Your alerts and replies from the band office are kept here.',
     useBadgeCount: useUnreadCount,
   },
 ];

@@ -5,6 +5,7 @@ import TextField from '../../../components/TextField';
 import {useStyles, useTheme} from '../../../context/ThemeContext';
 import {useSignIn} from '../../../hooks/useAccount';
 import SignInError from './SignInError';
+import {usePendingCodeRequest} from './usePendingCodeRequest';
 import {useSignInForm} from './useSignInForm';
 
 const CODE_LENGTH = 6;
@@ -20,10 +21,15 @@ const CodeForm = ({email}) => {
   const {typography} = useTheme();
   const styles = useStyles(createStyles);
   const signIn = useSignIn();
+  const {clearRequest} = usePendingCodeRequest();
   const {control, submitForm, isSubmitting, error, waitSeconds} = useSignInForm(
     {
       defaultValues: {code: ''},
-      onSubmit: ({code}) => signIn.mutateAsync({email, code}),
+      onSubmit: ({code}) => {
+        // After sign-in, the visitor's persisted values cannot be changed.
+        clearRequest();
+        return signIn.mutateAsync({email, code});
+      },
     },
   );
   const {field, fieldState} = useController({

@@ -6,6 +6,7 @@ import CodeForm from './CodeForm';
 import ResendCodeButton from './ResendCodeButton';
 import SignInHelp from './SignInHelp';
 import StepHeading from './StepHeading';
+import {CODE_LIFETIME_MINUTES} from './usePendingCodeRequest';
 
 const CodeStep = ({email, onChangeEmail}) => {
   // Each new code gets an empty form.
@@ -15,7 +16,8 @@ const CodeStep = ({email, onChangeEmail}) => {
     <>
       <StepHeading title="Check your email">
         We sent a code to <AppText variant="control">{email}</AppText>. It works
-        for 10 minutes. If you don’t see it, look in your junk mail.
+        for {CODE_LIFETIME_MINUTES} minutes. If you don’t see it, look in your
+        junk mail.
       </StepHeading>
       <CodeForm key={resendCount} email={email} />
       <View>

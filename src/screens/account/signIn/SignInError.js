@@ -1,7 +1,6 @@
 import {getErrorMessage} from '../../../api/errorMessages';
 import Notice from '../../../components/Notice';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {formatCountdown} from '../../../utils/waitTime';
 
 /** Shows a failed request. A rate limit counts down and then disappears. */
 const SignInError = ({error, waitSeconds}) => {
@@ -13,7 +12,7 @@ const SignInError = ({error, waitSeconds}) => {
       <Notice
         tone="warning"
         icon="timer-sand"
-        message={`Too many tries. Try again in ${formatCountdown(waitSeconds)}.`}
+        message={getErrorMessage({...error, retryAfterSeconds: waitSeconds})}
       />
     );
   }

@@ -7,13 +7,15 @@ import EmailStep from './EmailStep';
 import NameStep from './NameStep';
 import SignInLayout from './SignInLayout';
 import StepHeading from './StepHeading';
+import {usePendingCodeRequest} from './usePendingCodeRequest';
 
 const SignInScreen = ({navigation, route}) => {
   const {user, isSignedIn} = useSession();
   const updatePreferences = useUpdatePreferences();
   const isFocused = useIsFocused();
-  const [email, setEmail] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const {pendingEmail, saveRequest, clearRequest} = usePendingCodeRequest();
+  const [email, setEmail] = useState(pendingEmail ?? '');
+  const [isCodeSent, setIsCodeSent] = useState(Boolean(pendingEmail));
   const isComplete = Boolean(user?.displayName);
 
   const handleClose = () => navigation.goBack();
@@ -21,9 +23,13 @@ const SignInScreen = ({navigation, route}) => {
   const handleCodeSent = recipientEmail => {
     setEmail(recipientEmail);
     setIsCodeSent(true);
+    saveRequest(recipientEmail);
   };
 
-  const handleChangeEmail = () => setIsCodeSent(false);
+  const handleChangeEmail = () => {
+    setIsCodeSent(false);
+    clearRequest();
+  };
 
   // The system's back action returns from the code to the email.
   usePreventRemove(isCodeSent && !isSignedIn, handleChangeEmail);

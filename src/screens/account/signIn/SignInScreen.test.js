@@ -6,6 +6,7 @@ import {
 } from '../../../../dev/testing/fakeServer';
 import {
   advanceSeconds,
+  confirmDialog,
   enterCode,
   pressButton,
   requestCode,
@@ -95,9 +96,9 @@ describe('email step', () => {
     });
 
     test('the wait counts down while the button is disabled', async () => {
-      await advanceSeconds(25);
+      await advanceSeconds(45);
 
-      expect(screen.getByText(/Try again in 1:05/)).toBeOnTheScreen();
+      expect(screen.getByText(/Try again in 45 seconds/)).toBeOnTheScreen();
       expect(screen.getByRole('button', {name: 'Send my code'})).toBeDisabled();
     });
 
@@ -176,6 +177,49 @@ describe('code step', () => {
 
     expect(screen.getByLabelText('Email')).toHaveDisplayValue(mary.email);
   });
+});
+
+describe('a restart after requesting a code', () => {
+  let device;
+
+  const restartApp = async () => {
+    await screen.unmountAsync();
+    await renderApp({services: device.services, server: device.server});
+  };
+
+  beforeEach(async () => {
+    device = await launchWithAccount();
+    await requestCode(mary.email);
+  });
+
+  test('accepts that code', async () => {
+    await restartApp();
+
+    await enterCode('004217');
+
+    expect(await findMoreTab()).toBeOnTheScreen();
+  });
+
+  test('starts with an empty address once the code has expired', async () => {
+    jest.setSystemTime(Date.now() + 10 * 60_000);
+
+    await restartApp();
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue('');
+  });
+});
+
+test('after a sign-out, sign-in starts with an empty address', async () => {
+  await launchWithAccount();
+  await signInAs(mary);
+  await fireEventAsync.press(await findMoreTab());
+  await pressButton('Sign out');
+  await confirmDialog('Sign out');
+  await screen.findByText('You’re signed out');
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue('');
 });
 
 describe('name step', () => {

@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
+import {useTheme} from '../../context/ThemeContext';
 import {useToast} from '../../context/ToastContext';
 import {useCommunity} from '../../hooks/useCommunity';
 import {
@@ -20,6 +21,7 @@ const getSectionTitle = entry =>
   isToday(parseDate(entry.createdAt)) ? 'Today' : 'Earlier';
 
 const InboxScreen = ({navigation}) => {
+  const {spacing} = useTheme();
   const {data: community} = useCommunity();
   const notificationsQuery = useNotifications();
   const unreadCount = useUnreadCount();
@@ -51,7 +53,9 @@ const InboxScreen = ({navigation}) => {
       <PagedList
         isGrouped
         query={notificationsQuery}
-        ListHeaderComponent={NotificationPrompt}
+        ListHeaderComponent={
+          <NotificationPrompt style={{marginBottom: spacing.md}} />
+        }
         getSectionTitle={getSectionTitle}
         renderItem={({item}) => (
           <InboxRow entry={item} onPress={openNotification} />

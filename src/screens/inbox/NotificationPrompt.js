@@ -8,8 +8,8 @@ import {useStyles} from '../../context/ThemeContext';
 import {useNotificationPermission} from '../../hooks/useNotificationPermission';
 import {usePersistedValue} from '../../hooks/usePersistedValue';
 
-/** Says why before the system prompt, which iOS shows only once. */
-const NotificationPrompt = () => {
+/** Explains the permission before the system prompt, which iOS shows only once. */
+const NotificationPrompt = ({style}) => {
   const styles = useStyles(createStyles);
   const {permission, enableNotifications} = useNotificationPermission();
   const [isDismissed, setIsDismissed] = usePersistedValue(
@@ -21,7 +21,7 @@ const NotificationPrompt = () => {
     return null;
   }
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <View style={styles.row}>
         <IconTile icon="bell-ring" />
         <View style={styles.text}>
@@ -45,7 +45,7 @@ const NotificationPrompt = () => {
 
 const createStyles = theme =>
   StyleSheet.create({
-    card: {gap: theme.spacing.md, marginBottom: theme.spacing.md},
+    card: {gap: theme.spacing.md},
     row: {
       flexDirection: theme.isLargeText ? 'column' : 'row',
       gap: theme.spacing.md,

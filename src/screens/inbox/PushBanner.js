@@ -18,8 +18,8 @@ const PushBanner = ({push, onPress, onDismiss}) => {
   const {top, left, right} = useSafeAreaInsets();
   const {icon, tone} = getNotificationIcon(push.kind);
   // An all-clear is delivered as an emergency, but must not look like one.
-  const isAlarming = push.isEmergency && tone === 'danger';
-  const color = isAlarming ? 'onEmergency' : undefined;
+  const isActiveEmergency = push.isEmergency && tone === 'danger';
+  const color = isActiveEmergency ? 'onEmergency' : undefined;
   const description = `${push.title}. ${push.body}`;
   useAnnouncement(description);
 
@@ -36,7 +36,7 @@ const PushBanner = ({push, onPress, onDismiss}) => {
       role="status"
       style={[
         styles.banner,
-        isAlarming && styles.alarming,
+        isActiveEmergency && styles.emergency,
         {top, left, right},
       ]}>
       <Touchable
@@ -73,7 +73,7 @@ const createStyles = theme =>
       margin: theme.spacing.sm,
       boxShadow: theme.shadow,
     },
-    alarming: {
+    emergency: {
       backgroundColor: theme.colors.emergency,
       borderColor: theme.colors.emergency,
     },

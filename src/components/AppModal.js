@@ -1,5 +1,5 @@
 import {memo, useEffect, useEffectEvent, useState} from 'react';
-import {KeyboardAvoidingView, Pressable, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import Modal from 'react-native-modal';
 import {
@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import {ScrollPaddingContext} from '../context/ScrollPaddingContext';
 import {useTheme} from '../context/ThemeContext';
+import ModalBackdrop from './ModalBackdrop';
 
 const ANIMATION_MS = 220;
 // react-native-modal treats a duration of 0 as unset.
@@ -80,13 +81,7 @@ const AppModal = ({
           keyboardVerticalOffset={-insets.bottom}
           onAccessibilityEscape={onClose}
           style={[styles[position], {paddingTop: insets.top}]}>
-          <Pressable
-            aria-hidden
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => onClose()}
-            style={StyleSheet.absoluteFill}
-          />
+          <ModalBackdrop onClose={onClose} />
           <ScrollPaddingContext.Provider value={0}>
             <RetainedContent isVisible={isVisible}>{children}</RetainedContent>
           </ScrollPaddingContext.Provider>

@@ -4,7 +4,7 @@ import AppText from './AppText';
 
 /** Puts a label and help text above a control, and its error below. */
 const Field = ({label, help, error, isRequired = false, children}) => {
-  useAnnouncement(error);
+  useAnnouncement(error && label ? `${label}. ${error}` : error);
 
   return (
     <View style={styles.field}>

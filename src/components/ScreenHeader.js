@@ -72,7 +72,11 @@ const createStyles = theme =>
       minHeight: 52,
     },
     logo: {paddingHorizontal: theme.spacing.md},
-    titles: {flex: 1, paddingRight: theme.spacing.xs},
+    titles: {
+      flex: 1,
+      paddingVertical: theme.spacing.xs,
+      paddingRight: theme.spacing.xs,
+    },
     actions: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -20,8 +20,8 @@ test('a second press is ignored while the first is pending', async () => {
 
 test('the button is busy until its action settles', async () => {
   let finishSaving;
-  const save = () => new Promise(resolve => (finishSaving = resolve));
-  await renderScreen(<Button label="Save" onPress={save} />);
+  const saveRecord = () => new Promise(resolve => (finishSaving = resolve));
+  await renderScreen(<Button label="Save" onPress={saveRecord} />);
 
   fireEvent.press(getButton());
   expect(getButton()).toBeBusy();

@@ -30,7 +30,7 @@ const UnsavedChangesGuard = ({
     }
   });
 
-  const handleDiscard = () => {
+  const handleDiscardConfirm = () => {
     onDiscard?.();
     navigation.dispatch(blockedAction);
   };
@@ -43,7 +43,7 @@ const UnsavedChangesGuard = ({
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isDestructive
-      onConfirm={handleDiscard}
+      onConfirm={handleDiscardConfirm}
       onClose={() => setBlockedAction(null)}
     />
   );

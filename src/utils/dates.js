@@ -43,7 +43,7 @@ export const getDateInTimeZone = (instant, timeZone) => {
 };
 
 /** "7:40 a.m.", with a no-break space */
-export const formatTime = value => formatPattern(value, 'h:mm\u00A0aaaa');
+export const formatClockTime = value => formatPattern(value, 'h:mm\u00A0aaaa');
 
 /** "February 3, 2027" */
 export const formatLongDate = value => formatPattern(value, 'MMMM d, yyyy');
@@ -58,13 +58,13 @@ export const formatWeekdayDate = (value, now = new Date()) =>
 
 /** "Sat, Jan 23 · 11:00 a.m." */
 export const formatDateTime = (value, now = new Date()) =>
-  `${formatWithOptionalYear(value, 'EEE, MMM d', now)} · ${formatTime(value)}`;
+  `${formatWithOptionalYear(value, 'EEE, MMM d', now)} · ${formatClockTime(value)}`;
 
 /** "8:05 a.m.", "Yesterday" or "Jan 5" */
 export const formatTimeOrDate = (value, now = new Date()) => {
   const dayOffset = getDayOffset(value, now);
   if (dayOffset === 0) {
-    return formatTime(value);
+    return formatClockTime(value);
   }
   return dayOffset === -1 ? 'Yesterday' : formatShortDate(value, now);
 };
@@ -90,17 +90,17 @@ export const formatDayAndTime = (value, now = new Date()) => {
   const day =
     DAY_NAMES_BY_OFFSET[getDayOffset(value, now)] ??
     formatShortDate(value, now);
-  return `${day} at ${formatTime(value)}`;
+  return `${day} at ${formatClockTime(value)}`;
 };
 
 /** "6:00 p.m." today, "Sun 6:00 p.m." within a week, else "Jan 23, 6:00 p.m." */
 export const formatDeadline = (value, now = new Date()) => {
   const dayOffset = getDayOffset(value, now);
   if (dayOffset === 0) {
-    return formatTime(value);
+    return formatClockTime(value);
   }
   if (dayOffset > 0 && dayOffset < 7) {
-    return `${formatPattern(value, 'EEE')} ${formatTime(value)}`;
+    return `${formatPattern(value, 'EEE')} ${formatClockTime(value)}`;
   }
-  return `${formatShortDate(value, now)}, ${formatTime(value)}`;
+  return `${formatShortDate(value, now)}, ${formatClockTime(value)}`;
 };

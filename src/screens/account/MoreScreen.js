@@ -1,3 +1,4 @@
+import CallOfficeRow from '../../components/CallOfficeRow';
 import ListRow from '../../components/ListRow';
 import ListSection from '../../components/ListSection';
 import Screen from '../../components/Screen';
@@ -5,7 +6,6 @@ import {useCommunity} from '../../hooks/useCommunity';
 import {useSession} from '../../hooks/useSession';
 import ApprovalPendingNotice from '../feed/ApprovalPendingNotice';
 import AccountCard from './AccountCard';
-import CallOfficeRow from './CallOfficeRow';
 import QueueBadge from './QueueBadge';
 import SignOutButton from './SignOutButton';
 

@@ -21,14 +21,14 @@ let controls;
 const openLink = path =>
   act(async () => controls.openLink(`riverpost://${path}`));
 
-const reconnect = async likeHandler => {
+const restoreConnection = async likeHandler => {
   server.on(LIKE_ROUTE, likeHandler);
   await act(async () => controls.setOnline(true));
   await advanceSeconds(1);
 };
 
-const reconnectAndRefuse = () =>
-  reconnect(failWith(createHttpError(404, 'not_found')));
+const refuseQueuedLike = () =>
+  restoreConnection(failWith(createHttpError(404, 'not_found')));
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -46,19 +46,19 @@ test('a write made offline is listed as waiting', () => {
 });
 
 test('the list empties after reconnecting', async () => {
-  await reconnect({});
+  await restoreConnection({});
 
   expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
 });
 
 test('a refused write shows its reason', async () => {
-  await reconnectAndRefuse();
+  await refuseQueuedLike();
 
   expect(screen.getByRole('alert')).toHaveTextContent(/no longer available/);
 });
 
 test('the More tab counts refused writes', async () => {
-  await reconnectAndRefuse();
+  await refuseQueuedLike();
 
   await openLink('feed');
 
@@ -68,7 +68,7 @@ test('the More tab counts refused writes', async () => {
 });
 
 test('Retry sends a refused write again', async () => {
-  await reconnectAndRefuse();
+  await refuseQueuedLike();
   server.on(LIKE_ROUTE, {});
 
   await pressButton('Retry');
@@ -81,7 +81,7 @@ test('a discarded write is never sent', async () => {
   await pressButton(`Discard ${TITLE}`);
   await confirmDialog('Discard');
 
-  await reconnect({});
+  await restoreConnection({});
 
   expect(server.getRequests(LIKE_ROUTE)).toEqual([]);
 });
@@ -89,7 +89,7 @@ test('a discarded write is never sent', async () => {
 test('after the session expires, the next account neither sees nor sends it', async () => {
   const tom = createTestUser({email: 'tom@example.org'});
   server.addUser(tom);
-  await reconnect(failWith(createHttpError(401, 'unauthenticated')));
+  await restoreConnection(failWith(createHttpError(401, 'unauthenticated')));
 
   await signInAs(tom);
   await openLink('waiting-to-send');

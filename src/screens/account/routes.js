@@ -1,6 +1,6 @@
 import {useFailedEntryCount} from '../../hooks/useOfflineQueue';
 import MoreScreen from './MoreScreen';
-import SettingsScreen from './settings/SettingsScreen';
+import AppSettingsScreen from './settings/AppSettingsScreen';
 import SignInScreen from './signIn/SignInScreen';
 import WaitingToSendScreen from './WaitingToSendScreen';
 
@@ -16,7 +16,7 @@ export default [
   {name: 'SignIn', component: SignInScreen, path: 'sign-in', access: 'visitor'},
   {
     name: 'Settings',
-    component: SettingsScreen,
+    component: AppSettingsScreen,
     path: 'settings',
     access: 'visitor',
   },

@@ -2,7 +2,7 @@ import {isSameDay} from 'date-fns/isSameDay';
 import {
   formatDateTime,
   formatShortDate,
-  formatTime,
+  formatClockTime,
   formatWeekdayDate,
   parseDate,
   toDateOnly,
@@ -31,13 +31,13 @@ export const formatJobClosing = (
 /** "11:00 a.m. to 3:00 p.m."; the end has its date if that is another day. */
 export const formatEventTimes = ({eventStart, eventEnd}) => {
   if (!eventEnd) {
-    return formatTime(eventStart);
+    return formatClockTime(eventStart);
   }
   const start = parseDate(eventStart);
   const endText = isSameDay(start, parseDate(eventEnd))
-    ? formatTime(eventEnd)
-    : `${formatWeekdayDate(eventEnd, start)} at ${formatTime(eventEnd)}`;
-  return `${formatTime(start)} to ${endText}`;
+    ? formatClockTime(eventEnd)
+    : `${formatWeekdayDate(eventEnd, start)} at ${formatClockTime(eventEnd)}`;
+  return `${formatClockTime(start)} to ${endText}`;
 };
 
 /** Returns the {label, isPast} of an event's start or a job's closing date, or null. */

@@ -1,7 +1,7 @@
+import CallOfficeRow from '../../../components/CallOfficeRow';
 import ListRow from '../../../components/ListRow';
 import ListSection from '../../../components/ListSection';
 import {useServices} from '../../../context/ServicesContext';
-import CallOfficeRow from '../CallOfficeRow';
 
 const AboutSection = () => {
   const {device} = useServices();

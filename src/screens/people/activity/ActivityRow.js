@@ -1,6 +1,6 @@
 import AppText from '../../../components/AppText';
 import ListRow from '../../../components/ListRow';
-import {formatTime} from '../../../utils/dates';
+import {formatClockTime} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import {describeEvent} from './describeEvent';
 
@@ -16,7 +16,7 @@ const ActivityRow = ({event}) => {
           {actor} <AppText>{predicate}</AppText>
         </>
       }
-      subtitle={joinDetails(formatTime(event.createdAt), details)}
+      subtitle={joinDetails(formatClockTime(event.createdAt), details)}
     />
   );
 };

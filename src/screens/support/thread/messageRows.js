@@ -1,5 +1,5 @@
 import {getEntryContent} from '../../../queue/operations/supportOperations';
-import {formatTime, toDateOnly} from '../../../utils/dates';
+import {formatClockTime, toDateOnly} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 
 /**
@@ -49,7 +49,10 @@ export const buildMessageRows = ({
     return {
       ...message,
       isOwn,
-      caption: joinDetails(!isOwn && authorName, formatTime(message.createdAt)),
+      caption: joinDetails(
+        !isOwn && authorName,
+        formatClockTime(message.createdAt),
+      ),
       isFirstOfDay:
         !olderMessage ||
         toDateOnly(olderMessage.createdAt) !== toDateOnly(message.createdAt),

@@ -8,7 +8,7 @@ import AboutSection from './AboutSection';
 import DisplaySection from './DisplaySection';
 import ProfileSection from './ProfileSection';
 
-const SettingsScreen = () => {
+const AppSettingsScreen = () => {
   const {user, isSignedIn} = useSession();
 
   return (
@@ -24,4 +24,4 @@ const SettingsScreen = () => {
   );
 };
 
-export default SettingsScreen;
+export default AppSettingsScreen;

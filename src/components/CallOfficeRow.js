@@ -1,6 +1,6 @@
-import ListRow from '../../components/ListRow';
-import {useCommunity} from '../../hooks/useCommunity';
-import {usePhoneCall} from '../../hooks/usePhoneCall';
+import ListRow from './ListRow';
+import {useCommunity} from '../hooks/useCommunity';
+import {usePhoneCall} from '../hooks/usePhoneCall';
 
 /** Renders nothing if the community has no office phone number. */
 const CallOfficeRow = () => {

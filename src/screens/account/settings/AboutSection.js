@@ -1,14 +1,22 @@
+import {privacyPolicyUrl} from '../../../../app.json';
 import CallOfficeRow from '../../../components/CallOfficeRow';
 import ListRow from '../../../components/ListRow';
 import ListSection from '../../../components/ListSection';
 import {useServices} from '../../../context/ServicesContext';
+import {useOpenUrl} from '../../../hooks/useOpenUrl';
 
 const AboutSection = () => {
   const {device} = useServices();
+  const openUrl = useOpenUrl();
 
   return (
     <ListSection title="About">
       <CallOfficeRow />
+      <ListRow
+        icon="shield-lock-outline"
+        title="Privacy policy"
+        onPress={() => openUrl(privacyPolicyUrl)}
+      />
       <ListRow
         icon="information-outline"
         tone="neutral"

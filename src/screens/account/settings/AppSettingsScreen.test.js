@@ -1,4 +1,5 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {privacyPolicyUrl} from '../../../../app.json';
 import {createHttpError, failWith} from '../../../../dev/testing/fakeServer';
 import {
   advanceSeconds,
@@ -100,4 +101,12 @@ describe('display', () => {
 
     expect(screen.getByText('Text size')).toHaveStyle({fontSize: 24});
   });
+});
+
+test('a visitor can open the privacy policy', async () => {
+  const {controls} = await openSettings();
+
+  await pressButton('Privacy policy');
+
+  expect(controls.getState().openedUrls).toEqual([privacyPolicyUrl]);
 });

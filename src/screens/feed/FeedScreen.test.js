@@ -225,6 +225,14 @@ describe('offline', () => {
     expect(screen.getByText(job.title)).toBeOnTheScreen();
   });
 
+  test('Search says that it needs a connection', async () => {
+    await openFeedThenDisconnect();
+
+    await pressButton('Search');
+
+    expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  });
+
   test('an emergency unpins at its expiry', async () => {
     const emergency = createTestItem({
       title: 'Boil water advisory',

@@ -1,47 +1,65 @@
 import {useState} from 'react';
 import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import SearchField from '../../components/SearchField';
 import Toolbar from '../../components/Toolbar';
 import {useFeedSearch} from '../../hooks/useFeed';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import CategoryLinks from './CategoryLinks';
 import ItemList from './ItemList';
 
 const SearchScreen = () => {
   const [searchText, setSearchText] = useState('');
   const query = useFeedSearch(searchText);
+  const isOnline = useIsOnline();
+  const showsResults = searchText !== '' && (isOnline || query.isSuccess);
+
+  const emptyState = (
+    <>
+      <EmptyState
+        icon="magnify-close"
+        tone="neutral"
+        title="No posts found"
+        message={`Nothing matches “${searchText}”. Check the spelling or try another word.`}
+      />
+      <CategoryLinks />
+    </>
+  );
 
   return (
     <Screen title="Search" query={query}>
       <Toolbar>
-        <SearchField autoFocus label="Search posts" onSearch={setSearchText} />
+        <SearchField
+          autoFocus={isOnline}
+          label="Search posts"
+          onSearch={setSearchText}
+        />
       </Toolbar>
-      {searchText === '' ? (
-        <ScreenScrollView keyboardDismissMode="on-drag">
-          <AppText variant="secondary">
-            Type a word or two, like “clinic” or “nurse”.
-          </AppText>
-          <CategoryLinks />
-        </ScreenScrollView>
-      ) : (
+      {showsResults ? (
         <ItemList
           key={searchText}
           query={query}
           keyboardDismissMode="on-drag"
-          emptyState={
-            <>
-              <EmptyState
-                icon="magnify-close"
-                tone="neutral"
-                title="No posts found"
-                message={`Nothing matches “${searchText}”. Check the spelling or try another word.`}
-              />
-              <CategoryLinks />
-            </>
-          }
+          emptyState={emptyState}
         />
+      ) : (
+        <ScreenScrollView keyboardDismissMode="on-drag">
+          {isOnline ? (
+            <AppText variant="secondary">
+              Type a word or two, like “clinic” or “nurse”.
+            </AppText>
+          ) : (
+            <Notice
+              tone="warning"
+              icon="cloud-off-outline"
+              message="Search needs a connection. You can still browse the posts on this phone."
+            />
+          )}
+          <CategoryLinks />
+        </ScreenScrollView>
       )}
     </Screen>
   );

@@ -44,7 +44,7 @@ const createStyles = theme =>
       justifyContent: 'center',
       gap: theme.spacing.xs,
       minHeight: theme.touchTarget - 2 * theme.spacing.xs,
-      paddingHorizontal: 14,
+      paddingHorizontal: theme.spacing.md,
       paddingVertical: theme.spacing.xs,
       borderWidth: 1,
       borderColor: theme.colors.border,

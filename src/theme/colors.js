@@ -27,7 +27,7 @@ export const LIGHT_COLORS = {
   teal: '#00656E',
   tealContainer: '#DCF5F7',
   neutral: '#566070',
-  neutralContainer: '#EBEEF2',
+  neutralContainer: '#E4E8ED',
 };
 
 export const DARK_COLORS = {

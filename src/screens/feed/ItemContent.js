@@ -51,7 +51,6 @@ const ItemContent = ({item, children}) => {
               <ItemPhoto
                 item={item}
                 index={index + 1}
-                variant="thumbnail"
                 style={styles.galleryPhoto}
               />
             </View>

@@ -38,7 +38,7 @@ const ItemSchedule = ({item}) => {
           subtitle={
             isClosed
               ? 'No longer taking applications'
-              : 'Apply by the end of the day'
+              : 'Apply on or before this date'
           }
         />
       )}

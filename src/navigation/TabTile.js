@@ -10,7 +10,7 @@ const useZeroCount = () => 0;
 const TabTile = ({tab, useBadgeCount = useZeroCount, isSelected, onPress}) => {
   const styles = useStyles(createStyles);
   const count = useBadgeCount();
-  const {name, icon, selectedIcon, countLabel = 'new'} = tab;
+  const {name, icon, selectedIcon, countLabel} = tab;
   const color = isSelected ? 'link' : 'textSecondary';
 
   return (

@@ -9,6 +9,7 @@ export const TABS = [
     name: 'Forms',
     icon: 'clipboard-text-outline',
     selectedIcon: 'clipboard-text',
+    countLabel: 'returned',
   },
   {name: 'Liked', icon: 'heart-outline', selectedIcon: 'heart'},
   {

@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {useStyles} from '../context/ThemeContext';
 import {useIsOnline} from '../hooks/useIsOnline';
 import AppText from './AppText';
-import Badge from './Badge';
 import IconButton from './IconButton';
 import Logo from './Logo';
+import OfflineBadge from './OfflineBadge';
 
 // The actions move to a second line before the title gets narrower than this.
 const MIN_TITLE_WIDTH = 80;
@@ -43,11 +43,7 @@ const ScreenHeader = ({title, subtitle, isTab, actions, onBack}) => {
         </View>
       </View>
       <View style={styles.actions}>
-        {!isOnline && (
-          <View style={styles.badge}>
-            <Badge label="Offline" icon="cloud-off-outline" tone="warning" />
-          </View>
-        )}
+        {!isOnline && <OfflineBadge isBesideActions={Boolean(actions)} />}
         {actions}
       </View>
     </View>
@@ -85,7 +81,6 @@ const createStyles = theme =>
       justifyContent: 'flex-end',
       maxWidth: '100%',
     },
-    badge: {paddingRight: theme.spacing.md},
   });
 
 export default ScreenHeader;

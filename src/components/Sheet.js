@@ -88,7 +88,9 @@ const createStyles = theme =>
     footer: {
       gap: theme.spacing.sm,
       padding: theme.spacing.lg,
-      paddingTop: theme.spacing.sm,
+      paddingTop: theme.spacing.md,
+      borderTopWidth: 1,
+      borderColor: theme.colors.border,
     },
   });
 

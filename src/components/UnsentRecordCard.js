@@ -14,7 +14,7 @@ const SUMMARIES_BY_STATUS = {
     badge: {...UPLOAD_BADGE, label: 'Sending'},
   },
   failed: {
-    details: 'Tap to open',
+    details: 'Saved on this phone',
     badge: {label: 'Failed', icon: 'alert-circle-outline', tone: 'danger'},
   },
 };

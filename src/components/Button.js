@@ -49,7 +49,9 @@ const Button = ({
       style={[styles.button, {backgroundColor: colors[background]}, style]}
       {...touchableProps}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={foreground} />}
+      {icon && !isBusy && (
+        <Icon isScalable name={icon} size={20} color={foreground} />
+      )}
       <AppText
         variant="bodyStrong"
         color={foreground}

@@ -22,7 +22,7 @@ const Chip = ({
       style={styles.target}
       {...touchableProps}>
       <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={18} color={color} />}
+        {icon && <Icon isScalable name={icon} size={18} color={color} />}
         <AppText variant="control" color={color} style={styles.label}>
           {label}
         </AppText>

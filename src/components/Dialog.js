@@ -22,7 +22,7 @@ const Dialog = ({isVisible, title, message, onClose, onClosed, children}) => {
         <ScreenScrollView
           alwaysBounceVertical={false}
           contentStyle={styles.content}>
-          <AppText role="heading" variant="headerTitle">
+          <AppText role="heading" variant="cardTitle">
             {title}
           </AppText>
           {Boolean(message) && (

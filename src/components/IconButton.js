@@ -25,7 +25,7 @@ const IconButton = ({
       {tone ? (
         <IconTile icon={icon} tone={tone} />
       ) : (
-        <Icon name={icon} size={26} color={color} />
+        <Icon isScalable name={icon} size={26} color={color} />
       )}
     </Touchable>
   );

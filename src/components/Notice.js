@@ -23,7 +23,7 @@ const Notice = ({
   return (
     <View style={[styles.notice, {backgroundColor: background}]}>
       <View accessible role={isError ? 'alert' : undefined} style={styles.row}>
-        <Icon name={icon} color={tone} />
+        <Icon isScalable name={icon} color={tone} />
         <View style={styles.text}>
           {Boolean(title) && (
             <AppText variant="bodyStrong" color={tone}>

@@ -34,6 +34,7 @@ const OptionRow = ({
         disabled && styles.disabled,
       ]}>
       <Icon
+        isScalable
         name={isSelected ? ICONS[type].selected : ICONS[type].unselected}
         color={isSelected ? 'link' : 'textSecondary'}
       />

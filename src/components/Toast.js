@@ -25,7 +25,12 @@ const Toast = ({toast}) => {
             toast.tone === 'danger' && styles.danger,
             {marginBottom: insets.bottom + BOTTOM_OFFSET},
           ]}>
-          <Icon name={getToneIcon(toast.tone)} size={22} color="surface" />
+          <Icon
+            isScalable
+            name={getToneIcon(toast.tone)}
+            size={22}
+            color="surface"
+          />
           <AppText variant="control" color="surface" style={styles.message}>
             {toast.message}
           </AppText>

@@ -15,6 +15,8 @@ const SHADOW = '0 4px 12px rgba(0, 0, 0, 0.28)';
 
 // Above this font scale, side-by-side layouts stack vertically.
 const LARGE_TEXT_THRESHOLD = 1.3;
+// A scaled icon must still fit TOUCH_TARGET.
+const MAX_ICON_SCALE = 1.4;
 
 export const createTheme = ({
   isDark,
@@ -34,6 +36,7 @@ export const createTheme = ({
     typography: createTypography(textScale),
     textScale,
     fontScale,
+    iconScale: Math.min(fontScale, MAX_ICON_SCALE),
     isLargeText: fontScale > LARGE_TEXT_THRESHOLD,
     isReducedMotion,
   };

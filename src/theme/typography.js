@@ -2,7 +2,7 @@ export const MAX_FONT_SCALE = 2;
 
 // Titles start large; at the full scale one word would not fit a 320 pt line.
 const MAX_TITLE_SCALE = 1.5;
-// Count badges overlap icons, which do not scale.
+// Count badges overlap tab icons, which do not scale.
 const MAX_BADGE_SCALE = 1.4;
 
 const VARIANTS = {

@@ -78,8 +78,8 @@ const createStyles = theme =>
       rowGap: theme.spacing.xs,
     },
     thumbnail: {
-      width: THUMBNAIL_SIZE,
-      height: THUMBNAIL_SIZE,
+      width: theme.isLargeText ? '100%' : THUMBNAIL_SIZE,
+      height: theme.isLargeText ? 2 * THUMBNAIL_SIZE : THUMBNAIL_SIZE,
       overflow: 'hidden',
       borderRadius: theme.radius.input,
     },

@@ -10,7 +10,7 @@ import {useCommunity} from '../../../hooks/useCommunity';
 const LOGO_SIZE = Math.round(verticalScale(56));
 // Only this top part of the picture is dark enough behind white text, so a
 // short hero crops the picture instead of shrinking it.
-const CLEAR_SKY_FRACTION = 0.41;
+const CLEAR_SKY_FRACTION = 0.36;
 
 const SignInHero = () => {
   const styles = useStyles(createStyles);
@@ -34,7 +34,11 @@ const SignInHero = () => {
           Riverpost
         </AppText>
         {Boolean(community?.name) && (
-          <AppText color="onPrimary" align="center">
+          <AppText
+            variant="headerTitle"
+            color="onPrimary"
+            align="center"
+            style={styles.communityName}>
             {community.name}
           </AppText>
         )}
@@ -62,6 +66,7 @@ const createStyles = theme =>
       backgroundColor: theme.colors.onPrimary,
     },
     wordmark: {fontSize: 30, lineHeight: 38},
+    communityName: {fontWeight: '400'},
   });
 
 export default SignInHero;

@@ -21,6 +21,13 @@ export const createHttpError = (
       : {},
   });
 
+/** A handler returns this to answer as a captive portal does, with status 200. */
+export const HTML_PAGE = '<!doctype html><title>Hall Wi-Fi</title>';
+
+/** A handler throws this to send a proxy's error page. */
+export const createProxyError = status =>
+  new HttpError({status, data: HTML_PAGE, headers: {}});
+
 /** A handler throws this to lose the request or its response. */
 export const createNetworkError = () =>
   new AxiosError('Network Error', AxiosError.ERR_NETWORK);

@@ -9,7 +9,9 @@ import {
 export {
   createHttpError,
   createNetworkError,
+  createProxyError,
   createTimeoutError,
+  HTML_PAGE,
 } from './fakeHttpAdapter';
 
 export const TEST_SIGN_IN_CODE = '004217';

@@ -1,7 +1,11 @@
 import axios from 'axios';
-import {ApiError, convertAxiosError} from './ApiError';
+import {ApiError, convertAxiosError, createInterceptionError} from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
+
+// axios leaves a body that is not JSON as a string.
+const isJsonMissing = ({status, data, config}) =>
+  status !== 204 && typeof data === 'string' && config.responseType !== 'text';
 
 /**
  * Creates an axios instance whose failed requests reject with `ApiError`.
@@ -44,6 +48,10 @@ export const createApiClient = ({
   };
 
   const handleResponse = response => {
+    if (isJsonMissing(response)) {
+      reachability?.recordNetworkError();
+      throw createInterceptionError(response);
+    }
     reachability?.recordResponse();
     return response;
   };

@@ -2,8 +2,10 @@ import {onlineManager} from '@tanstack/react-query';
 import {createTestUser} from '../../dev/testing/accounts';
 import {
   createHttpError,
+  createProxyError,
   createTimeoutError,
   failWith,
+  HTML_PAGE,
 } from '../../dev/testing/fakeServer';
 import {startTestRuntime} from '../../dev/testing/testRuntime';
 
@@ -39,6 +41,12 @@ describe('for a member', () => {
     await Promise.all([requestWithFailure(error), requestWithFailure(error)]);
 
     expect(app.sessionEndReasons).toEqual(['expired']);
+  });
+
+  test('a proxy’s 401 does not end the session', async () => {
+    await requestWithFailure(createProxyError(401));
+
+    expect(app.sessionEndReasons).toEqual([]);
   });
 });
 
@@ -90,6 +98,23 @@ describe('for a visitor', () => {
     await jest.advanceTimersByTimeAsync(30_000);
 
     expect(onlineManager.isOnline()).toBe(true);
+  });
+
+  test('a captive portal’s page is a network error', async () => {
+    app.server.on('GET /feed', HTML_PAGE);
+
+    await expect(app.apiClient.get('/feed')).rejects.toMatchObject({
+      isNetworkError: true,
+    });
+  });
+
+  test('the app stays offline while a captive portal answers the probe', async () => {
+    app.server.on('GET /healthz', HTML_PAGE);
+    await requestWithFailure(createTimeoutError());
+
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(onlineManager.isOnline()).toBe(false);
   });
 
   test('a server error leaves the app online', async () => {

@@ -4,8 +4,10 @@ import {
   createFakeServer,
   createHttpError,
   createNetworkError,
+  createProxyError,
   createTimeoutError,
   failWith,
+  HTML_PAGE,
   withholdResponse,
 } from '../../dev/testing/fakeServer';
 import {
@@ -129,8 +131,11 @@ describe('a queued entry', () => {
   test.each([
     ['a network error', createNetworkError()],
     ['a timeout', createTimeoutError()],
+    ['a 408', createHttpError(408, 'request_timeout')],
     ['a 429', createHttpError(429, 'rate_limited')],
     ['a 503', createHttpError(503, 'database_unavailable')],
+    ['a proxy’s 404', createProxyError(404)],
+    ['a proxy’s 502', createProxyError(502)],
   ])('is resent with the same key after %s', async (_, error) => {
     refuseNotes(error);
     const {entryId} = await sendNote();
@@ -140,6 +145,24 @@ describe('a queued entry', () => {
 
     expect(getSentKeys()).toEqual([entryId, entryId]);
     expect(getEntries()).toEqual([]);
+  });
+
+  test('is kept when a captive portal answers its request', async () => {
+    server.on(NOTE_ROUTE, HTML_PAGE);
+
+    await sendNote();
+
+    expect(getEntries()).toMatchObject([{status: 'queued'}]);
+  });
+
+  test('fails when a proxy refuses it as too large', async () => {
+    refuseNotes(createProxyError(413));
+
+    await sendNote();
+
+    expect(getEntries()).toMatchObject([
+      {status: 'failed', error: {status: 413}},
+    ]);
   });
 
   test('waits for Retry-After', async () => {

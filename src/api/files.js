@@ -5,6 +5,14 @@ import {ApiError} from './ApiError';
 export const MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024;
 export const UPLOAD_STALL_TIMEOUT_MS = 15_000;
 
+const MAX_SOCKET_BUFFER_BYTES = 1024 * 1024;
+const MIN_UPLOAD_BYTES_PER_MS = 5;
+
+// Progress counts the bytes handed to the socket, so it pauses for as long as
+// a slow connection takes to send what the socket has buffered.
+const getBufferDrainTimeMs = loadedBytes =>
+  Math.min(loadedBytes, MAX_SOCKET_BUFFER_BYTES) / MIN_UPLOAD_BYTES_PER_MS;
+
 /**
  * Posts `part`, the result of `services.files.createUploadPart`, to `path`. The
  * upload may take any time, and times out only when it stops making progress.
@@ -26,9 +34,12 @@ export const postFile = async (
     abortUpload();
   }
 
-  const handleUploadProgress = ({progress = 0}) => {
+  const handleUploadProgress = ({loaded, progress = 0}) => {
     clearTimeout(stallTimer);
-    stallTimer = setTimeout(abortUpload, stallTimeoutMs);
+    stallTimer = setTimeout(
+      abortUpload,
+      stallTimeoutMs + getBufferDrainTimeMs(loaded),
+    );
     onProgress?.(progress);
   };
 
@@ -45,7 +56,7 @@ export const postFile = async (
     if (controller.signal.aborted && !signal?.aborted) {
       throw new ApiError({
         code: 'timeout',
-        message: `upload made no progress for ${stallTimeoutMs} ms`,
+        message: `upload made no progress for at least ${stallTimeoutMs} ms`,
       });
     }
     throw error;

@@ -27,8 +27,18 @@ export const createQueryClient = () =>
     },
   });
 
+/**
+ * Refetches the queries that match `filters` after a write. A response in
+ * flight may have been read before the write, and `invalidateQueries` alone
+ * would accept it for a query that has no data yet.
+ */
+export const refreshQueries = async (queryClient, filters) => {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+};
+
 /** Refetches the queries whose key starts with one of `resourceNames`. */
 export const invalidateResources = (queryClient, resourceNames) =>
-  queryClient.invalidateQueries({
+  refreshQueries(queryClient, {
     predicate: ({queryKey}) => resourceNames.includes(queryKey[0]),
   });

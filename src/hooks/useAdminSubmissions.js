@@ -6,6 +6,7 @@ import {
   listSubmissionsForReview,
   reviewSubmission,
 } from '../api/adminSubmissions';
+import {refreshQueries} from '../api/queryClient';
 import {useApiClient} from '../context/RuntimeContext';
 import {useApiMutation} from './useApiMutation';
 import {usePagedQuery} from './usePagedQuery';
@@ -83,11 +84,11 @@ export const useReviewSubmission = submission => {
     invalidates: ['adminSummary'],
     onSuccess: reviewed => {
       queryClient.setQueryData(detailKey, reviewed);
-      queryClient.invalidateQueries({queryKey: LIST_KEY});
+      refreshQueries(queryClient, {queryKey: LIST_KEY});
     },
     onError: error => {
       if (error.status === 409) {
-        queryClient.invalidateQueries({queryKey: ['adminSubmissions']});
+        refreshQueries(queryClient, {queryKey: ['adminSubmissions']});
       }
     },
   });

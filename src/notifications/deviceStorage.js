@@ -1,19 +1,13 @@
+import {loadSecret, saveSecret} from '../session/secrets';
 import {loadSession} from '../session/sessionStorage';
 
 const DEVICE_KEY = 'device';
 
 /** Returns the stored `{token, userId}`, or null. A visitor's `userId` is null. */
-export const loadDevice = async ({secureStorage}) => {
-  try {
-    return JSON.parse(await secureStorage.getItem(DEVICE_KEY));
-  } catch {
-    // Android can invalidate a keystore entry. Registering again replaces it.
-    return null;
-  }
-};
+export const loadDevice = services => loadSecret(services, DEVICE_KEY);
 
-export const saveDevice = ({secureStorage}, {token, userId}) =>
-  secureStorage.setItem(DEVICE_KEY, JSON.stringify({token, userId}));
+export const saveDevice = (services, {token, userId}) =>
+  saveSecret(services, DEVICE_KEY, {token, userId});
 
 /**
  * Returns the stored token, or null if it belongs to another account than the

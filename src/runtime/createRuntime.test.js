@@ -153,6 +153,17 @@ describe('sign-out', () => {
     ]);
   });
 
+  test('is revoked even if the stored revocations are unreadable', async () => {
+    await app.services.secureStorage.setItem(
+      'tokensPendingRevocation',
+      'not JSON',
+    );
+
+    await signOut();
+
+    expect(server.getRequests('DELETE /auth/session')).toHaveLength(1);
+  });
+
   test('a 401 for the revoked token does not end the next session', async () => {
     server.on(
       'DELETE /auth/session',

@@ -2,18 +2,16 @@ import {revokeSession} from '../api/account';
 import {createApiClient} from '../api/client';
 import {subscribeToResume} from '../runtime/appLifecycle';
 import {runBestEffort} from '../utils/bestEffort';
+import {loadSecret, saveSecret} from './secrets';
 
 const PENDING_TOKENS_KEY = 'tokensPendingRevocation';
 
-const loadPendingTokens = async ({secureStorage}) =>
-  JSON.parse((await secureStorage.getItem(PENDING_TOKENS_KEY)) ?? '[]');
+const loadPendingTokens = async services =>
+  (await loadSecret(services, PENDING_TOKENS_KEY)) ?? [];
 
 const updatePendingTokens = async (services, updateTokens) => {
   const tokens = updateTokens(await loadPendingTokens(services));
-  await services.secureStorage.setItem(
-    PENDING_TOKENS_KEY,
-    JSON.stringify(tokens),
-  );
+  await saveSecret(services, PENDING_TOKENS_KEY, tokens);
 };
 
 const revokeToken = async ({services, reachability}, token) => {

@@ -31,6 +31,8 @@ const MESSAGES_BY_STATUS = {
 const MESSAGES_BY_CODE = {
   offline: 'You’re offline. Check your connection and try again.',
   timeout: 'The connection is too slow right now. Please try again.',
+  device_storage_failed:
+    'Your phone may be out of space. Free some up and try again.',
   local_file_missing:
     'An attachment is no longer on this phone. Please add it again.',
   idempotency_key_reused:

@@ -165,6 +165,18 @@ describe('a queued entry', () => {
     ]);
   });
 
+  test('fails with the reason when the disk has become full', async () => {
+    await setOnline(false);
+    await sendNote();
+    app.services.storage.setItem = () => Promise.reject(new Error('disk full'));
+
+    await setOnline(true);
+
+    expect(getEntries()).toMatchObject([
+      {status: 'failed', error: {code: 'device_storage_failed'}},
+    ]);
+  });
+
   test('waits for Retry-After', async () => {
     refuseNotes(createHttpError(429, 'rate_limited', {retryAfterSeconds: 60}));
     await sendNote();

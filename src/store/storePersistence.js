@@ -1,4 +1,5 @@
 import {createAction} from '@reduxjs/toolkit';
+import ServiceError from '../services/ServiceError';
 import {runBestEffort} from '../utils/bestEffort';
 import {getDeviceStorageKey, getUserStorageKey} from './storageKeys';
 
@@ -48,6 +49,16 @@ const readSlice = async (storage, slice, userId) => {
   }
 };
 
+const writeSlice = async (storage, slice, userId, state) => {
+  const key = getSliceKey(slice, userId);
+  try {
+    await storage.setItem(key, JSON.stringify({version: slice.version, state}));
+  } catch (cause) {
+    const message = `write of key ${key} failed: ${cause.message}`;
+    throw new ServiceError('device_storage_failed', message, {cause});
+  }
+};
+
 /**
  * Writes each of `slices` to its own storage key whenever it changes.
  *
@@ -62,8 +73,7 @@ export const createStorePersistence = ({store, storage, slices}) => {
     for (const slice of slices) {
       const state = store.getState()[slice.name];
       if (state !== savedState[slice.name]) {
-        const text = JSON.stringify({version: slice.version, state});
-        await storage.setItem(getSliceKey(slice, userId), text);
+        await writeSlice(storage, slice, userId, state);
         savedState[slice.name] = state;
       }
     }

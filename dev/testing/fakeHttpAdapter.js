@@ -46,22 +46,28 @@ const parseRequest = config => ({
 });
 
 /** Creates an axios adapter that responds with what `handleRequest` returns. */
-export const createFakeHttpAdapter = handleRequest => async config => {
-  try {
-    const body = await handleRequest(parseRequest(config));
-    const data = typeof body === 'string' ? body : JSON.stringify(body);
-    return {status: body === undefined ? 204 : 200, data, headers: {}, config};
-  } catch (error) {
-    if (error instanceof HttpError) {
-      const {message, response} = error;
-      throw new AxiosError(
-        message,
-        AxiosError.ERR_BAD_RESPONSE,
+export const createFakeHttpAdapter =
+  (handleRequest, getHeaders) => async config => {
+    try {
+      const body = await handleRequest(parseRequest(config));
+      const data = typeof body === 'string' ? body : JSON.stringify(body);
+      return {
+        status: body === undefined ? 204 : 200,
+        data,
+        headers: getHeaders(),
         config,
-        null,
-        response,
-      );
+      };
+    } catch (error) {
+      if (error instanceof HttpError) {
+        const {message, response} = error;
+        throw new AxiosError(
+          message,
+          AxiosError.ERR_BAD_RESPONSE,
+          config,
+          null,
+          response,
+        );
+      }
+      throw error;
     }
-    throw error;
-  }
-};
+  };

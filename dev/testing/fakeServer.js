@@ -32,6 +32,12 @@ export const createFakeServer = (handlers = {}) => {
   const requests = [];
   const sessions = [];
   let routes = [];
+  let clockOffsetMs = 0;
+
+  const getResponseHeaders = () => ({
+    'cache-control': 'no-store',
+    date: new Date(Date.now() + clockOffsetMs).toUTCString(),
+  });
 
   const getSessionUser = ({headers}) => {
     const session = sessions.find(
@@ -89,7 +95,12 @@ export const createFakeServer = (handlers = {}) => {
   addRoutes(handlers);
 
   return {
-    httpAdapter: createFakeHttpAdapter(handleRequest),
+    httpAdapter: createFakeHttpAdapter(handleRequest, getResponseHeaders),
+
+    /** `offsetMs` is the server's time minus the phone's. */
+    setClockOffset: offsetMs => {
+      clockOffsetMs = offsetMs;
+    },
 
     /** Adds a handler, which takes precedence over the earlier ones. */
     on: (route, handler) => addRoutes({[route]: handler}),

@@ -7,6 +7,10 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const isJsonMissing = ({status, data, config}) =>
   status !== 204 && typeof data === 'string' && config.responseType !== 'text';
 
+// The Date of a cacheable response can be that of an earlier request.
+const getServerTime = ({headers}) =>
+  headers['cache-control'] === 'no-store' ? Date.parse(headers.date) : null;
+
 /**
  * Creates an axios instance whose failed requests reject with `ApiError`.
  *
@@ -17,6 +21,8 @@ const isJsonMissing = ({status, data, config}) =>
  * @param {object} [options.reachability] Is told whether the server answered.
  * @param {() => void} [options.onUnauthorized] Called when the server rejects
  *   the token.
+ * @param {(offsetMs: number) => void} [options.onClockOffset] Called with the
+ *   server's time minus the phone's.
  * @param {object} [options.headers] Sent with every request.
  */
 export const createApiClient = ({
@@ -24,6 +30,7 @@ export const createApiClient = ({
   getToken,
   reachability,
   onUnauthorized,
+  onClockOffset,
   headers,
 }) => {
   const client = axios.create({
@@ -53,6 +60,10 @@ export const createApiClient = ({
       throw createInterceptionError(response);
     }
     reachability?.recordResponse();
+    const serverTime = getServerTime(response);
+    if (serverTime) {
+      onClockOffset?.(serverTime - Date.now());
+    }
     return response;
   };
 

@@ -1,17 +1,21 @@
 import {useQuery} from '@tanstack/react-query';
+import {useSelector} from 'react-redux';
 import {getOwnCheckIn, getOwnCheckInKey} from '../api/checkIns';
 import {useApiClient} from '../context/RuntimeContext';
 import {CHECK_IN_OPERATION} from '../queue/operations/emergencyOperations';
+import {selectClockOffsetMs} from '../store/clockSlice';
 import {useOfflineQueue, useQueueEntry} from './useOfflineQueue';
 import {useSession} from './useSession';
 
 // The server keeps the answer with the latest time. A new answer must replace
 // the one on screen even if this phone's clock is slow.
-const createAnsweredAt = previousCheckIn => {
+const createAnsweredAt = (previousCheckIn, clockOffsetMs) => {
   const earliestTime = previousCheckIn
     ? Date.parse(previousCheckIn.answeredAt) + 1
     : 0;
-  return new Date(Math.max(Date.now(), earliestTime)).toISOString();
+  return new Date(
+    Math.max(Date.now() + clockOffsetMs, earliestTime),
+  ).toISOString();
 };
 
 /**
@@ -22,6 +26,7 @@ export const useCheckIn = item => {
   const client = useApiClient();
   const queue = useOfflineQueue();
   const {isSignedIn} = useSession();
+  const clockOffsetMs = useSelector(selectClockOffsetMs);
   const entry = useQueueEntry(CHECK_IN_OPERATION, item.id);
   const {data: sentCheckIn} = useQuery({
     queryKey: getOwnCheckInKey(item.id),
@@ -40,7 +45,7 @@ export const useCheckIn = item => {
       payload: {
         status,
         note: note.trim(),
-        answeredAt: createAnsweredAt(checkIn),
+        answeredAt: createAnsweredAt(checkIn, clockOffsetMs),
       },
     });
 

@@ -1,33 +1,16 @@
-import {useEffect, useState} from 'react';
-import {AppState} from 'react-native';
-
-const UPDATE_INTERVAL_MS = 60_000;
+import {useSelector} from 'react-redux';
+import {selectClockOffsetMs} from '../store/clockSlice';
+import {useDeviceTime} from './useDeviceTime';
 
 /**
- * Returns the time in epoch milliseconds. It updates every minute, on returning
- * to the foreground, and at each of the ISO instants in deadlines.
+ * Returns the server's time in epoch milliseconds, so that a wrong phone clock
+ * cannot end an emergency early. It also updates at each of the ISO instants in
+ * `deadlines`.
  */
 export const useCurrentTime = (deadlines = []) => {
-  const [now, setNow] = useState(Date.now);
-  const nextUpdateAt = Math.min(
-    now + UPDATE_INTERVAL_MS,
-    ...deadlines.map(Date.parse).filter(deadline => deadline > now),
+  const offsetMs = useSelector(selectClockOffsetMs);
+  const deviceTime = useDeviceTime(
+    deadlines.map(deadline => Date.parse(deadline) - offsetMs),
   );
-
-  useEffect(() => {
-    // A timer can fire a moment early, which must not leave the time unchanged.
-    const timer = setTimeout(
-      () => setNow(Math.max(Date.now(), nextUpdateAt)),
-      Math.max(nextUpdateAt - Date.now(), 0),
-    );
-    const subscription = AppState.addEventListener('change', () =>
-      setNow(Date.now()),
-    );
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
-  }, [nextUpdateAt]);
-
-  return now;
+  return deviceTime + offsetMs;
 };

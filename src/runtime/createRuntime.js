@@ -14,6 +14,7 @@ import {
   saveSession,
 } from '../session/sessionStorage';
 import {SIGN_OUT_TASKS} from '../session/signOutTasks';
+import {clockOffsetMeasured} from '../store/clockSlice';
 import {createStore, PERSISTED_SLICES} from '../store/createStore';
 import {selectSession, sessionStarted} from '../store/sessionSlice';
 import {createStorePersistence} from '../store/storePersistence';
@@ -57,6 +58,7 @@ export const createRuntime = ({
       headers,
       getToken: () => getSession().token,
       onUnauthorized: () => endSession('expired'),
+      onClockOffset: offsetMs => store.dispatch(clockOffsetMeasured(offsetMs)),
     });
   const apiClient = createClient();
 

@@ -1,4 +1,5 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {clockSlice} from './clockSlice';
 import {draftsSlice} from './draftsSlice';
 import {offlineQueueSlice} from './offlineQueueSlice';
 import {persistedValuesSlice} from './persistedValuesSlice';
@@ -20,6 +21,7 @@ export const PERSISTED_SLICES = [
 ];
 
 const slicesReducer = combineSlices(
+  clockSlice,
   draftsSlice,
   offlineQueueSlice,
   persistedValuesSlice,

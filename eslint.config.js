@@ -82,11 +82,11 @@ module.exports = [
     rules: restrictImports(devPattern),
   },
   {
-    files: ['*.config.js', 'bench/**', 'dev/**', 'e2e/**', '**/*.test.js'],
+    files: ['*.config.js', 'dev/**', 'e2e/**', '**/*.test.js'],
     languageOptions: {globals: {...globals.node, ...globals.browser}},
   },
   {
-    files: ['bench/**', 'dev/scripts/**', 'dev/testing/jestSetup.js'],
+    files: ['dev/scripts/**', 'dev/testing/jestSetup.js'],
     rules: {'no-console': 'off'},
   },
 ];

@@ -88,7 +88,7 @@ describe('links', () => {
   });
 
   test('an unknown link is explained', async () => {
-    await renderApp({route: '/canoes/12'});
+    await renderApp({route: '/unknown/12'});
 
     expect(await findHeading('This link can’t be opened')).toBeOnTheScreen();
   });

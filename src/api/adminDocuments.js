@@ -1,3 +1,5 @@
+import {createIdempotencyHeaders} from './idempotency';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** @returns {Promise<{items: Schemas['SentDocument'][], nextCursor: ?string}>} */
@@ -29,7 +31,7 @@ export const getAnsweredRequest = async (client, requestId) =>
  * @returns {Promise<Schemas['SentDocument']>}
  */
 export const sendDocument = async (client, input, idempotencyKey) => {
-  const headers = {'Idempotency-Key': idempotencyKey};
+  const headers = createIdempotencyHeaders(idempotencyKey);
   return (await client.post('/admin/document-requests', input, {headers})).data;
 };
 

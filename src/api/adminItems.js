@@ -1,6 +1,6 @@
-/** @typedef {import('./schema').components['schemas']} Schemas */
+import {createIdempotencyHeaders} from './idempotency';
 
-const withIdempotencyKey = key => ({headers: {'Idempotency-Key': key}});
+/** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** @returns {Promise<{items: Schemas['AdminItemSummary'][], nextCursor: ?string}>} */
 export const listAdminItems = async (client, {status, query, cursor}) =>
@@ -18,22 +18,19 @@ export const getAdminItem = async (client, itemId) =>
  * @param {Schemas['ItemInput']} input
  * @returns {Promise<Schemas['AdminItem']>}
  */
-export const createItem = async (client, input, idempotencyKey) =>
-  (await client.post('/admin/items', input, withIdempotencyKey(idempotencyKey)))
-    .data;
+export const createItem = async (client, input, idempotencyKey) => {
+  const headers = createIdempotencyHeaders(idempotencyKey);
+  return (await client.post('/admin/items', input, {headers})).data;
+};
 
 /**
  * @param {Schemas['ItemInput']} input
  * @returns {Promise<Schemas['AdminItem']>}
  */
-export const updateItem = async (client, {id, ...input}, idempotencyKey) =>
-  (
-    await client.put(
-      `/admin/items/${id}`,
-      input,
-      withIdempotencyKey(idempotencyKey),
-    )
-  ).data;
+export const updateItem = async (client, {id, ...input}, idempotencyKey) => {
+  const headers = createIdempotencyHeaders(idempotencyKey);
+  return (await client.put(`/admin/items/${id}`, input, {headers})).data;
+};
 
 export const archiveItem = async (client, itemId) => {
   await client.post(`/admin/items/${itemId}/archive`);

@@ -1,7 +1,7 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 /** @typedef {{formId?: string, statuses: Schemas['SubmissionStatus'][], query: string}} Filter */
 
-const toFilterParams = ({formId, statuses, query}) => ({
+const createFilterParams = ({formId, statuses, query}) => ({
   formId,
   status: statuses.join(',') || undefined,
   query: query || undefined,
@@ -15,7 +15,7 @@ export const listSubmissionsForReview = async (
   client,
   {oldestFirst, cursor, ...filter},
 ) => {
-  const params = {...toFilterParams(filter), oldestFirst, cursor};
+  const params = {...createFilterParams(filter), oldestFirst, cursor};
   return (await client.get('/admin/submissions', {params})).data;
 };
 
@@ -33,6 +33,6 @@ export const reviewSubmission = async (client, submissionId, input) =>
 /** @param {Filter} filter */
 export const createExportRequest = filter => ({
   path: '/admin/submissions/export',
-  params: toFilterParams(filter),
+  params: createFilterParams(filter),
   mime: 'text/csv',
 });

@@ -1,3 +1,5 @@
+import {createIdempotencyHeaders} from './idempotency';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** @returns {Promise<{items: Schemas['AdminThread'][], nextCursor: ?string}>} */
@@ -13,7 +15,7 @@ export const getAdminThread = async (client, threadId, cursor) =>
  * @returns {Promise<{id: string}>}
  */
 export const createAdminThread = async (client, {idempotencyKey, ...input}) => {
-  const headers = {'Idempotency-Key': idempotencyKey};
+  const headers = createIdempotencyHeaders(idempotencyKey);
   return (await client.post('/admin/threads', input, {headers})).data;
 };
 

@@ -6,7 +6,7 @@ export const CLOSED_REQUESTS_QUERY_KEY = ['documentRequests', 'closed'];
 /** `id` is that of the request or of its document. */
 export const getRequestQueryKey = id => ['documentRequests', 'detail', id];
 
-/** Shows `request` as answered without a refetch, which the connection may not last for. */
+/** Shows `request` as answered without a refetch, which fails if the connection drops. */
 export const storeAnsweredRequest = (queryClient, request) => {
   queryClient.setQueryData(getRequestQueryKey(request.id), request);
   queryClient.setQueryData(OPEN_REQUESTS_QUERY_KEY, requests =>

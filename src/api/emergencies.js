@@ -1,3 +1,5 @@
+import {createIdempotencyHeaders} from './idempotency';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** @returns {Promise<{items: Schemas['EmergencySummary'][], nextCursor: ?string}>} */
@@ -19,6 +21,6 @@ export const postEmergencyUpdate = async (
 ) =>
   (
     await client.post(`/admin/emergencies/${itemId}/updates`, input, {
-      headers: {'Idempotency-Key': idempotencyKey},
+      headers: createIdempotencyHeaders(idempotencyKey),
     })
   ).data;

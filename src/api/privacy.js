@@ -18,7 +18,7 @@ export const listDeletionRequests = async (client, cursor) =>
 export const previewDeletion = async (client, userId) =>
   (await client.get(`/admin/users/${userId}/deletion`)).data;
 
-export const deleteUser = async (client, {userId, onlyIfRequested}) => {
+export const deleteAccount = async (client, {userId, onlyIfRequested}) => {
   await client.delete(`/admin/users/${userId}`, {params: {onlyIfRequested}});
 };
 

@@ -18,7 +18,7 @@ export const removeServerDraft = (queryClient, submissionId) =>
 
 /**
  * Moves `submission` to the top of the sent list without waiting for a refetch,
- * which the connection may not last for.
+ * which fails if the connection drops.
  */
 export const storeSentSubmission = (queryClient, submission) => {
   removeServerDraft(queryClient, submission.id);

@@ -16,7 +16,7 @@ export const updatePages = (queryClient, queryKey, updatePage) =>
   );
 
 /** Puts `item` first in a cached newest-first list, unless a refetch already has. */
-export const prependItem = (queryClient, queryKey, item) =>
+export const prependCachedItem = (queryClient, queryKey, item) =>
   updatePages(queryClient, queryKey, (page, index) =>
     index > 0 || page.items.some(({id}) => id === item.id)
       ? page

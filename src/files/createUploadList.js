@@ -1,6 +1,10 @@
 import {BehaviorSubject} from 'rxjs';
 
-const toCompletedUpload = file => ({key: file.path, status: 'uploaded', file});
+const createCompletedUpload = file => ({
+  key: file.path,
+  status: 'uploaded',
+  file,
+});
 
 export const getUploadedFiles = uploads =>
   uploads.filter(({status}) => status === 'uploaded').map(({file}) => file);
@@ -11,7 +15,7 @@ export const getUploadedFiles = uploads =>
  * `onChange(files)` is called when an upload completes or is removed.
  */
 export const createUploadList = ({initialFiles, sendFile, onChange}) => {
-  const uploads = new BehaviorSubject(initialFiles.map(toCompletedUpload));
+  const uploads = new BehaviorSubject(initialFiles.map(createCompletedUpload));
 
   const findUpload = key => uploads.value.find(upload => upload.key === key);
 
@@ -61,7 +65,7 @@ export const createUploadList = ({initialFiles, sendFile, onChange}) => {
     },
     resetUploads: (files = []) => {
       abortUploads();
-      uploads.next(files.map(toCompletedUpload));
+      uploads.next(files.map(createCompletedUpload));
     },
     abortUploads,
   };

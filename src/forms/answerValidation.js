@@ -49,7 +49,7 @@ export const isAnswered = (field, answer) => {
 };
 
 /** Returns the error code of `answer`, or null if it is valid for `field`. */
-export const validateAnswer = (field, answer) => {
+const validateAnswer = (field, answer) => {
   if (!isAnswered(field, answer)) {
     return field.required ? 'required' : null;
   }

@@ -1,7 +1,7 @@
 import {useServices} from '../context/ServicesContext';
 import ServiceError from '../services/ServiceError';
 import {getDeviceStorageKey} from '../store/storageKeys';
-import {formatICalendar, toCalendarEvent} from '../utils/calendarEvent';
+import {createCalendarEvent, formatICalendar} from '../utils/calendarEvent';
 
 /** Returns the actions that export the event of `item` to a calendar. */
 export const useCalendarEvent = item => {
@@ -16,7 +16,7 @@ export const useCalendarEvent = item => {
     // after adding an event must not lead to a second entry.
     const storageKey = getDeviceStorageKey(`calendarEventIds/${item.id}`);
     const {eventId, isUpdate} = await calendar.saveEvent({
-      ...toCalendarEvent(item),
+      ...createCalendarEvent(item),
       eventId: await storage.getItem(storageKey),
     });
     await storage.setItem(storageKey, eventId);
@@ -25,7 +25,7 @@ export const useCalendarEvent = item => {
 
   const shareCalendarFile = async () => {
     const path = files.createTemporaryPath(`${item.title}.ics`);
-    await files.writeText(path, formatICalendar(toCalendarEvent(item)));
+    await files.writeText(path, formatICalendar(createCalendarEvent(item)));
     await sharing.shareFile({path, mime: 'text/calendar'});
   };
 

@@ -4,6 +4,7 @@ import {getOwnCheckIn, getOwnCheckInKey} from '../api/checkIns';
 import {useApiClient} from '../context/RuntimeContext';
 import {CHECK_IN_OPERATION} from '../queue/operations/emergencyOperations';
 import {selectClockOffsetMs} from '../store/clockSlice';
+import {isPendingEntry} from '../store/offlineQueueSlice';
 import {useOfflineQueue, useQueueEntry} from './useOfflineQueue';
 import {useSession} from './useSession';
 
@@ -34,7 +35,7 @@ export const useCheckIn = item => {
     enabled: isSignedIn,
     meta: {persist: true},
   });
-  const isQueued = Boolean(entry) && entry.status !== 'failed';
+  const isQueued = isPendingEntry(entry);
   const checkIn = isQueued ? entry.payload : sentCheckIn;
 
   const sendAnswer = ({status, note = ''}) =>

@@ -17,7 +17,6 @@ const useDownloadsMutation = changeDownloads => {
   return useMutation({
     mutationFn: variables => changeDownloads(services.files, userId, variables),
     onSuccess: () => queryClient.invalidateQueries({queryKey: ['downloads']}),
-    networkMode: 'always',
   });
 };
 

@@ -10,7 +10,7 @@ export const useFileActions = ({file, title, localPath}) => {
   const saveMutation = useSaveDownload();
   const localFile = {path: localPath, name: file.fileName, mime: file.mime};
 
-  const withFailureToast = (action, failureMessage) => async () => {
+  const addFailureToast = (action, failureMessage) => async () => {
     try {
       await action();
     } catch {
@@ -25,15 +25,15 @@ export const useFileActions = ({file, title, localPath}) => {
 
   return {
     isDownloaded: downloads.some(download => download.file.path === file.path),
-    downloadFile: withFailureToast(
+    downloadFile: addFailureToast(
       saveFile,
       'We couldn’t save this. Your phone may be out of space.',
     ),
-    shareFile: withFailureToast(
+    shareFile: addFailureToast(
       () => sharing.shareFile(localFile),
       'We couldn’t share this. Please try again.',
     ),
-    printFile: withFailureToast(
+    printFile: addFailureToast(
       () => printing.printFile(localFile),
       'We couldn’t print this. Please try again.',
     ),

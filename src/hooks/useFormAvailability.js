@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {getFormAvailability} from '../api/formAvailability';
+import {getFormAvailability} from '../api/forms';
 import {useApiClient} from '../context/RuntimeContext';
 
 export const useFormAvailability = formId => {

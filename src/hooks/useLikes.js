@@ -4,6 +4,7 @@ import {applyLike, LIKES_KEY} from '../api/itemCache';
 import {listLikedItems} from '../api/items';
 import {useToast} from '../context/ToastContext';
 import {LIKE_OPERATION} from '../queue/operations/feedOperations';
+import {isPendingEntry} from '../store/offlineQueueSlice';
 import {usePrefetchItems} from './useItems';
 import {
   useOfflineQueue,
@@ -13,8 +14,6 @@ import {
 import {usePagedQuery} from './usePagedQuery';
 import {useRequireSignIn} from './useRequireSignIn';
 import {useSession} from './useSession';
-
-const isPendingEntry = entry => Boolean(entry) && entry.status !== 'failed';
 
 /** Loads the liked items, and keeps their full text available offline. */
 export const useLikesQuery = ({enabled = true} = {}) => {

@@ -1,6 +1,6 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {
-  deleteUser,
+  deleteAccount,
   listDeletionRequests,
   previewDeletion,
   requestDeletion,
@@ -41,4 +41,4 @@ export const useDeletionPreview = (userId, options) => {
 
 /** Takes `{userId, onlyIfRequested}`. */
 export const useDeleteUser = () =>
-  useApiMutation({mutationFn: deleteUser, invalidates: PEOPLE_RESOURCES});
+  useApiMutation({mutationFn: deleteAccount, invalidates: PEOPLE_RESOURCES});

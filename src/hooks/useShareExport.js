@@ -24,7 +24,6 @@ export const useShareExport = () => {
     },
     onError: exportError =>
       showToast(getErrorMessage(exportError), {tone: 'danger'}),
-    networkMode: 'always',
   });
 
   return {shareExport: mutate, isExporting: isPending, error};

@@ -242,7 +242,7 @@ describe('a refused entry', () => {
     expect(await sendNote({recordId: 'b'})).toMatchObject({status: 'sent'});
   });
 
-  test('holds back its own record until it is discarded', async () => {
+  test('blocks its own record until it is discarded', async () => {
     await setOnline(false);
     const {entryId} = await sendNote({payload: {text: 'first'}});
     await sendNote({payload: {text: 'second'}});

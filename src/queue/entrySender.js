@@ -1,3 +1,4 @@
+import {createIdempotencyHeaders} from '../api/idempotency';
 import {invalidateResources} from '../api/queryClient';
 import {entryUpdated} from '../store/offlineQueueSlice';
 
@@ -50,7 +51,7 @@ export const createEntrySender = ({
     // The key and every path must be stored before the server sees them, or a
     // resend after a restart would have another body.
     await flushStore();
-    const client = createClient({'Idempotency-Key': entry.id});
+    const client = createClient(createIdempotencyHeaders(entry.id));
     const result = await operation.send(client, entry);
     await operation.onSent?.({entry, result, queryClient, dispatch});
     return result;

@@ -24,7 +24,7 @@ export const createQueueScheduler = ({store, sendEntry}) => {
   let isRunning = false;
   let unsubscribe;
 
-  // A failed entry holds back the later entries of its record.
+  // A failed entry blocks the later entries of its record.
   const getSendableEntry = record => {
     const [entry] = selectRecordEntries(store.getState(), record);
     const canSend = isRunning && onlineManager.isOnline();

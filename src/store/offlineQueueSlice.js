@@ -39,3 +39,7 @@ export const selectRecordEntries = (state, {type, recordId}) =>
   selectEntries(state).filter(
     entry => entry.type === type && entry.recordId === recordId,
   );
+
+/** Reports whether `entry` exists and will be sent without any user action. */
+export const isPendingEntry = entry =>
+  Boolean(entry) && entry.status !== 'failed';

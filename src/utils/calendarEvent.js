@@ -7,13 +7,13 @@ const DEFAULT_DURATION_HOURS = 1;
 // that starts a continuation line.
 ICAL.foldLength = 74;
 
-const toUtcTime = date => ICAL.Time.fromJSDate(date, true);
+const convertToUtcTime = date => ICAL.Time.fromJSDate(date, true);
 
 // ical.js escapes a line feed but not a carriage return.
 const normalizeLineBreaks = text => text.replace(/\r\n?/g, '\n');
 
 /** Returns the calendar event for an item that has an `eventStart`. */
-export const toCalendarEvent = item => {
+export const createCalendarEvent = item => {
   const startAt = new Date(item.eventStart);
   return {
     uid: item.id,
@@ -47,9 +47,15 @@ export const formatICalendar = event => {
       eventComponent.addPropertyWithValue(name, normalizeLineBreaks(text));
     }
   }
-  eventComponent.addPropertyWithValue('dtstamp', toUtcTime(event.updatedAt));
-  eventComponent.addPropertyWithValue('dtstart', toUtcTime(event.startAt));
-  eventComponent.addPropertyWithValue('dtend', toUtcTime(event.endAt));
+  eventComponent.addPropertyWithValue(
+    'dtstamp',
+    convertToUtcTime(event.updatedAt),
+  );
+  eventComponent.addPropertyWithValue(
+    'dtstart',
+    convertToUtcTime(event.startAt),
+  );
+  eventComponent.addPropertyWithValue('dtend', convertToUtcTime(event.endAt));
 
   const calendarComponent = new ICAL.Component('vcalendar');
   calendarComponent.addPropertyWithValue('version', '2.0');

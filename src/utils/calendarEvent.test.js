@@ -1,10 +1,10 @@
 import ICAL from 'ical.js';
 import {formatBytes} from '../../dev/fakes/bytes';
 import {createTestItem} from '../../dev/testing/items';
-import {formatICalendar, toCalendarEvent} from './calendarEvent';
+import {createCalendarEvent, formatICalendar} from './calendarEvent';
 
 const createEvent = overrides =>
-  toCalendarEvent(
+  createCalendarEvent(
     createTestItem({eventStart: '2027-01-23T11:00:00-08:00', ...overrides}),
   );
 

@@ -2,7 +2,7 @@ import {addAdminMessage} from '../../api/adminThreads';
 import {
   getAdminThreadKey,
   getTicketKey,
-  prependItem,
+  prependCachedItem,
   TICKET_LIST_KEY,
 } from '../../api/threadCache';
 import {addTicketMessage, createTicket} from '../../api/tickets';
@@ -22,7 +22,7 @@ export const getEntryContent = ({payload, filePaths}) => ({
 
 // A message takes its entry's id, so a thread can tell that it has arrived
 // even if the response was lost.
-const toMessageInput = entry => ({id: entry.id, ...getEntryContent(entry)});
+const createMessageInput = entry => ({id: entry.id, ...getEntryContent(entry)});
 
 export default [
   {
@@ -33,7 +33,7 @@ export default [
     send: (client, entry) =>
       createTicket(client, {subject: entry.title, ...getEntryContent(entry)}),
     onSent: ({result, queryClient}) =>
-      prependItem(queryClient, TICKET_LIST_KEY, result),
+      prependCachedItem(queryClient, TICKET_LIST_KEY, result),
     getEditRoute: ({recordId, title}) => ({
       name: 'NewTicket',
       params: {sourceId: recordId, subject: title},
@@ -45,9 +45,9 @@ export default [
     icon: 'lifebuoy',
     invalidates: ['tickets', 'adminSummary'],
     send: (client, entry) =>
-      addTicketMessage(client, entry.recordId, toMessageInput(entry)),
+      addTicketMessage(client, entry.recordId, createMessageInput(entry)),
     onSent: ({entry, result, queryClient}) =>
-      prependItem(queryClient, getTicketKey(entry.recordId), result),
+      prependCachedItem(queryClient, getTicketKey(entry.recordId), result),
   },
   {
     type: ADMIN_MESSAGE_OPERATION,
@@ -55,8 +55,8 @@ export default [
     icon: 'forum-outline',
     invalidates: ['adminThreads'],
     send: (client, entry) =>
-      addAdminMessage(client, entry.recordId, toMessageInput(entry)),
+      addAdminMessage(client, entry.recordId, createMessageInput(entry)),
     onSent: ({entry, result, queryClient}) =>
-      prependItem(queryClient, getAdminThreadKey(entry.recordId), result),
+      prependCachedItem(queryClient, getAdminThreadKey(entry.recordId), result),
   },
 ];

@@ -1,0 +1,3 @@
+export const createIdempotencyHeaders = idempotencyKey => ({
+  'Idempotency-Key': idempotencyKey,
+});

@@ -1,11 +1,9 @@
 import accountMessages from '../screens/account/errorMessages';
 import documentsMessages from '../screens/documents/errorMessages';
 import emergencyMessages from '../screens/emergency/errorMessages';
-import feedMessages from '../screens/feed/errorMessages';
 import filesMessages from '../screens/files/errorMessages';
 import formAdminMessages from '../screens/formAdmin/errorMessages';
 import formsMessages from '../screens/forms/errorMessages';
-import inboxMessages from '../screens/inbox/errorMessages';
 import peopleMessages from '../screens/people/errorMessages';
 import postsMessages from '../screens/posts/errorMessages';
 import privacyMessages from '../screens/privacy/errorMessages';
@@ -46,11 +44,9 @@ const MESSAGES_BY_CODE = {
   ...accountMessages,
   ...documentsMessages,
   ...emergencyMessages,
-  ...feedMessages,
   ...filesMessages,
   ...formAdminMessages,
   ...formsMessages,
-  ...inboxMessages,
   ...peopleMessages,
   ...postsMessages,
   ...privacyMessages,

@@ -7,6 +7,9 @@ const findChromium = () =>
   which.sync('chromium-headless-shell', {nothrow: true}) ??
   which.sync('chromium');
 
+// Test data is dated in Node, which must be in the browser's time zone.
+process.env.TZ = 'America/Vancouver';
+
 module.exports = defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.js',
@@ -25,7 +28,7 @@ module.exports = defineConfig({
     },
     contextOptions: {reducedMotion: 'reduce'},
     locale: 'en-CA',
-    timezoneId: 'America/Vancouver',
+    timezoneId: process.env.TZ,
     viewport: {width: 390, height: 844},
   },
   projects: [

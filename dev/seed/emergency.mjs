@@ -1,3 +1,5 @@
+import {getTimeOnDay} from './dates.mjs';
+
 export const seedEmergency = async ({accounts}) => {
   const {admin, alfred, leona, marcus} = accounts;
   const alert = await admin.post('/admin/items', {
@@ -7,6 +9,7 @@ export const seedEmergency = async ({accounts}) => {
     audience: 'public',
     status: 'published',
     isEmergency: true,
+    expiresAt: getTimeOnDay(3, 18),
     checkInRequested: true,
     notify: true,
   });

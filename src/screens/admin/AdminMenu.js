@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Button from '../../components/Button';
 import CountBadge from '../../components/CountBadge';
 import FloatingButton from '../../components/FloatingButton';
 import ListRow from '../../components/ListRow';
@@ -9,6 +8,7 @@ import Screen from '../../components/Screen';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import {useAdminSummary} from '../../hooks/useAdminSummary';
 import EmergencyRow from '../emergency/EmergencyRow';
+import SendAlertButton from '../emergency/SendAlertButton';
 import {listManageEntries, listWaitingEntries} from './menuEntries';
 
 /** The menu works without its counts, so that they never delay an alert. */
@@ -46,12 +46,7 @@ const AdminMenu = ({communityName}) => {
         />
       }>
       <ScreenScrollView onRefresh={summaryQuery.refetch}>
-        <Button
-          variant="danger"
-          icon="alert"
-          label="Send an emergency alert"
-          onPress={() => navigation.navigate('Compose', {isEmergency: true})}
-        />
+        <SendAlertButton />
         {summaryQuery.isLoadingError && (
           <Notice
             tone="warning"

@@ -1,6 +1,7 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {formatAnsweredCount} from '../../components/ResponseCounts';
 import {parseDate} from '../../utils/dates';
-import {formatCount, formatNumber, joinDetails} from '../../utils/text';
+import {formatCount, joinDetails} from '../../utils/text';
 
 const formatNonZeroCount = (count, ...nouns) =>
   count > 0 ? formatCount(count, ...nouns) : undefined;
@@ -14,7 +15,10 @@ const formatOldestAge = submittedAt => {
 
 const formatDocumentProgress = summary =>
   summary.documentRecipientCount > 0
-    ? `${formatNumber(summary.documentResponseCount)} of ${formatNumber(summary.documentRecipientCount)} answered`
+    ? formatAnsweredCount(
+        summary.documentResponseCount,
+        summary.documentRecipientCount,
+      )
     : undefined;
 
 /** `summary` is an AdminSummary, or an empty object until that has loaded. */

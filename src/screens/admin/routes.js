@@ -1,5 +1,7 @@
+import CommunitySettingsScreen from '../community/CommunitySettingsScreen';
 import AdminHomeScreen from './AdminHomeScreen';
 
+/** @type {import('../../navigation/routes').Route[]} */
 export default [
   {
     name: 'AdminHome',
@@ -7,5 +9,12 @@ export default [
     path: 'admin',
     access: 'admin',
     title: 'Admin',
+  },
+  {
+    name: 'CommunitySettings',
+    component: CommunitySettingsScreen,
+    path: 'admin/community',
+    access: 'admin',
+    title: 'Community settings',
   },
 ];

@@ -4,7 +4,7 @@ import {useRecipientCount} from '../../hooks/useAdminItems';
 import {useGroups} from '../../hooks/useGroups';
 import {formatAudience} from '../../utils/audience';
 import {formatDateTime} from '../../utils/dates';
-import {formatRecipientCount} from './postText';
+import {formatPeopleCount} from '../../utils/people';
 import {getNotifyFieldName} from './postValues';
 
 const AUDIENCE_PHRASES = {public: 'the public', members: 'all members'};
@@ -16,7 +16,7 @@ const formatRecipients = (selection, groups, recipientCount) => {
     return name;
   }
   const visitors = selection.audience === 'public' ? ', plus visitors' : '';
-  return `${name} (${formatRecipientCount(recipientCount)}${visitors})`;
+  return `${name} (${formatPeopleCount(recipientCount)}${visitors})`;
 };
 
 const AlertConfirmation = ({control, item, ...dialogProps}) => {

@@ -3,8 +3,8 @@ import FormDateTimeField from '../../components/FormDateTimeField';
 import FormSwitchRow from '../../components/FormSwitchRow';
 import ListSection from '../../components/ListSection';
 import {useRecipientCount} from '../../hooks/useAdminItems';
+import {formatPeopleCount} from '../../utils/people';
 import {createExpiresAtRules} from './postRules';
-import {formatRecipientCount} from './postText';
 import {getNotifyFieldName, hasBeenPublished} from './postValues';
 
 const DeliveryFields = ({form, item}) => {
@@ -14,6 +14,10 @@ const DeliveryFields = ({form, item}) => {
     name: ['audience', 'groupIds', 'isEmergency'],
   });
   const {data: recipientCount} = useRecipientCount({audience, groupIds});
+  const recipients =
+    recipientCount === undefined
+      ? 'everyone who can see this'
+      : formatPeopleCount(recipientCount);
   const isPublished = hasBeenPublished(item);
   const notifyFieldName = getNotifyFieldName(item);
   const publishedExpiresAt = isPublished ? item.expiresAt : undefined;
@@ -32,7 +36,7 @@ const DeliveryFields = ({form, item}) => {
             control={control}
             name={notifyFieldName}
             title={isPublished ? 'Notify again' : 'Notify'}
-            subtitle={`Goes to ${recipientCount === undefined ? 'everyone who can see this' : formatRecipientCount(recipientCount)}`}
+            subtitle={`Goes to ${recipients}`}
             icon="bell-ring"
           />
         )}

@@ -7,19 +7,19 @@ import ScheduleSheet from './ScheduleSheet';
 
 /** `submission` is the result of usePostSubmission. */
 const SaveButtons = ({form, item, isAlert, submission}) => {
-  const {submit, savingStatus, errorMessage} = submission;
+  const {submitPost, savingStatus, errorMessage} = submission;
   const [isScheduling, setIsScheduling] = useState(false);
 
   const getButtonProps = status => ({
     isLoading: savingStatus === status,
     disabled: savingStatus !== null && savingStatus !== status,
     onPress: () =>
-      status === 'scheduled' ? setIsScheduling(true) : submit(status),
+      status === 'scheduled' ? setIsScheduling(true) : submitPost(status),
   });
 
   const handleSchedule = publishAt => {
     form.setValue('publishAt', publishAt);
-    submit('scheduled');
+    submitPost('scheduled');
   };
 
   return (

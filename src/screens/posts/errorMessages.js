@@ -2,9 +2,6 @@ export default {
   community_not_set_up: 'Set up your community in Admin before you publish.',
   event_ends_before_start: 'The end must be after the start',
   expires_before_publishing: 'Choose a time after the post goes out',
-  group_in_use:
-    'Posts or forms are shared with this group. Change who can see them before you delete it.',
-  group_name_taken: 'There is already a group with this name.',
   invalid_item_status:
     'This post was published or archived in the meantime. Check it in Posts.',
   item_exists: 'This post was already saved. You can find it in Posts.',

@@ -1,9 +1,5 @@
 import {formatDateTime, formatDayAndTime} from '../../utils/dates';
-import {formatCount} from '../../utils/text';
 import {hasBeenPublished} from './postValues';
-
-export const formatRecipientCount = recipientCount =>
-  formatCount(recipientCount, 'person', 'people');
 
 /** Returns when a post was edited, will go out or went out. */
 export const formatPostTime = ({status, publishAt, updatedAt}) => {

@@ -1,4 +1,3 @@
-import CommunitySettingsScreen from '../community/CommunitySettingsScreen';
 import ComposeScreen from './ComposeScreen';
 import PostListScreen from './PostListScreen';
 import PostPreviewScreen from './PostPreviewScreen';
@@ -24,12 +23,5 @@ export default [
     component: PostPreviewScreen,
     access: 'admin',
     title: 'Preview',
-  },
-  {
-    name: 'CommunitySettings',
-    component: CommunitySettingsScreen,
-    path: 'admin/community',
-    access: 'admin',
-    title: 'Community settings',
   },
 ];

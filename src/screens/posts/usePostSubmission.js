@@ -7,7 +7,7 @@ import {applyFieldErrors} from '../../utils/fieldErrors';
 import {getSavedMessage} from './postText';
 import {hasBeenPublished, toItemInput} from './postValues';
 
-const sendsAlert = (item, values) => {
+const shouldConfirmAlert = (item, values) => {
   const isAlreadySent = hasBeenPublished(item) && item.isEmergency;
   return (
     values.isEmergency &&
@@ -17,7 +17,7 @@ const sendsAlert = (item, values) => {
 };
 
 /**
- * `submit(status)` validates the form and saves it with that status. An alert is
+ * `submitPost(status)` validates the form and saves it with that status. An alert is
  * saved only after confirmation: spread `confirmationProps` on an AlertConfirmation.
  */
 export const usePostSubmission = ({form, item, blockingMessage, onSaved}) => {
@@ -44,7 +44,7 @@ export const usePostSubmission = ({form, item, blockingMessage, onSaved}) => {
     }
   };
 
-  const save = () =>
+  const savePost = () =>
     mutation
       .mutateAsync(toItemInput(form.getValues()))
       .then(handleSaved, handleFieldErrors);
@@ -53,30 +53,30 @@ export const usePostSubmission = ({form, item, blockingMessage, onSaved}) => {
     Keyboard.dismiss();
     if (blockingMessage) {
       showValidationError(blockingMessage);
-    } else if (sendsAlert(item, values)) {
+    } else if (shouldConfirmAlert(item, values)) {
       setIsConfirming(true);
     } else {
-      save();
+      savePost();
     }
   };
 
   const handleInvalid = errors =>
     showValidationError(Object.values(errors)[0].message);
 
-  const submit = status => {
+  const submitPost = status => {
     form.setValue('status', status);
     return form.handleSubmit(handleValid, handleInvalid)();
   };
 
   return {
-    submit,
+    submitPost,
     savingStatus: mutation.isPending ? mutation.variables.status : null,
     isSaved: mutation.isSuccess,
     errorMessage:
       mutation.error && !fieldError ? getErrorMessage(mutation.error) : null,
     confirmationProps: {
       isVisible: isConfirming,
-      onConfirm: save,
+      onConfirm: savePost,
       onClose: () => setIsConfirming(false),
     },
   };

@@ -1,9 +1,7 @@
-import {useState} from 'react';
 import {getErrorMessage} from '../../api/errorMessages';
 import {OWN_EXPORT_REQUEST} from '../../api/privacy';
 import Button from '../../components/Button';
-import ConfirmDialog from '../../components/ConfirmDialog';
-import ListRow from '../../components/ListRow';
+import ConfirmedRow from '../../components/ConfirmedRow';
 import ListSection from '../../components/ListSection';
 import Notice from '../../components/Notice';
 import {useToast} from '../../context/ToastContext';
@@ -11,16 +9,15 @@ import {useSetDeletionRequested} from '../../hooks/usePrivacy';
 import {formatLongDate} from '../../utils/dates';
 import DownloadDataRow from './DownloadDataRow';
 
-/** The part of Settings in which user downloads their data or asks for its deletion. */
+/** The part of Settings in which `user` downloads their data or asks for its deletion. */
 const PrivacySection = ({user}) => {
   const showToast = useToast();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const {mutate, isPending} = useSetDeletionRequested();
+  const setDeletionRequested = useSetDeletionRequested();
   const {deletionRequestedAt} = user;
 
-  const setRequested = (isRequested, confirmation) =>
-    mutate(isRequested, {
-      onSuccess: () => showToast(confirmation),
+  const handleWithdraw = () =>
+    setDeletionRequested.mutate(false, {
+      onSuccess: () => showToast('Your request is withdrawn'),
       onError: error => showToast(getErrorMessage(error), {tone: 'danger'}),
     });
 
@@ -34,17 +31,19 @@ const PrivacySection = ({user}) => {
           subtitle="A copy of your forms, tickets and files"
         />
         {!deletionRequestedAt && (
-          <ListRow
-            icon="delete-outline"
-            tone="danger"
-            title="Delete my data"
-            subtitle={
-              isPending
-                ? 'Sending your request…'
-                : 'Ask the band office to delete your account'
-            }
-            disabled={isPending}
-            onPress={() => setIsConfirming(true)}
+          <ConfirmedRow
+            isDestructive
+            row={{
+              title: 'Delete my data',
+              subtitle: 'Ask the band office to delete your account',
+              icon: 'delete-outline',
+              tone: 'danger',
+            }}
+            title="Ask to delete your data?"
+            message="The band office will delete your account, forms, signed documents, tickets and files for good. Download a copy first if you want to keep them."
+            confirmLabel="Send request"
+            successMessage="Request sent to the band office"
+            onConfirm={() => setDeletionRequested.mutateAsync(true)}
           />
         )}
       </ListSection>
@@ -58,20 +57,11 @@ const PrivacySection = ({user}) => {
           <Button
             variant="secondary"
             label="Keep my account"
-            isLoading={isPending}
-            onPress={() => setRequested(false, 'Your request is withdrawn')}
+            isLoading={setDeletionRequested.isPending}
+            onPress={handleWithdraw}
           />
         </>
       )}
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title="Ask to delete your data?"
-        message="The band office will delete your account, forms, signed documents, tickets and files for good. Download a copy first if you want to keep them."
-        confirmLabel="Send request"
-        isDestructive
-        onConfirm={() => setRequested(true, 'Request sent to the band office')}
-        onClose={() => setIsConfirming(false)}
-      />
     </>
   );
 };

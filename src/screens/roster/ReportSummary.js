@@ -7,12 +7,13 @@ import ListSection from '../../components/ListSection';
 import Notice from '../../components/Notice';
 import {useStyles} from '../../context/ThemeContext';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {formatPeopleCount} from '../../utils/people';
 import {formatCount, formatNumber} from '../../utils/text';
 import {countChanges} from './reportText';
 
 const getHeading = (report, isImported) => {
   const changeCount = countChanges(report);
-  const people = formatCount(changeCount, 'person', 'people');
+  const people = formatPeopleCount(changeCount);
   if (isImported) {
     return `${people} imported`;
   }

@@ -1,6 +1,6 @@
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
-import {formatCount} from '../../utils/text';
+import {formatPeopleCount} from '../../utils/people';
 import {countChanges} from './reportText';
 import RosterFileCard from './RosterFileCard';
 import RosterGuide from './RosterGuide';
@@ -62,7 +62,7 @@ const RosterImportScreen = ({navigation}) => {
   const changeCount = countChanges(preview);
   const importButton = (
     <Button
-      label={`Import ${formatCount(changeCount, 'person', 'people')}`}
+      label={`Import ${formatPeopleCount(changeCount)}`}
       isLoading={isSending}
       onPress={() => importMutation.mutate(localFile)}
     />

@@ -23,7 +23,7 @@ const AnswerSummary = ({checkIn, isSent, user, onChange}) => {
   const {data: community} = useCommunity();
   const callNumber = usePhoneCall();
   // The row stays once a number is saved, because it owns the open sheet.
-  const [asksForPhone] = useState(!user.phone);
+  const [hasPhoneRow] = useState(!user.phone);
   const {icon, tone} = CHECK_IN_STATUSES[checkIn.status];
   const delivery = formatDelivery(checkIn, isSent);
 
@@ -50,7 +50,7 @@ const AnswerSummary = ({checkIn, isSent, user, onChange}) => {
           onPress={() => callNumber(community.officePhone)}
         />
       )}
-      {asksForPhone && (
+      {hasPhoneRow && (
         <PhoneNumberRow
           user={user}
           emptyText="Add yours so the band office can call you"

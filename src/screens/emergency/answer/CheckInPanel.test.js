@@ -42,7 +42,7 @@ const openApp = async ({
   return app;
 };
 
-const answer = async buttonName => {
+const sendAnswer = async buttonName => {
   await pressButton(buttonName);
   await advanceSeconds(1);
 };
@@ -63,7 +63,7 @@ beforeEach(() => jest.useFakeTimers());
 test('one tap in the feed marks the member safe', async () => {
   const {server} = await openApp();
 
-  await answer('I’m safe');
+  await sendAnswer('I’m safe');
 
   expect(listSentAnswers(server)).toMatchObject([{status: 'safe'}]);
   expect(screen.getByText('You said you’re safe')).toBeOnTheScreen();
@@ -72,7 +72,7 @@ test('one tap in the feed marks the member safe', async () => {
 test('a request for help is sent before its note', async () => {
   const {server} = await openApp();
 
-  await answer('I need help');
+  await sendAnswer('I need help');
   await fireEventAsync.changeText(screen.getByLabelText('Note'), 'No fuel ');
   await confirmDialog('Send note');
 
@@ -86,7 +86,7 @@ test('an offline request for help says that it has not been sent', async () => {
   const {controls} = await openApp();
   await act(async () => controls.setOnline(false));
 
-  await answer('I need help');
+  await sendAnswer('I need help');
 
   expect(
     screen.getByText('Your request hasn’t been sent yet'),
@@ -97,7 +97,7 @@ test('a queued answer keeps the time at which it was given', async () => {
   const {controls, server} = await openApp();
   await act(async () => controls.setOnline(false));
   const expectedAnsweredAt = new Date().toISOString();
-  await answer('I’m safe');
+  await sendAnswer('I’m safe');
   await advanceSeconds(30);
 
   await act(async () => controls.setOnline(true));
@@ -136,7 +136,7 @@ test('a superseded answer shows the newer one and the reason', async () => {
   );
   server.on(OWN_ANSWER_ROUTE, {checkIn: createTestCheckIn()});
 
-  await answer('I’m safe');
+  await sendAnswer('I’m safe');
 
   expect(await screen.findByText('You asked for help')).toBeOnTheScreen();
   expect(screen.getByText(/already has a newer answer/)).toBeOnTheScreen();
@@ -144,7 +144,7 @@ test('a superseded answer shows the newer one and the reason', async () => {
 
 test('a member without a phone number adds one after answering', async () => {
   const {server} = await openApp();
-  await answer('I’m safe');
+  await sendAnswer('I’m safe');
 
   await pressButton(/Add yours so the band office can call you/);
   await fireEventAsync.changeText(
@@ -161,7 +161,7 @@ test('a member without a phone number adds one after answering', async () => {
 test('a member with a phone number is not asked for one', async () => {
   await openApp({user: createTestUser({phone: '250-555-0199'})});
 
-  await answer('I’m safe');
+  await sendAnswer('I’m safe');
 
   expect(screen.queryByText('Phone number')).not.toBeOnTheScreen();
 });
@@ -171,7 +171,7 @@ test('the answer of a visitor is sent after sign-in', async () => {
   const user = createTestUser();
   server.addUser(user);
 
-  await answer('I’m safe');
+  await sendAnswer('I’m safe');
   await signInAs(user);
   await advanceSeconds(1);
 

@@ -1,4 +1,3 @@
-import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import PagedList from '../../../components/PagedList';
 import Screen from '../../../components/Screen';
@@ -6,6 +5,7 @@ import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useEmergencies} from '../../../hooks/useEmergencies';
 import EmergencyRow from '../EmergencyRow';
 import {getEmergencyState} from '../emergencyState';
+import SendAlertButton from '../SendAlertButton';
 
 const EmergencyListScreen = ({navigation}) => {
   const query = useEmergencies();
@@ -22,17 +22,7 @@ const EmergencyListScreen = ({navigation}) => {
   );
 
   return (
-    <Screen
-      title="Emergencies"
-      query={query}
-      footer={
-        <Button
-          variant="danger"
-          icon="alert"
-          label="Send an emergency alert"
-          onPress={() => navigation.navigate('Compose', {isEmergency: true})}
-        />
-      }>
+    <Screen title="Emergencies" query={query} footer={<SendAlertButton />}>
       <PagedList
         isGrouped
         query={query}

@@ -27,7 +27,7 @@ const openEmergency = async overrides => {
   return server;
 };
 
-const submit = async buttonName => {
+const pressButtonAndWait = async buttonName => {
   await pressButton(buttonName);
   await advanceSeconds(1);
 };
@@ -46,7 +46,7 @@ test('an update requires text', async () => {
   const server = await openEmergency();
 
   await writeUpdate(' ');
-  await submit('Post update');
+  await pressButtonAndWait('Post update');
 
   expect(screen.getByText('Say what has changed')).toBeOnTheScreen();
   expect(server.getRequests(UPDATE_ROUTE)).toEqual([]);
@@ -57,8 +57,8 @@ test('a retry sends the same text with the same idempotency key', async () => {
   server.on(UPDATE_ROUTE, failWith(createHttpError(500, 'internal_error')));
   await writeUpdate('Road closed');
 
-  await submit('Post update');
-  await submit('Post update');
+  await pressButtonAndWait('Post update');
+  await pressButtonAndWait('Post update');
 
   const [first, second] = server.getRequests(UPDATE_ROUTE);
   expect(second.body).toEqual({
@@ -76,7 +76,7 @@ test('leaving an unposted update asks first', async () => {
   await openEmergency();
   await writeUpdate('Road closed');
 
-  await submit('Back');
+  await pressButtonAndWait('Back');
 
   expect(
     screen.getByText('Your message hasn’t been posted.'),
@@ -103,7 +103,7 @@ test.each([
     await fireEventAsync.press(
       await screen.findByRole('radio', {name: '+3 days'}),
     );
-    await submit('Extend alert');
+    await pressButtonAndWait('Extend alert');
 
     expect(server.getRequests(UPDATE_ROUTE)[0].body).toMatchObject({
       kind: 'extension',
@@ -117,7 +117,7 @@ test('an update to an alert that another admin ended says so', async () => {
   server.on(UPDATE_ROUTE, failWith(createHttpError(409, 'emergency_ended')));
   await writeUpdate('Road closed');
 
-  await submit('Post update');
+  await pressButtonAndWait('Post update');
 
   expect(screen.getByText(/already ended with an all-clear/)).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
+import {formatPeopleCount} from '../../../utils/people';
 import {formatCount, formatNumber, joinDetails} from '../../../utils/text';
 import {ACTION_CATEGORIES} from './actionLabels';
 
 const PLACEHOLDER_PATTERN = /\{(\w+)\}/g;
 
-// An installed app can be older than the server that it talks to.
+// An installed app can be older than the server.
 const UNKNOWN_CATEGORY = {icon: 'history', tone: 'neutral', labels: {}};
 const UNKNOWN_LABEL = 'made a change';
 
@@ -25,7 +26,7 @@ const POLICY_DESCRIPTIONS = {
 
 const COUNT_FORMATTERS = {
   rowCount: count => formatCount(count, 'row'),
-  recipientCount: count => formatCount(count, 'person', 'people'),
+  recipientCount: formatPeopleCount,
   createdCount: count => `${formatNumber(count)} added`,
   updatedCount: count => `${formatNumber(count)} updated`,
   skippedCount: count => `${formatNumber(count)} skipped`,

@@ -7,7 +7,7 @@ import PersonCheckbox from '../../../components/people/PersonCheckbox';
 import PersonRow from '../../../components/people/PersonRow';
 import {useAddGroupMembers} from '../../../hooks/useGroups';
 import {useSheetForm} from '../../../hooks/useSheetForm';
-import {formatCount} from '../../../utils/text';
+import {formatPeopleCount} from '../../../utils/people';
 
 const MAX_NEW_MEMBER_COUNT = 200;
 
@@ -65,7 +65,7 @@ const AddMembersButton = ({group}) => {
         footer={
           <>
             <Field
-              help={`${formatCount(field.value.length, 'person', 'people')} chosen`}
+              help={`${formatPeopleCount(field.value.length)} chosen`}
               error={fieldState.error?.message}
             />
             {sheetProps.footer}

@@ -7,7 +7,7 @@ import ScreenScrollView from '../../../components/ScreenScrollView';
 import Skeleton from '../../../components/Skeleton';
 import {useUsers} from '../../../hooks/useAdminUsers';
 import {useGroups} from '../../../hooks/useGroups';
-import {formatCount} from '../../../utils/text';
+import {formatPeopleCount} from '../../../utils/people';
 import AddMembersButton from './AddMembersButton';
 import GroupMemberRow from './GroupMemberRow';
 import GroupSettings from './GroupSettings';
@@ -46,7 +46,7 @@ const GroupDetailScreen = ({route}) => {
   return (
     <Screen
       title={group?.name ?? 'Group'}
-      subtitle={group && formatCount(group.memberCount, 'person', 'people')}
+      subtitle={group && formatPeopleCount(group.memberCount)}
       query={membersQuery}
       floatingButton={group && <AddMembersButton group={group} />}>
       <QueryView

@@ -4,7 +4,8 @@ import ListRow from '../../../components/ListRow';
 import PagedList from '../../../components/PagedList';
 import StaleDataNotice from '../../../components/StaleDataNotice';
 import {useGroups} from '../../../hooks/useGroups';
-import {formatCount, joinDetails} from '../../../utils/text';
+import {formatPeopleCount} from '../../../utils/people';
+import {joinDetails} from '../../../utils/text';
 
 const GroupList = () => {
   const navigation = useNavigation();
@@ -16,7 +17,7 @@ const GroupList = () => {
       tone="success"
       title={item.name}
       subtitle={joinDetails(
-        formatCount(item.memberCount, 'person', 'people'),
+        formatPeopleCount(item.memberCount),
         item.description,
       )}
       onPress={() => navigation.push('GroupDetail', {groupId: item.id})}

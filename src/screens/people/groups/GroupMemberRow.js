@@ -1,7 +1,7 @@
+import ConfirmedAction from '../../../components/ConfirmedAction';
 import IconButton from '../../../components/IconButton';
 import {useRemoveGroupMember} from '../../../hooks/useGroups';
 import {getPersonName} from '../../../utils/people';
-import ConfirmedAction from '../ConfirmedAction';
 import UserRow from '../users/UserRow';
 
 const GroupMemberRow = ({group, user}) => {

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import ConfirmedRow from '../../../components/ConfirmedRow';
 import ListRow from '../../../components/ListRow';
 import ListSection from '../../../components/ListSection';
 import Sheet from '../../../components/Sheet';
 import {useDeleteGroup, useUpdateGroup} from '../../../hooks/useGroups';
 import {useSheetForm} from '../../../hooks/useSheetForm';
-import ConfirmedRow from '../ConfirmedRow';
 import GroupFields from './GroupFields';
 
 const GroupSettings = ({group}) => {

@@ -1,6 +1,6 @@
+import ConfirmedAction from '../../../components/ConfirmedAction';
 import {useUpdateUser} from '../../../hooks/useAdminUsers';
 import {getPersonName} from '../../../utils/people';
-import ConfirmedAction from '../ConfirmedAction';
 
 const ApprovalAction = ({user, renderTrigger}) => {
   const updateUser = useUpdateUser(user.id);

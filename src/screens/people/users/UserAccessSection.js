@@ -1,10 +1,10 @@
+import ConfirmedRow from '../../../components/ConfirmedRow';
 import ListSection from '../../../components/ListSection';
 import {
   useRevokeUserSessions,
   useUpdateUser,
 } from '../../../hooks/useAdminUsers';
 import {useSession} from '../../../hooks/useSession';
-import ConfirmedRow from '../ConfirmedRow';
 import {
   getRoleAction,
   getSignOutAction,

@@ -66,9 +66,9 @@ const AdminThreadScreen = ({route}) => {
         subject="conversation"
         defaultAuthorName="A former admin"
         renderMessage={renderMessage}
-        intro={
+        header={
           thread && (
-            <AppText variant="caption" align="center" style={styles.intro}>
+            <AppText variant="caption" align="center" style={styles.header}>
               {describeReaders(thread)}
             </AppText>
           )
@@ -88,7 +88,7 @@ const AdminThreadScreen = ({route}) => {
 const createStyles = theme =>
   StyleSheet.create({
     waitingBar: {borderRadius: 0},
-    intro: {paddingTop: theme.spacing.md},
+    header: {paddingTop: theme.spacing.md},
   });
 
 export default AdminThreadScreen;

@@ -18,7 +18,7 @@ const SCROLL_ANCHORING = {minIndexForVisible: 0, autoscrollToTopThreshold: 120};
 
 /**
  * The messages of a `useThread` query, followed by its unsent queue `entries`.
- * `intro` precedes the first message and `outro` follows the last.
+ * `header` precedes the first message and `footer` follows the last.
  */
 const MessageList = ({
   query,
@@ -26,8 +26,8 @@ const MessageList = ({
   subject,
   defaultAuthorName,
   renderMessage,
-  intro,
-  outro,
+  header,
+  footer,
 }) => {
   const styles = useStyles(createStyles);
   const userId = useSession().user.id;
@@ -80,10 +80,11 @@ const MessageList = ({
           tabIndex={0}
           data={rows}
           renderItem={renderRow}
-          ListHeaderComponent={<View>{outro}</View>}
-          ListHeaderComponentStyle={styles.outro}
+          // The list is inverted, so its header is drawn at the bottom.
+          ListHeaderComponent={<View>{footer}</View>}
+          ListHeaderComponentStyle={styles.footer}
           ListFooterComponent={
-            query.hasNextPage ? <PagedListFooter query={query} /> : intro
+            query.hasNextPage ? <PagedListFooter query={query} /> : header
           }
           onEndReached={requestNextPage}
           onEndReachedThreshold={0.5}
@@ -101,7 +102,7 @@ const createStyles = theme =>
     content: {flexGrow: 1, paddingHorizontal: theme.spacing.lg},
     row: {gap: theme.spacing.md, paddingTop: theme.spacing.md},
     // Takes the free space, so that a short thread starts at the top.
-    outro: {
+    footer: {
       flexGrow: 1,
       justifyContent: 'flex-end',
       paddingVertical: theme.spacing.sm,

@@ -1,39 +1,29 @@
-import {useState} from 'react';
-import {getErrorMessage} from '../../../api/errorMessages';
 import Button from '../../../components/Button';
-import ConfirmDialog from '../../../components/ConfirmDialog';
-import {useToast} from '../../../context/ToastContext';
+import ConfirmedAction from '../../../components/ConfirmedAction';
 import {useCloseTicket} from '../../../hooks/useTickets';
 
-const CloseTicketButton = ({ticketId}) => {
-  const showToast = useToast();
-  const closeTicket = useCloseTicket();
-  const [isConfirming, setIsConfirming] = useState(false);
+const renderButton = ({onPress, isPending}) => (
+  <Button
+    variant="text"
+    label="Close this ticket"
+    isLoading={isPending}
+    onPress={onPress}
+  />
+);
 
-  const handleConfirm = () =>
-    closeTicket.mutateAsync(ticketId).then(
-      () => showToast('Ticket closed'),
-      error => showToast(getErrorMessage(error), {tone: 'danger'}),
-    );
+const CloseTicketButton = ({ticketId}) => {
+  const closeTicket = useCloseTicket();
 
   return (
-    <>
-      <Button
-        variant="text"
-        label="Close this ticket"
-        isLoading={closeTicket.isPending}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title="Close this ticket?"
-        message="You can still read it, but nobody can reply or open it again."
-        confirmLabel="Close ticket"
-        cancelLabel="Keep open"
-        onConfirm={handleConfirm}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <ConfirmedAction
+      title="Close this ticket?"
+      message="You can still read it, but nobody can reply or open it again."
+      confirmLabel="Close ticket"
+      cancelLabel="Keep open"
+      successMessage="Ticket closed"
+      onConfirm={() => closeTicket.mutateAsync(ticketId)}
+      renderTrigger={renderButton}
+    />
   );
 };
 

@@ -29,7 +29,7 @@ const TicketThreadScreen = ({route}) => {
 
   const ticketProps = ticket && {
     title: ticket.subject,
-    subtitle: describeTicket(ticket, {showsOwner: !isOwner}),
+    subtitle: describeTicket(ticket, {hasOwnerName: !isOwner}),
     // At large text sizes the badge would add a line to the header.
     actions: !isLargeText && (
       <View style={styles.headerBadge}>{stateBadge}</View>
@@ -49,7 +49,7 @@ const TicketThreadScreen = ({route}) => {
         subject="ticket"
         defaultAuthorName="Band office"
         renderMessage={message => <MessageBubble message={message} />}
-        outro={
+        footer={
           <>
             {isLargeText && <View style={styles.listBadge}>{stateBadge}</View>}
             {canClose && <CloseTicketButton ticketId={ticketId} />}

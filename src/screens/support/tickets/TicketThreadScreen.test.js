@@ -76,7 +76,7 @@ test('a reply over the length limit shows the limit and cannot be sent', async (
   expect(getSendButton()).toBeDisabled();
 });
 
-test('a half-written reply survives a restart', async () => {
+test('a draft reply is restored after a restart', async () => {
   const {services, server, route} = await openTicket();
   await typeMessage('It is the Jan');
   await advanceSeconds(1);

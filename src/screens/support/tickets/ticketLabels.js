@@ -8,8 +8,8 @@ export const TICKET_STATES = {
 };
 
 /** "Mary Joe · Opened Jan 5" */
-export const describeTicket = (ticket, {showsOwner}) =>
+export const describeTicket = (ticket, {hasOwnerName}) =>
   joinDetails(
-    showsOwner && ticket.userName,
+    hasOwnerName && ticket.userName,
     `Opened ${formatShortDate(ticket.createdAt)}`,
   );

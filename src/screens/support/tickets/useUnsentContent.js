@@ -4,7 +4,7 @@ import {useStoredDraft} from '../thread/useMessageDraft';
 
 /**
  * Joins what the server has not received for `recordId`: a refused new ticket,
- * or the queued and half-written replies to a ticket that was closed meanwhile.
+ * or the queued replies and the draft of a ticket that was closed meanwhile.
  * `content` is `{text, imagePath}`, or null if there is nothing.
  */
 export const useUnsentContent = recordId => {

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {getErrorMessage} from '../../api/errorMessages';
-import ConfirmDialog from '../../components/ConfirmDialog';
-import {useToast} from '../../context/ToastContext';
-import {useAsyncPress} from '../../hooks/useAsyncPress';
+import {getErrorMessage} from '../api/errorMessages';
+import {useToast} from '../context/ToastContext';
+import {useAsyncPress} from '../hooks/useAsyncPress';
+import ConfirmDialog from './ConfirmDialog';
 
 /**
  * Asks before it runs `onConfirm`, and reports that promise's outcome in a

@@ -16,7 +16,15 @@ import PersonRow from './PersonRow';
  * it is given. value and onChange use [{id, displayName, email}]. label is a
  * plural noun, such as "Reviewers".
  */
-const PeoplePicker = ({label, value, onChange, role, ...fieldProps}) => {
+const PeoplePicker = ({
+  label,
+  value,
+  onChange,
+  role,
+  excludedUserId,
+  emptyState,
+  ...fieldProps
+}) => {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const prompt = `Choose ${label.toLowerCase()}`;
 
@@ -52,6 +60,8 @@ const PeoplePicker = ({label, value, onChange, role, ...fieldProps}) => {
         isVisible={isSheetVisible}
         title={prompt}
         filter={{role, status: 'active'}}
+        excludedUserId={excludedUserId}
+        emptyState={emptyState}
         renderPerson={person => (
           <PersonCheckbox
             person={person}

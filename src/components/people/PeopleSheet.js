@@ -6,8 +6,23 @@ import PagedList from '../PagedList';
 import SearchField from '../SearchField';
 import Sheet from '../Sheet';
 
-/** A Sheet that searches the accounts matching `filter` on the server, page by page. */
-const PeopleSheet = ({filter, renderPerson, ...sheetProps}) => {
+const NO_RESULTS_STATE = {
+  icon: 'account-search-outline',
+  title: 'Nobody found',
+  message: 'Check the spelling, or try part of their email.',
+};
+
+/**
+ * A Sheet that searches the accounts matching `filter`, except `excludedUserId`.
+ * `emptyState` holds the EmptyState props for an empty list without a search.
+ */
+const PeopleSheet = ({
+  filter,
+  excludedUserId,
+  emptyState = NO_RESULTS_STATE,
+  renderPerson,
+  ...sheetProps
+}) => {
   const [query, setQuery] = useState('');
   const usersQuery = useUsers(
     {...filter, query},
@@ -25,16 +40,10 @@ const PeopleSheet = ({filter, renderPerson, ...sheetProps}) => {
         key={query}
         isGrouped
         query={usersQuery}
+        items={usersQuery.items.filter(({id}) => id !== excludedUserId)}
         contentContainerStyle={styles.list}
         renderItem={({item}) => renderPerson(item)}
-        emptyState={
-          <EmptyState
-            icon="account-search-outline"
-            tone="neutral"
-            title="Nobody found"
-            message="Check the spelling, or try part of their email."
-          />
-        }
+        emptyState={<EmptyState {...(query ? NO_RESULTS_STATE : emptyState)} />}
       />
     </Sheet>
   );

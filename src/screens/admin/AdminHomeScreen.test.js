@@ -25,6 +25,27 @@ test('asks for the community’s details before anything can be published', asyn
   expect(screen.queryByRole('button', {name: 'New post'})).toBeNull();
 });
 
+test('the only account is led to creating groups', async () => {
+  await openAdminHome({
+    'GET /admin/summary': {userCount: 1, groupCount: 0},
+    'GET /admin/groups': {items: []},
+  });
+
+  await pressButton(/^Create groups/);
+
+  expect(
+    await screen.findByRole('button', {name: 'New group'}),
+  ).toBeOnTheScreen();
+});
+
+test('the set-up steps are hidden once there is a second account', async () => {
+  await openAdminHome({'GET /admin/summary': {userCount: 2, groupCount: 0}});
+
+  await screen.findByText('2 people');
+
+  expect(screen.queryByText('Get started')).toBeNull();
+});
+
 test('shows the age of the oldest waiting submission', async () => {
   await openAdminHome({
     'GET /admin/summary': {oldestSubmittedAt: '2027-01-06T22:00:00Z'},

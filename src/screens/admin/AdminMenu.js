@@ -9,7 +9,11 @@ import ScreenScrollView from '../../components/ScreenScrollView';
 import {useAdminSummary} from '../../hooks/useAdminSummary';
 import EmergencyRow from '../emergency/EmergencyRow';
 import SendAlertButton from '../emergency/SendAlertButton';
-import {listManageEntries, listWaitingEntries} from './menuEntries';
+import {
+  listManageEntries,
+  listSetupEntries,
+  listWaitingEntries,
+} from './menuEntries';
 
 /** The menu works without its counts, so that they never delay an alert. */
 const AdminMenu = ({communityName}) => {
@@ -57,6 +61,9 @@ const AdminMenu = ({communityName}) => {
         )}
         <ListSection title="Active alerts">
           {summary.activeEmergencies?.map(renderEmergency)}
+        </ListSection>
+        <ListSection title="Get started">
+          {listSetupEntries(summary).map(renderEntry)}
         </ListSection>
         <ListSection title="Waiting for you">
           {listWaitingEntries(summary).map(renderEntry)}

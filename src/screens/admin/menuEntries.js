@@ -21,6 +21,36 @@ const formatDocumentProgress = summary =>
       )
     : undefined;
 
+/** Returns the set-up steps that remain while the first admin has the only account. */
+export const listSetupEntries = ({userCount, groupCount}) => {
+  if (userCount !== 1) {
+    return [];
+  }
+  return [
+    groupCount === 0 && {
+      routeName: 'UserList',
+      params: {tab: 'groups'},
+      title: 'Create groups',
+      subtitle: 'Like Elders or Staff',
+      icon: 'account-multiple-plus',
+      tone: 'success',
+    },
+    {
+      routeName: 'RosterImport',
+      title: 'Import your member list',
+      subtitle: 'From an Excel or CSV file',
+      icon: 'file-table',
+      tone: 'teal',
+    },
+    {
+      routeName: 'AddUser',
+      title: 'Add one person',
+      icon: 'account-plus',
+      tone: 'info',
+    },
+  ].filter(Boolean);
+};
+
 /** `summary` is an AdminSummary, or an empty object until that has loaded. */
 export const listWaitingEntries = summary => {
   const permanentEntries = [

@@ -1,6 +1,7 @@
 import FormField from '../../components/FormField';
 import FormOptionGroup from '../../components/FormOptionGroup';
 import FormTextField from '../../components/FormTextField';
+import {PHONE_FIELD_PROPS} from '../../utils/profileFields';
 import {requireText} from '../../utils/validation';
 import TimeZoneField from './TimeZoneField';
 
@@ -35,12 +36,11 @@ const CommunityFields = ({control}) => (
     />
     <FormField component={TimeZoneField} control={control} name="timeZone" />
     <FormTextField
+      {...PHONE_FIELD_PROPS}
       control={control}
       name="officePhone"
-      label="Office phone"
-      help="Shown to people who can’t sign in."
-      placeholder="Optional"
-      keyboardType="phone-pad"
+      label="Office phone (optional)"
+      help="Shown to people who need help or can’t sign in."
     />
     <FormOptionGroup
       control={control}

@@ -74,12 +74,12 @@ test('a failed save keeps what was entered', async () => {
   server.on(UPDATE_ROUTE, () => {
     throw createHttpError(500, 'internal_error');
   });
-  await fillField('Office phone', '250-555-0199');
+  await fillField('Office phone (optional)', '250-555-0199');
 
   await pressButton('Save changes');
 
   await screen.findByText(/having trouble/);
-  expect(screen.getByLabelText('Office phone')).toHaveDisplayValue(
+  expect(screen.getByLabelText('Office phone (optional)')).toHaveDisplayValue(
     '250-555-0199',
   );
 });

@@ -39,7 +39,7 @@ const AnswerFields = ({
         multiline
         control={form.control}
         name="note"
-        label="Note"
+        label="Note (optional)"
         help={noteHelp}
         maxLength={MAX_NOTE_LENGTH}
       />

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import Button from '../../components/Button';
 import FloatingButton from '../../components/FloatingButton';
 import Screen from '../../components/Screen';
@@ -17,7 +16,8 @@ const TAB_OPTIONS = [
 ];
 
 const UserListScreen = ({navigation, route}) => {
-  const [tab, setTab] = useState('people');
+  const tab = route.params?.tab === 'groups' ? 'groups' : 'people';
+  const filter = route.params?.filter;
   const createGroup = useCreateGroup();
   const {form, sheetProps, openSheet} = useSheetForm({
     defaultValues: {name: '', description: ''},
@@ -53,11 +53,11 @@ const UserListScreen = ({navigation, route}) => {
           label="People or groups"
           options={TAB_OPTIONS}
           value={tab}
-          onChange={setTab}
+          onChange={value => navigation.setParams({tab: value})}
         />
       </Toolbar>
       {isPeopleTab ? (
-        <UserList initialFilter={route.params?.filter} />
+        <UserList key={filter} initialFilter={filter} />
       ) : (
         <GroupList />
       )}

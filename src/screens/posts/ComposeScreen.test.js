@@ -20,6 +20,15 @@ const startPost = async (route = '/admin/compose') => {
   return device;
 };
 
+const attachFailingFile = async ({server, controls}) => {
+  server.on('POST /files', () => {
+    throw createHttpError(503, 'storage_unavailable');
+  });
+  controls.selectFiles([{name: 'Agenda.pdf', content: '%PDF-1.7'}]);
+  await pressButton('Attach a file');
+  await screen.findByRole('button', {name: 'Retry'});
+};
+
 const listCreatedItems = server =>
   server.getRequests('POST /admin/items').map(request => request.body);
 
@@ -134,14 +143,32 @@ describe('a new post', () => {
     ).toBeOnTheScreen();
   });
 
+  test('keeps a link’s address when its sheet is closed', async () => {
+    await startPost();
+    await pressButton('Add a link');
+    await fillField('Website, email or phone number', 'example.org/jobs');
+    await confirmDialog('Close');
+
+    await pressButton('Add a link');
+
+    expect(
+      await screen.findByDisplayValue('example.org/jobs'),
+    ).toBeOnTheScreen();
+  });
+
+  test('asks before leaving with a file that has not uploaded', async () => {
+    await attachFailingFile(await startPost());
+
+    await pressButton('Back');
+
+    expect(
+      await screen.findByText(/Files that haven’t uploaded/),
+    ).toBeOnTheScreen();
+  });
+
   test('is not sent without an attachment that failed to upload', async () => {
     const {server, controls} = await startPost();
-    server.on('POST /files', () => {
-      throw createHttpError(503, 'storage_unavailable');
-    });
-    controls.selectFiles([{name: 'Agenda.pdf', content: '%PDF-1.7'}]);
-    await pressButton('Attach a file');
-    await screen.findByRole('button', {name: 'Retry'});
+    await attachFailingFile({server, controls});
 
     await pressButton('Publish');
 

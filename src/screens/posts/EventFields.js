@@ -22,8 +22,7 @@ const EventFields = ({control}) => {
       <FormDateTimeField
         control={control}
         name="eventEnd"
-        label="Ends"
-        placeholder="Optional"
+        label="Ends (optional)"
         rules={EVENT_END_RULES}
         minimumDate={eventStart ? parseDate(eventStart) : undefined}
         isClearable
@@ -31,8 +30,7 @@ const EventFields = ({control}) => {
       <FormTextField
         control={control}
         name="eventLocation"
-        label="Location"
-        placeholder="Optional"
+        label="Location (optional)"
         maxLength={MAX_LOCATION_LENGTH}
       />
     </>

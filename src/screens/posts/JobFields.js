@@ -4,7 +4,7 @@ const JobFields = ({control}) => (
   <FormDateField
     control={control}
     name="jobClosesAt"
-    label="Closing date"
+    label="Closing date (optional)"
     help="People can apply until the end of that day."
     placeholder="Open until filled"
     isClearable

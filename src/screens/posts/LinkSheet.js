@@ -11,7 +11,7 @@ const ADDRESS_RULES = {
 };
 
 const LinkSheet = ({isVisible, selectedText, onInsert, onClose}) => {
-  const {control, handleSubmit, reset} = useForm({
+  const {control, handleSubmit, reset, setFocus} = useForm({
     values: {address: '', label: selectedText},
   });
 
@@ -20,6 +20,7 @@ const LinkSheet = ({isVisible, selectedText, onInsert, onClose}) => {
       label: label.trim() || address.trim(),
       url: parseLinkUrl(address),
     });
+    reset();
     onClose();
   });
 
@@ -28,7 +29,6 @@ const LinkSheet = ({isVisible, selectedText, onInsert, onClose}) => {
       isVisible={isVisible}
       title="Add a link"
       onClose={onClose}
-      onClosed={() => reset()}
       footer={<Button label="Add link" onPress={handleInsert} />}>
       <FormTextField
         control={control}
@@ -38,11 +38,14 @@ const LinkSheet = ({isVisible, selectedText, onInsert, onClose}) => {
         keyboardType="email-address"
         autoCapitalize="none"
         autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('label')}
       />
       <FormTextField
         control={control}
         name="label"
-        label="Text to show"
+        label="Text to show (optional)"
         help="Leave it empty to show the address."
         returnKeyType="done"
         onSubmitEditing={handleInsert}

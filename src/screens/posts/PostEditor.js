@@ -18,6 +18,15 @@ import {usePostForm} from './usePostForm';
 import {usePostSubmission} from './usePostSubmission';
 import {usePostUploads} from './usePostUploads';
 
+// The post list shows one status at a time, so it switches to that of the saved post.
+const closeEditor = (navigation, {status}) => {
+  if (navigation.getState().routes.at(-2)?.name === 'PostList') {
+    navigation.popTo('PostList', {status});
+  } else {
+    navigation.goBack();
+  }
+};
+
 /** Edits `item`, or a new post without it. `onReset` remounts the editor. */
 const PostEditor = ({item, isEmergency, onReset}) => {
   const navigation = useNavigation();
@@ -29,14 +38,15 @@ const PostEditor = ({item, isEmergency, onReset}) => {
     control,
     name: ['category', 'isEmergency'],
   });
-  const {images, attachments, blockingMessage} = usePostUploads(form);
+  const {images, attachments, hasUnfinishedUploads, blockingMessage} =
+    usePostUploads(form);
 
-  const handleSaved = () => {
+  const handleSaved = savedItem => {
     discardLocalDraft();
     // The admin may have left while the request was pending.
     if (guardRef.current && navigation.isFocused()) {
       guardRef.current.allowLeaving();
-      navigation.goBack();
+      closeEditor(navigation, savedItem);
     }
   };
   const submission = usePostSubmission({
@@ -58,7 +68,7 @@ const PostEditor = ({item, isEmergency, onReset}) => {
     <Screen
       isScrollable
       title={`${item ? 'Edit' : 'New'} ${isAlert ? 'alert' : 'post'}`}
-      subtitle={hasLocalDraft ? 'Kept on this phone' : undefined}
+      subtitle={hasLocalDraft ? 'Saved on this phone' : undefined}
       actions={
         <Button
           variant="text"
@@ -97,13 +107,20 @@ const PostEditor = ({item, isEmergency, onReset}) => {
         item={item}
         {...submission.confirmationProps}
       />
-      {/* A new post is restored when Compose next opens, so leaving it loses nothing. */}
-      <UnsavedChangesGuard
-        ref={guardRef}
-        hasUnsavedChanges={Boolean(item) && hasLocalDraft}
-        message="The post will stay as it was."
-        onDiscard={discardLocalDraft}
-      />
+      {item ? (
+        <UnsavedChangesGuard
+          ref={guardRef}
+          hasUnsavedChanges={hasLocalDraft || hasUnfinishedUploads}
+          message="The post will stay as it was."
+          onDiscard={discardLocalDraft}
+        />
+      ) : (
+        <UnsavedChangesGuard
+          ref={guardRef}
+          hasUnsavedChanges={hasUnfinishedUploads}
+          message="Files that haven’t uploaded will be left out. What you wrote stays on this phone."
+        />
+      )}
     </Screen>
   );
 };

@@ -47,8 +47,10 @@ const NO_RESULTS_STATE = {
   message: 'Try other words, or look in another list.',
 };
 
-const PostListScreen = ({navigation}) => {
-  const [status, setStatus] = useState('published');
+const PostListScreen = ({navigation, route}) => {
+  const {value: status} =
+    STATUS_OPTIONS.find(({value}) => value === route.params?.status) ??
+    STATUS_OPTIONS[0];
   const [query, setQuery] = useState('');
   const [menu, setMenu] = useState({isVisible: false, item: null});
   const itemsQuery = useAdminItems({status, query});
@@ -81,7 +83,7 @@ const PostListScreen = ({navigation}) => {
           label="Status"
           options={STATUS_OPTIONS}
           value={status}
-          onChange={setStatus}
+          onChange={value => navigation.setParams({status: value})}
           isScrollable
         />
       </Toolbar>

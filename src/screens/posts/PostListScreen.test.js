@@ -4,6 +4,7 @@ import {
   createPostServer,
   createTestAdminItem,
   ELDERS,
+  fillField,
   pressControl,
   renderAsAdmin,
 } from '../../../dev/testing/posts';
@@ -35,6 +36,16 @@ test('a draft opens in Compose', async () => {
   await pressButton(/^Feast/);
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Feast');
+});
+
+test('saving a draft returns to the list of drafts', async () => {
+  await renderPostList();
+  await pressButton('New post');
+  await fillField('Title', 'Feast');
+
+  await pressButton('Save draft');
+
+  expect(await screen.findByRole('radio', {name: 'Drafts'})).toBeChecked();
 });
 
 test('a published post is archived after confirmation', async () => {

@@ -33,7 +33,7 @@ export const usePostSubmission = ({form, item, blockingMessage, onSaved}) => {
 
   const handleSaved = savedItem => {
     showToast(getSavedMessage(item, savedItem));
-    onSaved();
+    onSaved(savedItem);
   };
 
   // Other errors are returned as errorMessage.

@@ -23,6 +23,7 @@ export const usePostUploads = form => {
   return {
     images,
     attachments,
+    hasUnfinishedUploads: !images.isComplete || !attachments.isComplete,
     blockingMessage: getBlockingMessage([images, attachments]),
   };
 };

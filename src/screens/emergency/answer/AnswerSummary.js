@@ -19,12 +19,13 @@ const formatDelivery = ({isRecordedByAdmin, answeredAt}, isSent) => {
 };
 
 /** The user's own answer, and what they can do next. */
-const AnswerSummary = ({checkIn, isSent, user, onChange}) => {
+const AnswerSummary = ({checkIn, isSent, user, onChange, onAddNote}) => {
   const {data: community} = useCommunity();
   const callNumber = usePhoneCall();
   // The row stays once a number is saved, because it owns the open sheet.
   const [hasPhoneRow] = useState(!user.phone);
   const {icon, tone} = CHECK_IN_STATUSES[checkIn.status];
+  const needsHelp = checkIn.status === 'need_help';
   const delivery = formatDelivery(checkIn, isSent);
 
   return (
@@ -42,7 +43,16 @@ const AnswerSummary = ({checkIn, isSent, user, onChange}) => {
         hasChevron={false}
         onPress={onChange}
       />
-      {checkIn.status === 'need_help' && community?.officePhone && (
+      {needsHelp && !checkIn.note && (
+        <ListRow
+          icon="message-text-outline"
+          tone="teal"
+          title="Add a note"
+          subtitle="Say where you are and what you need"
+          onPress={onAddNote}
+        />
+      )}
+      {needsHelp && community?.officePhone && (
         <ListRow
           icon="phone"
           title="Call the band office"

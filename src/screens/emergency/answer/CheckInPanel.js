@@ -24,7 +24,7 @@ const CheckInPanel = ({item}) => {
   const {checkIn, isSent, sendAnswer} = useCheckIn(item);
   const noteSheet = useSheetForm({
     defaultValues: {status: 'need_help', note: ''},
-    onSave: sendAnswer,
+    onSave: answer => sendAnswer(answer).then(() => noteSheet.form.reset()),
     saveLabel: 'Send note',
     successMessage: 'Note saved',
   });
@@ -63,6 +63,7 @@ const CheckInPanel = ({item}) => {
           isSent={isSent}
           user={user}
           onChange={changeSheet.openSheet}
+          onAddNote={noteSheet.openSheet}
         />
       )}
       {!checkIn && isActiveEmergency(item, now) && (
@@ -72,7 +73,7 @@ const CheckInPanel = ({item}) => {
         <HelpRequestNotice isSent={isSent && checkIn?.status === 'need_help'} />
         <AnswerFields
           form={noteSheet.form}
-          noteHelp="Optional. Say where you are and who is with you."
+          noteHelp="Say where you are and who is with you."
         />
       </Sheet>
       <Sheet title="Change your answer" {...changeSheet.sheetProps}>
@@ -81,7 +82,7 @@ const CheckInPanel = ({item}) => {
           checkIn={checkIn}
           statusLabel="How are you now?"
           statusOptions={ANSWER_OPTIONS}
-          noteHelp="Optional. Only you and admins see it."
+          noteHelp="Only you and admins see it."
         />
       </Sheet>
     </>

@@ -73,13 +73,30 @@ test('a request for help is sent before its note', async () => {
   const {server} = await openApp();
 
   await sendAnswer('I need help');
-  await fireEventAsync.changeText(screen.getByLabelText('Note'), 'No fuel ');
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Note (optional)'),
+    'No fuel ',
+  );
   await confirmDialog('Send note');
 
   expect(listSentAnswers(server)).toMatchObject([
     {status: 'need_help', note: ''},
     {status: 'need_help', note: 'No fuel'},
   ]);
+});
+
+test('a note is kept when its sheet is closed and opened again', async () => {
+  await openApp();
+  await sendAnswer('I need help');
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Note (optional)'),
+    'No fuel',
+  );
+  await confirmDialog('Close');
+
+  await pressButton(/^Add a note/);
+
+  expect(await screen.findByDisplayValue('No fuel')).toBeOnTheScreen();
 });
 
 test('an offline request for help says that it has not been sent', async () => {

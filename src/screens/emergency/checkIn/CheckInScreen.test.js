@@ -85,28 +85,32 @@ test('a failed recording shows the error and keeps the note', async () => {
   server.on(RECORD_ROUTE, failWith(createHttpError(500, 'internal_error')));
   await pressButton(/^Sam Paul/);
   await fireEventAsync.changeText(
-    await screen.findByLabelText('Note'),
+    await screen.findByLabelText('Note (optional)'),
     'No fuel',
   );
 
   await confirmDialog('Record answer');
 
   expect(screen.getByText(/having trouble/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Note')).toHaveDisplayValue('No fuel');
+  expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue(
+    'No fuel',
+  );
 });
 
 test('an unsaved note does not carry over to another person', async () => {
   await openCheckIn();
   await pressButton(/^Sam Paul/);
   await fireEventAsync.changeText(
-    await screen.findByLabelText('Note'),
+    await screen.findByLabelText('Note (optional)'),
     'No fuel',
   );
   await confirmDialog('Close');
 
   await pressButton(/^Rose Charlie/);
 
-  expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
+  expect(await screen.findByLabelText('Note (optional)')).toHaveDisplayValue(
+    '',
+  );
 });
 
 test('a reminder reports the number that the server reminded', async () => {

@@ -42,7 +42,7 @@ const RecordAnswerSheet = ({itemId, ref}) => {
         checkIn={respondent.checkIn}
         statusLabel="What did they tell you?"
         statusOptions={STATUS_OPTIONS}
-        noteHelp="Optional. Admins and this person see it."
+        noteHelp="Admins and this person see it."
       />
     </Sheet>
   );

@@ -7,7 +7,6 @@ const MAX_DESCRIPTION_LENGTH = 300;
 const GroupFields = ({control}) => (
   <>
     <FormTextField
-      isRequired
       control={control}
       name="name"
       label="Group name"
@@ -19,7 +18,7 @@ const GroupFields = ({control}) => (
       multiline
       control={control}
       name="description"
-      label="Description"
+      label="Description (optional)"
       help="Only admins see this."
       maxLength={MAX_DESCRIPTION_LENGTH}
     />

@@ -55,24 +55,25 @@ const AddUserScreen = ({navigation}) => {
       footer={<Button label="Add person" onPress={handleAdd} />}>
       <FormTextField
         {...NAME_FIELD_PROPS}
-        isRequired
         control={control}
         autoComplete="off"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('email')}
       />
       <FormTextField
         {...EMAIL_FIELD_PROPS}
-        isRequired
         control={control}
         help="Their sign-in codes go to this address."
         autoComplete="off"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('phone')}
       />
       <FormTextField
         {...PHONE_FIELD_PROPS}
         control={control}
+        label="Phone number (optional)"
         help="So that you can call them in an emergency."
         autoComplete="off"
       />
@@ -80,7 +81,7 @@ const AddUserScreen = ({navigation}) => {
         component={GroupsField}
         control={control}
         name="groupIds"
-        label="Groups"
+        label="Groups (optional)"
       />
       <Notice message="They’re approved right away. No invitation is sent, so tell them to sign in with this email." />
       <UnsavedChangesGuard

@@ -9,15 +9,19 @@ import {useSession} from '../../../hooks/useSession';
 import ThreadFields from '../thread/ThreadFields';
 import {useNewThreadForm} from './useNewThreadForm';
 
+const ONLY_ADMIN_STATE = {
+  icon: 'shield-account-outline',
+  tone: 'purple',
+  title: 'You’re the only admin',
+  message: 'In Users & groups, open a person and tap Make an admin.',
+};
+
 const NewAdminThreadScreen = ({navigation}) => {
   const {user} = useSession();
   const {form, hasLocalDraft, sendThread, isSending, errorMessage} =
     useNewThreadForm({
       onCreated: ({id}) => navigation.replace('AdminThread', {threadId: id}),
     });
-
-  const validateAdmins = admins =>
-    admins.some(({id}) => id !== user.id) || 'Choose at least one other admin';
 
   return (
     <Screen
@@ -41,7 +45,9 @@ const NewAdminThreadScreen = ({navigation}) => {
         label="Admins"
         help="Only you and the admins you choose can read it."
         role="admin"
-        rules={{validate: validateAdmins}}
+        excludedUserId={user.id}
+        emptyState={ONLY_ADMIN_STATE}
+        rules={{required: 'Choose at least one admin'}}
       />
       <ThreadFields form={form} />
       <ListSection>

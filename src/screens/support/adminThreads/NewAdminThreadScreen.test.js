@@ -17,13 +17,19 @@ const CREATE_ROUTE = 'POST /admin/threads';
 const ADMIN = createTestUser({role: 'admin'});
 const OTHER_ADMIN = createTestUser({role: 'admin', displayName: 'Sam Paul'});
 
-const writeThread = async recipient => {
-  const server = createFakeServer({
-    'GET /admin/users': {items: [ADMIN, OTHER_ADMIN], nextCursor: null},
+const openScreen = admins =>
+  renderApp({
+    server: createFakeServer({
+      'GET /admin/users': {items: admins, nextCursor: null},
+    }),
+    user: ADMIN,
+    route: SCREEN_ROUTE,
   });
-  const device = await renderApp({server, user: ADMIN, route: SCREEN_ROUTE});
+
+const writeThread = async () => {
+  const device = await openScreen([ADMIN, OTHER_ADMIN]);
   await pressButton('Choose admins');
-  await pressControl('checkbox', new RegExp(recipient.displayName));
+  await pressControl('checkbox', /Sam Paul/);
   await confirmDialog(/^Done/);
   await fillField('Subject', 'Hall rental');
   await fillField('Message', 'Can we waive the fee?');
@@ -43,15 +49,23 @@ const listIdempotencyKeys = server =>
 beforeEach(() => jest.useFakeTimers());
 
 test('a conversation needs another admin', async () => {
-  await writeThread(ADMIN);
+  await openScreen([ADMIN, OTHER_ADMIN]);
 
   await sendThread();
 
-  expect(screen.getByText('Choose at least one other admin')).toBeOnTheScreen();
+  expect(screen.getByText('Choose at least one admin')).toBeOnTheScreen();
+});
+
+test('the only admin is told how to appoint another', async () => {
+  await openScreen([ADMIN]);
+
+  await pressButton('Choose admins');
+
+  expect(await screen.findByText('You’re the only admin')).toBeOnTheScreen();
 });
 
 test('a resend after a restart has the same Idempotency-Key', async () => {
-  const {server, services} = await writeThread(OTHER_ADMIN);
+  const {server, services} = await writeThread();
   server.on(CREATE_ROUTE, failWith(createHttpError(504, 'http_error')));
   await sendThread();
   screen.unmount();
@@ -65,7 +79,7 @@ test('a resend after a restart has the same Idempotency-Key', async () => {
 });
 
 test('a key that an earlier version used is replaced after a warning', async () => {
-  const {server} = await writeThread(OTHER_ADMIN);
+  const {server} = await writeThread();
   server.on(
     CREATE_ROUTE,
     failWith(createHttpError(409, 'idempotency_key_reused')),

@@ -15,7 +15,7 @@ const NewTicketScreen = ({navigation, route}) => {
   return (
     <Screen
       title="New ticket"
-      subtitle={hasLocalDraft ? 'Your text is saved' : 'To the band office'}
+      subtitle={hasLocalDraft ? 'Saved on this phone' : 'To the band office'}
       isScrollable
       footer={
         <Button

@@ -3,7 +3,7 @@ import FormTextField from '../../components/FormTextField';
 
 const MAX_NOTE_LENGTH = 500;
 
-export const toAnswerValues = checkIn => ({
+export const createAnswerValues = checkIn => ({
   status: checkIn?.status ?? '',
   note: checkIn?.note ?? '',
 });

@@ -12,7 +12,7 @@ import ContentFields from './ContentFields';
 import DeliveryFields from './DeliveryFields';
 import EventFields from './EventFields';
 import JobFields from './JobFields';
-import {toPreviewItem} from './postValues';
+import {createPreviewItem} from './postValues';
 import SaveButtons from './SaveButtons';
 import {usePostForm} from './usePostForm';
 import {usePostSubmission} from './usePostSubmission';
@@ -56,13 +56,15 @@ const PostEditor = ({item, isEmergency, onReset}) => {
     onSaved: handleSaved,
   });
 
-  const handleDiscard = () => {
+  const handleDraftReset = () => {
     discardLocalDraft();
     onReset();
   };
 
   const handlePreview = () =>
-    navigation.navigate('PostPreview', {item: toPreviewItem(form.getValues())});
+    navigation.navigate('PostPreview', {
+      item: createPreviewItem(form.getValues()),
+    });
 
   return (
     <Screen
@@ -89,7 +91,7 @@ const PostEditor = ({item, isEmergency, onReset}) => {
         <LocalDraftNotice
           subject="post"
           isOutdated={isOutdated}
-          onDiscard={handleDiscard}
+          onDiscard={handleDraftReset}
         />
       )}
       <ContentFields

@@ -33,7 +33,7 @@ export const createPostValues = ({isEmergency}) => ({
 });
 
 /** Returns the form values for editing an AdminItem. */
-export const toPostValues = item => ({
+export const convertToPostValues = item => ({
   ...Object.fromEntries(
     Object.entries(EMPTY_VALUES).map(([name, emptyValue]) => [
       name,
@@ -53,7 +53,7 @@ export const hasSameContent = (values, otherValues) =>
   serializeContent(values) === serializeContent(otherValues);
 
 /** Returns the request body. The server discards fields that the category does not use. */
-export const toItemInput = ({images, attachments, ...values}) => ({
+export const createItemInput = ({images, attachments, ...values}) => ({
   ...values,
   title: values.title.trim(),
   imagePaths: images.map(image => image.path),
@@ -62,9 +62,9 @@ export const toItemInput = ({images, attachments, ...values}) => ({
 });
 
 /** Returns the post as a reader would receive it. */
-export const toPreviewItem = values => {
+export const createPreviewItem = values => {
   const {eventStart, eventEnd, eventLocation, jobClosesAt, ...input} =
-    toItemInput(values);
+    createItemInput(values);
   return {
     ...input,
     ...(values.category === 'event' && {eventStart, eventEnd, eventLocation}),

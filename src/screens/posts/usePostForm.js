@@ -1,5 +1,9 @@
 import {useLocalDraftForm} from '../../hooks/useLocalDraftForm';
-import {createPostValues, hasSameContent, toPostValues} from './postValues';
+import {
+  createPostValues,
+  hasSameContent,
+  convertToPostValues,
+} from './postValues';
 
 /** Returns the autosaved form of `item`, or of a new post without it. */
 export const usePostForm = ({item, isEmergency}) =>
@@ -7,7 +11,7 @@ export const usePostForm = ({item, isEmergency}) =>
     // A new alert has its own local draft, so it never opens on an unfinished post.
     storageName: `postDraft/${item?.id ?? (isEmergency ? 'emergency' : 'new')}`,
     createValues: () =>
-      item ? toPostValues(item) : createPostValues({isEmergency}),
+      item ? convertToPostValues(item) : createPostValues({isEmergency}),
     updatedAt: item?.updatedAt,
     hasSameContent,
   });

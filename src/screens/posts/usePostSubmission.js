@@ -5,7 +5,7 @@ import {useToast} from '../../context/ToastContext';
 import {useCreateItem, useUpdateItem} from '../../hooks/useAdminItems';
 import {applyFieldErrors} from '../../utils/fieldErrors';
 import {getSavedMessage} from './postText';
-import {hasBeenPublished, toItemInput} from './postValues';
+import {hasBeenPublished, createItemInput} from './postValues';
 
 const shouldConfirmAlert = (item, values) => {
   const isAlreadySent = hasBeenPublished(item) && item.isEmergency;
@@ -46,7 +46,7 @@ export const usePostSubmission = ({form, item, blockingMessage, onSaved}) => {
 
   const savePost = () =>
     mutation
-      .mutateAsync(toItemInput(form.getValues()))
+      .mutateAsync(createItemInput(form.getValues()))
       .then(handleSaved, handleFieldErrors);
 
   const handleValid = values => {

@@ -8,7 +8,7 @@ import {useRequireSignIn} from '../../../hooks/useRequireSignIn';
 import {useSession} from '../../../hooks/useSession';
 import {useSheetForm} from '../../../hooks/useSheetForm';
 import {isActiveEmergency} from '../../../utils/feed';
-import AnswerFields, {toAnswerValues} from '../AnswerFields';
+import AnswerFields, {createAnswerValues} from '../AnswerFields';
 import {ANSWER_OPTIONS} from './AnswerButtons';
 import AnswerQueueStatus from './AnswerQueueStatus';
 import AnswerSummary from './AnswerSummary';
@@ -29,7 +29,7 @@ const CheckInPanel = ({item}) => {
     successMessage: 'Note saved',
   });
   const changeSheet = useSheetForm({
-    values: toAnswerValues(checkIn),
+    values: createAnswerValues(checkIn),
     onSave: sendAnswer,
     saveLabel: 'Send answer',
     successMessage: 'Answer saved',

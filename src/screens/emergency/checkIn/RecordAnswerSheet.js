@@ -5,7 +5,7 @@ import {useRecordCheckIn} from '../../../hooks/useEmergencies';
 import {useSheetForm} from '../../../hooks/useSheetForm';
 import {getPersonName} from '../../../utils/people';
 import {joinDetails} from '../../../utils/text';
-import AnswerFields, {toAnswerValues} from '../AnswerFields';
+import AnswerFields, {createAnswerValues} from '../AnswerFields';
 import {CHECK_IN_STATUSES} from '../checkInStatuses';
 
 const STATUS_OPTIONS = ['safe', 'need_help'].map(value => ({
@@ -19,7 +19,7 @@ const RecordAnswerSheet = ({itemId, ref}) => {
   const [respondent, setRespondent] = useState({});
   const {form, sheetProps, openSheet} = useSheetForm({
     // A new userId resets the form, so a note never carries over to another person.
-    values: {userId: respondent.id, ...toAnswerValues(respondent.checkIn)},
+    values: {userId: respondent.id, ...createAnswerValues(respondent.checkIn)},
     onSave: answer => recordCheckIn.mutateAsync({itemId, ...answer}),
     saveLabel: 'Record answer',
     successMessage: 'Answer recorded',

@@ -35,7 +35,7 @@ const RespondentList = ({itemId, filter, header, onRefresh}) => {
   const query = useRespondents(itemId, filter);
   const sheetRef = useRef(null);
 
-  const refetch = () => Promise.all([query.refetch(), onRefresh()]);
+  const refetchAll = () => Promise.all([query.refetch(), onRefresh()]);
 
   const renderRespondent = ({item: respondent}) => (
     <RespondentRow
@@ -49,7 +49,7 @@ const RespondentList = ({itemId, filter, header, onRefresh}) => {
     <>
       <PagedList
         isGrouped
-        query={{...query, refetch}}
+        query={{...query, refetch: refetchAll}}
         header={header}
         renderItem={renderRespondent}
         emptyState={

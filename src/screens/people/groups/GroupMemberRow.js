@@ -2,14 +2,14 @@ import ConfirmedAction from '../../../components/ConfirmedAction';
 import IconButton from '../../../components/IconButton';
 import {useRemoveGroupMember} from '../../../hooks/useGroups';
 import {getPersonName} from '../../../utils/people';
-import UserRow from '../users/UserRow';
+import AccountRow from '../users/AccountRow';
 
 const GroupMemberRow = ({group, user}) => {
   const removeMember = useRemoveGroupMember();
   const name = getPersonName(user);
 
   return (
-    <UserRow
+    <AccountRow
       user={user}
       action={
         <ConfirmedAction

@@ -17,7 +17,7 @@ const GroupSettings = ({group}) => {
     successMessage: 'Group saved',
   });
 
-  const handleDelete = async () => {
+  const handleDeleteGroup = async () => {
     await deleteGroup.mutateAsync(group.id);
     if (navigation.isFocused()) {
       navigation.goBack();
@@ -40,7 +40,7 @@ const GroupSettings = ({group}) => {
           message="The group and its list of people will be lost. Their accounts are kept."
           confirmLabel="Delete"
           successMessage="Group deleted"
-          onConfirm={handleDelete}
+          onConfirm={handleDeleteGroup}
         />
       </ListSection>
       <Sheet title="Edit group" {...sheetProps}>

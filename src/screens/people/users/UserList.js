@@ -10,12 +10,12 @@ import {useGroups} from '../../../hooks/useGroups';
 import {getPersonName} from '../../../utils/people';
 import ApprovalAction from './ApprovalAction';
 import {listFilterOptions} from './userFilters';
-import UserRow from './UserRow';
+import AccountRow from './AccountRow';
 
-const renderUser = ({item}) => <UserRow user={item} />;
+const renderUser = ({item}) => <AccountRow user={item} />;
 
 const renderPendingUser = ({item}) => (
-  <UserRow
+  <AccountRow
     user={item}
     trailing={null}
     action={

@@ -31,7 +31,7 @@ const FIXED_OPTIONS = [
   },
 ];
 
-const toGroupOption = group => ({
+const createGroupOption = group => ({
   value: group.id,
   label: group.name,
   icon: 'account-group-outline',
@@ -40,7 +40,7 @@ const toGroupOption = group => ({
 
 /** Returns the filter chips of the user list. The first matches everyone. */
 export const listFilterOptions = groups =>
-  [...FIXED_OPTIONS, ...groups.map(toGroupOption)].map(option => ({
+  [...FIXED_OPTIONS, ...groups.map(createGroupOption)].map(option => ({
     emptyState: NO_PEOPLE_STATE,
     ...option,
   }));

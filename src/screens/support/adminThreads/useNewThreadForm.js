@@ -15,7 +15,7 @@ const createValues = () => ({
   isApprovalRequest: false,
 });
 
-const toThreadInput = ({admins, subject, text, isApprovalRequest}) => ({
+const createThreadInput = ({admins, subject, text, isApprovalRequest}) => ({
   memberAdminIds: admins.map(({id}) => id),
   subject,
   text,
@@ -23,8 +23,8 @@ const toThreadInput = ({admins, subject, text, isApprovalRequest}) => ({
 });
 
 const hasSameContent = (values, otherValues) =>
-  JSON.stringify(toThreadInput(values)) ===
-  JSON.stringify(toThreadInput(otherValues));
+  JSON.stringify(createThreadInput(values)) ===
+  JSON.stringify(createThreadInput(otherValues));
 
 const isKeyReused = error => error.code === 'idempotency_key_reused';
 
@@ -50,7 +50,7 @@ export const useNewThreadForm = ({onCreated}) => {
 
   const handleValid = values =>
     createThread.mutate(
-      {...toThreadInput(values), idempotencyKey: values.idempotencyKey},
+      {...createThreadInput(values), idempotencyKey: values.idempotencyKey},
       {onSuccess: onCreated},
     );
 

@@ -4,7 +4,7 @@ import PersonRow from '../../../components/people/PersonRow';
 import {listUserBadges} from './userStatus';
 
 /** A PersonRow that shows the status of `user` and opens their account. */
-const UserRow = ({user, ...rowProps}) => {
+const AccountRow = ({user, ...rowProps}) => {
   const navigation = useNavigation();
   const [badge] = listUserBadges(user);
 
@@ -19,4 +19,4 @@ const UserRow = ({user, ...rowProps}) => {
   );
 };
 
-export default UserRow;
+export default AccountRow;

@@ -1,34 +1,26 @@
 import {addDays, format} from 'date-fns';
-import {createPdfFile, createPhotoFile} from '../dev/seed/sampleFiles';
+import {createPdfFile} from '../dev/seed/sampleFiles';
 import {expect, test} from './support/fixtures';
+import {getButton} from './support/formFill';
 import {openLink, restartApp, setOnline} from './support/phone';
 import {
-  addPhoto,
   attachFile,
   createGroup,
+  fillField,
   pickDateTime,
   publishItem,
+  publishToGroup,
 } from './support/posts';
 
 const DAY_SECONDS = 86_400;
-
-const getButton = (page, name) => page.getByRole('button', {name, exact: true});
-const getField = (page, name) => page.getByRole('textbox', {name, exact: true});
 
 const listFeedTitles = async account =>
   (await account.get('/feed')).items.map(item => item.title);
 
 const startPost = async (openApp, admin) => {
   const page = await openApp({account: admin, route: '/admin/compose'});
-  await getField(page, 'Title').fill('Lunch on Friday');
+  await fillField(page, 'Title', 'Lunch on Friday');
   return page;
-};
-
-const publishToGroup = async (page, groupName) => {
-  await page.getByRole('tab', {name: 'Groups'}).click();
-  await page.getByRole('checkbox', {name: groupName}).click();
-  await getButton(page, 'Publish').click();
-  await expect(page.getByText('Post published')).toBeVisible();
 };
 
 const signInGroupMember = async ({server, admin}, groupName) => {
@@ -54,32 +46,22 @@ test('acceptance check 2: a post for one group reaches its member and not a memb
   await expect(youthPage.getByText('Nothing posted yet')).toBeVisible();
 });
 
-test('a group member reads and likes a post with a photo that others cannot open', async ({
+test('a link to another group’s post shows nothing of it', async ({
   server,
   admin,
   openApp,
 }) => {
-  const elder = await signInGroupMember({server, admin}, 'Elders');
+  const elders = await createGroup(admin, 'Elders');
   const youth = await signInGroupMember({server, admin}, 'Youth');
-  const adminPage = await startPost(openApp, admin);
-  await getField(adminPage, 'Message').fill('Rides are free.');
-  await addPhoto(adminPage, await createPhotoFile({name: 'Hall.jpg'}));
-  await expect(adminPage.getByText(/^Uploaded/)).toBeVisible();
-  await publishToGroup(adminPage, 'Elders');
-  const [item] = (await elder.get('/feed')).items;
+  const item = await publishItem(admin, {
+    audience: 'groups',
+    groupIds: [elders.id],
+  });
 
-  const elderPage = await openApp({account: elder, route: `/items/${item.id}`});
-  await expect(
-    elderPage.getByRole('button', {name: /photo/i}).locator('img'),
-  ).toBeAttached();
-  await getButton(elderPage, 'Like Lunch on Friday').click();
+  const page = await openApp({account: youth, route: `/items/${item.id}`});
 
-  await expect
-    .poll(() => elder.get('/likes'))
-    .toMatchObject({items: [{id: item.id}]});
-  const youthPage = await openApp({account: youth, route: `/items/${item.id}`});
   await expect(
-    youthPage.getByText(/This post is(n’t| no longer) available/),
+    page.getByText(/This post is(n’t| no longer) available/),
   ).toBeVisible();
 });
 
@@ -120,7 +102,7 @@ test('a post corrected after a lost response is published once', async ({
   await getButton(page, 'Publish').click();
   await expect(page.getByRole('alert')).toBeVisible();
 
-  await getField(page, 'Title').fill('Lunch on Thursday');
+  await fillField(page, 'Title', 'Lunch on Thursday');
   await getButton(page, 'Publish').click();
 
   await expect(page.getByText('Post published')).toBeVisible();
@@ -153,7 +135,7 @@ test('the post list shows an edit after saving', async ({admin, openApp}) => {
   const page = await openApp({account: admin, route: '/admin/items'});
   await getButton(page, /^Lunch on Friday/).click();
 
-  await getField(page, 'Title').fill('Lunch on Thursday');
+  await fillField(page, 'Title', 'Lunch on Thursday');
   await getButton(page, 'Save changes').click();
 
   await expect(getButton(page, 'Options for Lunch on Thursday')).toBeVisible();

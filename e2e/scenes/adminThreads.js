@@ -71,6 +71,15 @@ export default [
   createScene('new-invalid', 'new', page =>
     getButton(page, 'Send message').click(),
   ),
+  {
+    name: 'new-only-admin',
+    open: async ({admin, openApp}) => {
+      const page = await openApp({account: admin, route: '/admin/new-thread'});
+      await getButton(page, 'Choose admins').click();
+      await page.getByText('You’re the only admin').waitFor();
+      return page;
+    },
+  },
   createScene('thread', 'waiting'),
   createScene('thread-decided', 'decided'),
   createScene('thread-queued', 'decided', async page => {

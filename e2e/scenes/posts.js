@@ -1,13 +1,16 @@
 import {addDays, addHours, startOfHour, subDays} from 'date-fns';
 import {createPdfFile, createPhotoFile} from '../../dev/seed/sampleFiles';
 import {openLink, setOnline} from '../support/phone';
-import {createGroup, publishItem} from '../support/posts';
+import {
+  attachFile,
+  createGroup,
+  fillField,
+  publishItem,
+} from '../support/posts';
 import {createStateScenes} from '../support/stateScenes';
 
 const clickButton = (page, name) =>
   page.getByRole('button', {name, exact: true}).click();
-const fillField = (page, name, text) =>
-  page.getByRole('textbox', {name, exact: true}).fill(text);
 const waitForText = (page, text) => page.getByText(text).first().waitFor();
 
 const openNewPost = async ({server, admin, openApp}) => {
@@ -130,6 +133,16 @@ export default [
     await setOnline(page, false);
     await clickButton(page, 'Publish');
     await page.getByRole('alert').waitFor();
+  }),
+  createScene('compose-leave-upload', openNewPost, async page => {
+    await setOnline(page, false);
+    await attachFile(
+      page,
+      await createPdfFile({name: 'Menu.pdf', title: 'Menu'}),
+    );
+    await waitForText(page, 'Menu.pdf');
+    await clickButton(page, 'Back');
+    await waitForText(page, 'Keep editing');
   }),
   createScene('compose-restored', openNewPost, async page => {
     await clickButton(page, 'Back');

@@ -34,3 +34,14 @@ export const pickDateTime = async (page, label, localTime) => {
   await page.getByLabel(`${label} picker`).fill(localTime);
   await page.getByRole('button', {name: 'Confirm'}).click();
 };
+
+export const fillField = (page, label, text) =>
+  page.getByRole('textbox', {name: label, exact: true}).fill(text);
+
+/** Publishes the post that is open in Compose to the group called `groupName`. */
+export const publishToGroup = async (page, groupName) => {
+  await page.getByRole('tab', {name: 'Groups'}).click();
+  await page.getByRole('checkbox', {name: groupName}).click();
+  await page.getByRole('button', {name: 'Publish'}).click();
+  await page.getByText('Post published').waitFor();
+};

@@ -39,6 +39,7 @@ const pressAndWait = (name, expectedText) => async page => {
 const openGroupsTab = page => page.getByRole('tab', {name: 'Groups'}).click();
 
 const getListRoute = () => '/admin/users';
+const getPendingAccountRoute = ({pending}) => `/admin/users/${pending.user.id}`;
 const getPendingListRoute = () => '/admin/users?filter=pending';
 const getAddRoute = () => '/admin/add-user';
 const getAccountRoute = ({mary}) => `/admin/users/${mary.id}`;
@@ -76,8 +77,8 @@ export default [
   }),
   createScene(
     'approve-dialog',
-    getPendingListRoute,
-    pressAndWait('Approve Agnes', 'Anyone can type'),
+    getPendingAccountRoute,
+    pressAndWait('Approve account', 'Anyone can type'),
   ),
   createScene('add', getAddRoute),
   createScene(
@@ -90,10 +91,7 @@ export default [
     page.getByText('Removes their').scrollIntoViewIfNeeded(),
   ),
   createScene('account-long', ({longNamed}) => `/admin/users/${longNamed.id}`),
-  createScene(
-    'account-waiting',
-    ({pending}) => `/admin/users/${pending.user.id}`,
-  ),
+  createScene('account-waiting', getPendingAccountRoute),
   createScene(
     'account-suspended',
     ({suspended}) => `/admin/users/${suspended.id}`,

@@ -126,6 +126,14 @@ export default [
     await getButton(page, 'Retry').waitFor();
     await getButton(page, 'Send my reply as a new ticket').waitFor();
   }),
+  createThreadScene(
+    'thread-unsent-draft',
+    async (page, {admin, ticketPath}) => {
+      await getComposer(page).fill('It is the January agenda, the one with');
+      await admin.post(`${ticketPath}/close`);
+      await page.getByText('Your reply wasn’t sent').waitFor();
+    },
+  ),
   createNewTicketScene('new'),
   createNewTicketScene('new-invalid', page =>
     getButton(page, 'Send ticket').click(),

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {createHttpError} from '../../../dev/testing/fakeServer';
 import {confirmDialog, pressButton} from '../../../dev/testing/interactions';
 import {
@@ -174,6 +175,24 @@ describe('a new post', () => {
 
     expect(await screen.findByText(/A file didn’t upload/)).toBeOnTheScreen();
     expect(listCreatedItems(server)).toEqual([]);
+  });
+});
+
+describe('while the keyboard is visible', () => {
+  const emitKeyboardEvent = name =>
+    act(async () =>
+      DeviceEventEmitter.emit(name, {endCoordinates: {screenY: 500}}),
+    );
+
+  afterEach(() => emitKeyboardEvent('keyboardDidHide'));
+
+  test('Done replaces the buttons that save', async () => {
+    await startPost();
+
+    await emitKeyboardEvent('keyboardDidShow');
+
+    expect(screen.getByRole('button', {name: 'Done'})).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Publish'})).toBeNull();
   });
 });
 

@@ -24,7 +24,7 @@ const RosterGuide = () => (
       icon="account-group-outline"
       tone="purple"
       title="Groups"
-      subtitle="Optional. Use commas: Elders, Staff"
+      subtitle="Optional. For example: Elders, Staff. New groups are created for you."
     />
   </ListSection>
 );

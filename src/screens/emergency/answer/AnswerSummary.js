@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import AppText from '../../../components/AppText';
+import CallOfficeRow from '../../../components/CallOfficeRow';
 import ListRow from '../../../components/ListRow';
 import ListSection from '../../../components/ListSection';
-import {useCommunity} from '../../../hooks/useCommunity';
-import {usePhoneCall} from '../../../hooks/usePhoneCall';
 import {formatDayAndTime} from '../../../utils/dates';
 import PhoneNumberRow from '../../account/settings/PhoneNumberRow';
 import {CHECK_IN_STATUSES} from '../checkInStatuses';
@@ -20,8 +19,6 @@ const formatDelivery = ({isRecordedByAdmin, answeredAt}, isSent) => {
 
 /** The user's own answer, and what they can do next. */
 const AnswerSummary = ({checkIn, isSent, user, onChange, onAddNote}) => {
-  const {data: community} = useCommunity();
-  const callNumber = usePhoneCall();
   // The row stays once a number is saved, because it owns the open sheet.
   const [hasPhoneRow] = useState(!user.phone);
   const {icon, tone} = CHECK_IN_STATUSES[checkIn.status];
@@ -52,14 +49,7 @@ const AnswerSummary = ({checkIn, isSent, user, onChange, onAddNote}) => {
           onPress={onAddNote}
         />
       )}
-      {needsHelp && community?.officePhone && (
-        <ListRow
-          icon="phone"
-          title="Call the band office"
-          subtitle={community.officePhone}
-          onPress={() => callNumber(community.officePhone)}
-        />
-      )}
+      {needsHelp && <CallOfficeRow />}
       {hasPhoneRow && (
         <PhoneNumberRow
           user={user}

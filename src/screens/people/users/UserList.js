@@ -1,39 +1,18 @@
 import {useState} from 'react';
 import ChipGroup from '../../../components/ChipGroup';
 import EmptyState from '../../../components/EmptyState';
-import IconButton from '../../../components/IconButton';
 import PagedList from '../../../components/PagedList';
 import SearchField from '../../../components/SearchField';
 import StaleDataNotice from '../../../components/StaleDataNotice';
 import {useUsers} from '../../../hooks/useAdminUsers';
 import {useGroups} from '../../../hooks/useGroups';
-import {getPersonName} from '../../../utils/people';
-import ApprovalAction from './ApprovalAction';
+import PendingAccountRow from './PendingAccountRow';
 import {listFilterOptions} from './userFilters';
 import AccountRow from './AccountRow';
 
 const renderUser = ({item}) => <AccountRow user={item} />;
 
-const renderPendingUser = ({item}) => (
-  <AccountRow
-    user={item}
-    trailing={null}
-    action={
-      <ApprovalAction
-        user={item}
-        renderTrigger={({onPress, isPending}) => (
-          <IconButton
-            icon="check"
-            tone="success"
-            label={`Approve ${getPersonName(item)}`}
-            disabled={isPending}
-            onPress={onPress}
-          />
-        )}
-      />
-    }
-  />
-);
+const renderPendingUser = ({item}) => <PendingAccountRow user={item} />;
 
 const UserList = ({initialFilter}) => {
   const [query, setQuery] = useState('');

@@ -37,7 +37,7 @@ const UserProfileSection = ({user}) => {
           user.phone && (
             <IconButton
               icon="phone"
-              tone="success"
+              tone="info"
               label={`Call ${getPersonName(user)}`}
               onPress={() => callNumber(user.phone)}
             />

@@ -1,25 +1,11 @@
-import ListRow from '../../../components/ListRow';
+import CallOfficeRow from '../../../components/CallOfficeRow';
 import ListSection from '../../../components/ListSection';
 import {useCommunity} from '../../../hooks/useCommunity';
-import {usePhoneCall} from '../../../hooks/usePhoneCall';
 
-const OfficePhoneCard = ({message}) => {
-  const officePhone = useCommunity().data?.officePhone;
-  const callNumber = usePhoneCall();
+const OfficePhoneCard = () => {
+  const hasOfficePhone = Boolean(useCommunity().data?.officePhone);
 
-  return (
-    Boolean(officePhone) && (
-      <ListSection>
-        <ListRow
-          icon="phone"
-          tone="success"
-          title={officePhone}
-          subtitle={message}
-          onPress={() => callNumber(officePhone)}
-        />
-      </ListSection>
-    )
-  );
+  return <ListSection>{hasOfficePhone && <CallOfficeRow />}</ListSection>;
 };
 
 export default OfficePhoneCard;

@@ -15,11 +15,11 @@ const SupportScreen = screenProps => {
   }
   return (
     <Screen title="Support" subtitle="Help with using the app" isScrollable>
-      <OfficePhoneCard message="Can’t sign in? Call the band office." />
+      <OfficePhoneCard />
       <EmptyState
         icon="lifebuoy"
         title="Sign in to ask for help"
-        message="Send the band office a question and read their answer here."
+        message="Send the band office a question and read their answer here. If you can’t sign in, call or visit the office."
         actionLabel="Sign in"
         onAction={() => requireSignIn()}
       />

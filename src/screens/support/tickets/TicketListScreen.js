@@ -29,7 +29,7 @@ const TicketListScreen = ({navigation}) => {
         renderItem={({item}) => <TicketCard ticket={item} />}
         header={
           <>
-            <OfficePhoneCard message="Call the band office" />
+            <OfficePhoneCard />
             {unsentEntries.map(entry => (
               <QueueEntryCard key={entry.id} entry={entry} />
             ))}

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Badge from '../../../components/Badge';
 import Screen from '../../../components/Screen';
 import {useStyles, useTheme} from '../../../context/ThemeContext';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useRecordEntries} from '../../../hooks/useOfflineQueue';
 import {useSession} from '../../../hooks/useSession';
 import {useTicket} from '../../../hooks/useTickets';
@@ -12,12 +13,14 @@ import ClosedTicketFooter from './ClosedTicketFooter';
 import CloseTicketButton from './CloseTicketButton';
 import TicketComposer from './TicketComposer';
 import {describeTicket, TICKET_STATES} from './ticketLabels';
+import UnsentDraftNotice from './UnsentDraftNotice';
 
 const TicketThreadScreen = ({route}) => {
   const {ticketId} = route.params;
   const {isLargeText} = useTheme();
   const styles = useStyles(createStyles);
   const {user} = useSession();
+  const isOnline = useIsOnline();
   const ticketQuery = useTicket(ticketId);
   const entries = useRecordEntries(TICKET_REPLY_OPERATION, ticketId);
   const ticket = ticketQuery.thread;
@@ -25,13 +28,14 @@ const TicketThreadScreen = ({route}) => {
   const isClosed = ticket?.state === 'closed';
   // Closing would make the server refuse the replies that are still queued.
   const canClose = !isClosed && entries.length === 0;
+  // With large text or the Offline badge, it would add a line to the header.
+  const hasHeaderBadge = isOnline && !isLargeText;
   const stateBadge = ticket && <Badge {...TICKET_STATES[ticket.state]} />;
 
   const ticketProps = ticket && {
     title: ticket.subject,
     subtitle: describeTicket(ticket, {hasOwnerName: !isOwner}),
-    // At large text sizes the badge would add a line to the header.
-    actions: !isLargeText && (
+    actions: hasHeaderBadge && (
       <View style={styles.headerBadge}>{stateBadge}</View>
     ),
     footer: isClosed ? (
@@ -51,7 +55,10 @@ const TicketThreadScreen = ({route}) => {
         renderMessage={message => <MessageBubble message={message} />}
         footer={
           <>
-            {isLargeText && <View style={styles.listBadge}>{stateBadge}</View>}
+            {isClosed && <UnsentDraftNotice ticketId={ticketId} />}
+            {!hasHeaderBadge && (
+              <View style={styles.listBadge}>{stateBadge}</View>
+            )}
             {canClose && <CloseTicketButton ticketId={ticketId} />}
           </>
         }
@@ -63,7 +70,7 @@ const TicketThreadScreen = ({route}) => {
 const createStyles = theme =>
   StyleSheet.create({
     headerBadge: {paddingRight: theme.spacing.md},
-    listBadge: {alignItems: 'center'},
+    listBadge: {alignSelf: 'center', paddingTop: theme.spacing.sm},
   });
 
 export default TicketThreadScreen;

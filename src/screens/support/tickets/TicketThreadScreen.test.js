@@ -142,6 +142,19 @@ test('a reply to a closed ticket can be sent as a new ticket', async () => {
   ).toBeNull();
 });
 
+test('a draft reply stays visible after the ticket is closed', async () => {
+  const {server, ticket} = await openTicket();
+  server.on('POST /tickets/:id/close', () =>
+    Object.assign(ticket, {state: 'closed'}),
+  );
+  await typeMessage('One more question');
+
+  await pressButton('Close this ticket');
+  await confirmDialog('Close ticket');
+
+  expect(await screen.findByText('One more question')).toBeOnTheScreen();
+});
+
 test('a failed close is shown and leaves the ticket open', async () => {
   const {server} = await openTicket();
   server.on(

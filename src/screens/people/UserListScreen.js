@@ -59,7 +59,7 @@ const UserListScreen = ({navigation, route}) => {
       {isPeopleTab ? (
         <UserList key={filter} initialFilter={filter} />
       ) : (
-        <GroupList />
+        <GroupList onCreateGroup={openSheet} />
       )}
       <Sheet title="New group" {...sheetProps}>
         <GroupFields control={form.control} />

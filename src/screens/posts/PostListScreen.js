@@ -22,7 +22,8 @@ const EMPTY_STATES = {
   published: {
     icon: 'newspaper',
     title: 'Nothing posted yet',
-    message: 'Tap New post to share news, an event or a job.',
+    message: 'Share news, an event or a job with your community.',
+    actionLabel: 'Write a post',
   },
   draft: {
     icon: 'pencil-outline',
@@ -56,6 +57,7 @@ const PostListScreen = ({navigation, route}) => {
   const itemsQuery = useAdminItems({status, query});
   const {data: groups} = useGroups();
 
+  const handleNewPost = () => navigation.navigate('Compose');
   const handleEdit = item => navigation.navigate('Compose', {itemId: item.id});
 
   const renderItem = ({item}) => (
@@ -72,10 +74,7 @@ const PostListScreen = ({navigation, route}) => {
       title="Posts"
       query={itemsQuery}
       floatingButton={
-        <FloatingButton
-          label="New post"
-          onPress={() => navigation.navigate('Compose')}
-        />
+        <FloatingButton label="New post" onPress={handleNewPost} />
       }>
       <Toolbar>
         <SearchField label="Search posts" onSearch={setQuery} />
@@ -92,7 +91,10 @@ const PostListScreen = ({navigation, route}) => {
         query={itemsQuery}
         renderItem={renderItem}
         emptyState={
-          <EmptyState {...(query ? NO_RESULTS_STATE : EMPTY_STATES[status])} />
+          <EmptyState
+            {...(query ? NO_RESULTS_STATE : EMPTY_STATES[status])}
+            onAction={handleNewPost}
+          />
         }
       />
       {menu.item && (

@@ -31,7 +31,7 @@ const GroupDetailScreen = ({route}) => {
         <EmptyState
           icon="account-multiple-plus-outline"
           title="Nobody in this group yet"
-          message="Tap Add people to choose who belongs here."
+          message="Add people with the + button."
         />
       }
     />

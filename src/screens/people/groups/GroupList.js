@@ -7,7 +7,7 @@ import {useGroups} from '../../../hooks/useGroups';
 import {formatPeopleCount} from '../../../utils/people';
 import {joinDetails} from '../../../utils/text';
 
-const GroupList = () => {
+const GroupList = ({onCreateGroup}) => {
   const navigation = useNavigation();
   const groupsQuery = useGroups();
 
@@ -36,7 +36,9 @@ const GroupList = () => {
           <EmptyState
             icon="account-group-outline"
             title="No groups yet"
-            message="Make a group, like Elders or Staff, to share posts and forms with only those people."
+            message="With a group, like Elders or Staff, you can share posts and forms with only those people."
+            actionLabel="Make your first group"
+            onAction={onCreateGroup}
           />
         }
       />

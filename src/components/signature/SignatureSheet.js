@@ -1,6 +1,7 @@
 import {useRef, useState} from 'react';
 import {useServices} from '../../context/ServicesContext';
 import {useTheme} from '../../context/ThemeContext';
+import {useActionAfterClose} from '../../hooks/useActionAfterClose';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -12,8 +13,9 @@ import {hasSignatureLength} from './strokes';
 import TypedSignature, {isValidTypedName} from './TypedSignature';
 
 /**
- * Collects a drawn or typed signature. It awaits onAccept(LocalSignature) and
- * then calls onClose; after a rejection it stays open with the input kept.
+ * Collects a drawn or typed signature. It awaits onAccept(LocalSignature),
+ * closes, and then calls onAccepted. After a rejection it stays open. Closing it
+ * keeps the input, because a hand that signs can touch the backdrop.
  * skipLabel adds a button that calls onAccept without a signature.
  */
 const SignatureSheet = ({
@@ -21,12 +23,15 @@ const SignatureSheet = ({
   title = 'Sign here',
   skipLabel,
   onAccept,
+  onAccepted,
   onClose,
-  onClosed,
 }) => {
   const services = useServices();
   const {isLargeText} = useTheme();
+  const {closeWithAction, runPendingAction} = useActionAfterClose(onClose);
   const svgRef = useRef(null);
+  // A ref, because the buttons keep their last props while the sheet closes.
+  const isAcceptingRef = useRef(false);
   const [isTyped, setIsTyped] = useState(false);
   const [strokes, setStrokes] = useState([]);
   const [name, setName] = useState('');
@@ -41,11 +46,22 @@ const SignatureSheet = ({
     setHasFailed(false);
   };
 
+  const handleAccepted = () => {
+    isAcceptingRef.current = false;
+    clearInput();
+    onAccepted?.();
+  };
+
   const acceptSignature = async getSignature => {
+    if (isAcceptingRef.current) {
+      return;
+    }
+    isAcceptingRef.current = true;
     try {
       await onAccept(await getSignature());
-      onClose();
+      closeWithAction(handleAccepted);
     } catch {
+      isAcceptingRef.current = false;
       setHasFailed(true);
     }
   };
@@ -57,18 +73,13 @@ const SignatureSheet = ({
 
   const handleSkip = () => acceptSignature(() => undefined);
 
-  const handleClosed = () => {
-    clearInput();
-    onClosed?.();
-  };
-
   return (
     <Sheet
       isVisible={isVisible}
       title={title}
       isScrollable={isTyped || isLargeText}
-      onClose={onClose}
-      onClosed={handleClosed}
+      onClose={() => !isAcceptingRef.current && onClose()}
+      onClosed={runPendingAction}
       footer={
         <>
           <ButtonRow>

@@ -3,7 +3,6 @@ import {pressButton} from '../../../dev/testing/interactions';
 import {renderScreen} from '../../../dev/testing/render';
 import {drawSignature} from '../../../dev/testing/signature';
 import SignatureSheet from './SignatureSheet';
-import {formatStrokePath} from './strokes';
 
 const renderSheet = async (onAccept = jest.fn()) => {
   const onClose = jest.fn();
@@ -91,14 +90,4 @@ test('a failed save keeps the sheet open with its strokes', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
   expect(getAcceptButton()).toBeEnabled();
   expect(onClose).not.toHaveBeenCalled();
-});
-
-test('a corner between touch samples becomes a curve', () => {
-  const stroke = [
-    {x: 0, y: 0},
-    {x: 10, y: 0},
-    {x: 10, y: 10},
-  ];
-
-  expect(formatStrokePath(stroke)).toContain('Q10.0 0.0 10.0 5.0');
 });

@@ -1,6 +1,4 @@
-import {useRef} from 'react';
 import SignatureSheet from '../../../components/signature/SignatureSheet';
-import {useActionAfterClose} from '../../../hooks/useActionAfterClose';
 import {useOfflineQueue} from '../../../hooks/useOfflineQueue';
 import {DOCUMENT_RESPONSE_OPERATION} from '../../../queue/operations/documentsOperations';
 import {createEntryContent} from './responseEntry';
@@ -18,33 +16,14 @@ const SignatureStep = ({
   onClose,
 }) => {
   const queue = useOfflineQueue();
-  const {closeWithAction, runPendingAction} = useActionAfterClose(onClose);
-  const isQueuingRef = useRef(false);
 
-  const handleAccept = async signature => {
-    // The sheet's buttons still respond while it slides away.
-    if (isQueuingRef.current) {
-      return;
-    }
-    isQueuingRef.current = true;
-    try {
-      await queue.enqueue({
-        type: DOCUMENT_RESPONSE_OPERATION,
-        recordId: requestId,
-        title,
-        ...createEntryContent({...response, signature}),
-      });
-    } catch (error) {
-      isQueuingRef.current = false;
-      throw error;
-    }
-    closeWithAction(onQueued);
-  };
-
-  const handleClosed = () => {
-    isQueuingRef.current = false;
-    runPendingAction();
-  };
+  const enqueueResponse = signature =>
+    queue.enqueue({
+      type: DOCUMENT_RESPONSE_OPERATION,
+      recordId: requestId,
+      title,
+      ...createEntryContent({...response, signature}),
+    });
 
   return (
     <SignatureSheet
@@ -52,9 +31,9 @@ const SignatureStep = ({
       skipLabel={
         response.state === 'authorized' ? undefined : 'Send without signing'
       }
-      onAccept={handleAccept}
+      onAccept={enqueueResponse}
+      onAccepted={onQueued}
       onClose={onClose}
-      onClosed={handleClosed}
     />
   );
 };

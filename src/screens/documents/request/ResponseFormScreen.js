@@ -1,17 +1,14 @@
 import {useRef, useState} from 'react';
-import {useForm} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import Button from '../../../components/Button';
-import FormField from '../../../components/FormField';
 import FormTextField from '../../../components/FormTextField';
 import Screen from '../../../components/Screen';
 import UnsavedChangesGuard from '../../../components/UnsavedChangesGuard';
-import {useQueueEntry} from '../../../hooks/useOfflineQueue';
-import {DOCUMENT_RESPONSE_OPERATION} from '../../../queue/operations/documentsOperations';
 import {countCodePoints} from '../../../utils/text';
 import {requireText} from '../../../utils/validation';
 import PhotoField from './PhotoField';
 import SignatureStep from './SignatureStep';
+import {useResponseDraft} from './useResponseDraft';
 
 const MIN_REASON_LENGTH = 5;
 const MAX_TEXT_LENGTH = 2000;
@@ -43,20 +40,18 @@ const FORMS_BY_STATE = {
   },
 };
 
-/** Collects a rejection or a correction. It starts from a refused one, if any. */
+/** Collects a rejection or a correction. */
 const ResponseFormScreen = ({navigation, route}) => {
   const {requestId, title, state} = route.params;
   const {title: formTitle, buttonProps, textFieldProps} = FORMS_BY_STATE[state];
-  const entry = useQueueEntry(DOCUMENT_RESPONSE_OPERATION, requestId);
-  const editedEntry = entry?.payload.state === state ? entry : undefined;
   const guardRef = useRef(null);
   const [isSigning, setIsSigning] = useState(false);
-  const {control, formState, getValues, handleSubmit} = useForm({
-    defaultValues: {
-      [textFieldProps.name]: editedEntry?.payload[textFieldProps.name] ?? '',
-      localPhoto: editedEntry?.files.photo ?? null,
-    },
+  const draft = useResponseDraft({
+    requestId,
+    state,
+    textName: textFieldProps.name,
   });
+  const {control, handleSubmit} = draft.form;
 
   const handleValid = () => {
     Keyboard.dismiss();
@@ -64,6 +59,7 @@ const ResponseFormScreen = ({navigation, route}) => {
   };
 
   const handleQueued = () => {
+    draft.discardLocalDraft();
     guardRef.current.allowLeaving();
     navigation.replace('DocumentResponseConfirmation', {requestId, title});
   };
@@ -82,20 +78,24 @@ const ResponseFormScreen = ({navigation, route}) => {
         {...textFieldProps}
       />
       {state === 'corrected' && (
-        <FormField component={PhotoField} control={control} name="localPhoto" />
+        <PhotoField
+          value={draft.response.localPhoto}
+          onChange={draft.setLocalPhoto}
+        />
       )}
       <SignatureStep
         isVisible={isSigning}
         requestId={requestId}
         title={title}
-        response={{state, ...getValues()}}
+        response={draft.response}
         onQueued={handleQueued}
         onClose={() => setIsSigning(false)}
       />
       <UnsavedChangesGuard
         ref={guardRef}
-        hasUnsavedChanges={formState.isDirty}
+        hasUnsavedChanges={draft.hasUnsavedChanges}
         message="Your answer hasn’t been sent."
+        onDiscard={draft.discardLocalDraft}
       />
     </Screen>
   );

@@ -5,6 +5,7 @@ import {
   renderRequests,
   REQUEST_LINK,
   RESPONSE_ROUTE,
+  restartOffline,
 } from '../../../../dev/testing/documents';
 import {createHttpError, failWith} from '../../../../dev/testing/fakeServer';
 import {setOnline, typeAnswer} from '../../../../dev/testing/forms';
@@ -152,6 +153,29 @@ test('leaving with a typed reason asks first', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a typed reason is restored after a restart', async () => {
+  const device = await renderRequest();
+  await pressButton('Reject');
+  await typeAnswer('Reason', 'Wrong date');
+
+  await restartOffline(device, REQUEST_LINK);
+  await pressButton('Reject');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong date');
+});
+
+test('a discarded reason is not restored', async () => {
+  await renderRequest();
+  await pressButton('Reject');
+  await typeAnswer('Reason', 'Wrong date');
+  await pressButton('Back');
+
+  await confirmDialog('Discard');
+  await pressButton('Reject');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
 });
 
 test('a replaced request leads to its corrected version', async () => {

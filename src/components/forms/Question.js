@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useController} from 'react-hook-form';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import CheckboxInput from './inputs/CheckboxInput';
 import ChoiceInput from './inputs/ChoiceInput';
 import DateInput from './inputs/DateInput';
@@ -21,13 +21,22 @@ const INPUTS_BY_TYPE = {
 };
 
 /** Subscribes to its own value only, so a keystroke renders one question. */
-const Question = ({control, name, field, storeFile, registerView}) => {
+const Question = ({
+  control,
+  name,
+  field,
+  storeFile,
+  registerView,
+  onEditStart,
+}) => {
   const {field: binding, fieldState} = useController({control, name});
   const Input = INPUTS_BY_TYPE[field.type];
 
-  // The library's onChange returns a promise, for which a Button would show progress.
   const handleChange = value => {
     binding.onChange(value);
+    if (Input !== TextAnswerInput) {
+      Keyboard.dismiss();
+    }
   };
 
   return (
@@ -43,6 +52,7 @@ const Question = ({control, name, field, storeFile, registerView}) => {
         value={binding.value}
         onChange={handleChange}
         onBlur={binding.onBlur}
+        onEditStart={onEditStart}
         storeFile={storeFile}
       />
     </View>

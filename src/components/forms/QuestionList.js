@@ -7,10 +7,17 @@ import Question from './Question';
 
 /**
  * Renders the description and the shown questions of `form`.
- * `storeFile(localFile)` resolves with the file to keep as the answer, and
- * `registerView(name, view)` receives each question's view. Both must be stable.
+ * `storeFile(localFile)` resolves with the file to keep as the answer,
+ * `registerView(name, view)` receives each question's view, and `onEditStart` is
+ * called when a file picker or the signature sheet opens. All must be stable.
  */
-const QuestionList = ({form, control, storeFile, registerView}) => {
+const QuestionList = ({
+  form,
+  control,
+  storeFile,
+  registerView,
+  onEditStart,
+}) => {
   const {spacing} = useTheme();
   const questions = useWatch({
     control,
@@ -31,6 +38,7 @@ const QuestionList = ({form, control, storeFile, registerView}) => {
           field={field}
           storeFile={storeFile}
           registerView={registerView}
+          onEditStart={onEditStart}
         />
       ))}
     </View>

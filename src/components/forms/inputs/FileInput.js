@@ -1,19 +1,20 @@
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 import {useToast} from '../../../context/ToastContext';
-import Button from '../../Button';
 import Field from '../../Field';
-import FileSourceSheet from '../../files/FileSourceSheet';
+import AddFileButton from '../AddFileButton';
 import DraftAttachment from '../DraftAttachment';
+import RemoveAnswerDialog from './RemoveAnswerDialog';
 
-const FileInput = ({field, fieldProps, value, onChange, storeFile}) => {
+const FileInput = ({
+  field,
+  fieldProps,
+  value,
+  onChange,
+  onEditStart,
+  storeFile,
+}) => {
   const showToast = useToast();
-  const [isChoosing, setIsChoosing] = useState(false);
-
-  const handleAddPress = () => {
-    Keyboard.dismiss();
-    setIsChoosing(true);
-  };
+  const [isRemoving, setIsRemoving] = useState(false);
 
   const handlePick = async pickedFile => {
     try {
@@ -30,21 +31,26 @@ const FileInput = ({field, fieldProps, value, onChange, storeFile}) => {
     <>
       <Field {...fieldProps}>
         {value ? (
-          <DraftAttachment attachment={value} onRemove={() => onChange(null)} />
+          <DraftAttachment
+            attachment={value}
+            onRemove={() => setIsRemoving(true)}
+          />
         ) : (
-          <Button
-            variant="secondary"
+          <AddFileButton
             icon="paperclip"
             label="Add a photo or file"
-            aria-label={`Add a photo or file: ${field.label}`}
-            onPress={handleAddPress}
+            accessibilityLabel={`Add a photo or file: ${field.label}`}
+            onOpen={onEditStart}
+            onPick={handlePick}
           />
         )}
       </Field>
-      <FileSourceSheet
-        isVisible={isChoosing}
-        onPick={handlePick}
-        onClose={() => setIsChoosing(false)}
+      <RemoveAnswerDialog
+        isVisible={isRemoving}
+        subject="attachment"
+        message="A photo that you took for this form is not saved anywhere else."
+        onConfirm={() => onChange(null)}
+        onClose={() => setIsRemoving(false)}
       />
     </>
   );

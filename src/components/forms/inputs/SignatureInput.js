@@ -5,12 +5,22 @@ import ButtonRow from '../../ButtonRow';
 import Field from '../../Field';
 import SignatureImage from '../../signature/SignatureImage';
 import SignatureSheet from '../../signature/SignatureSheet';
+import RemoveAnswerDialog from './RemoveAnswerDialog';
 
-const SignatureInput = ({field, fieldProps, value, onChange, storeFile}) => {
+const SignatureInput = ({
+  field,
+  fieldProps,
+  value,
+  onChange,
+  onEditStart,
+  storeFile,
+}) => {
   const [isSigning, setIsSigning] = useState(false);
+  const [isRemoving, setIsRemoving] = useState(false);
 
   const handleSignPress = () => {
     Keyboard.dismiss();
+    onEditStart?.();
     setIsSigning(true);
   };
 
@@ -36,7 +46,7 @@ const SignatureInput = ({field, fieldProps, value, onChange, storeFile}) => {
               {renderButton('Sign again', {onPress: handleSignPress})}
               {renderButton('Remove', {
                 variant: 'danger',
-                onPress: () => onChange(null),
+                onPress: () => setIsRemoving(true),
               })}
             </ButtonRow>
           </>
@@ -48,6 +58,13 @@ const SignatureInput = ({field, fieldProps, value, onChange, storeFile}) => {
         isVisible={isSigning}
         onAccept={handleAccept}
         onClose={() => setIsSigning(false)}
+      />
+      <RemoveAnswerDialog
+        isVisible={isRemoving}
+        subject="signature"
+        message="To get it back, the same person has to sign again."
+        onConfirm={() => onChange(null)}
+        onClose={() => setIsRemoving(false)}
       />
     </>
   );

@@ -1,8 +1,8 @@
 import {useController} from 'react-hook-form';
 import Field from '../../../components/Field';
 import UploadRow from '../../../components/files/UploadRow';
+import AddFileButton from '../../../components/forms/AddFileButton';
 import {PDF_MIME} from '../../../files/fileTypes';
-import AddFileButton from '../AddFileButton';
 
 const MIME_TYPES = [PDF_MIME, 'image/jpeg'];
 

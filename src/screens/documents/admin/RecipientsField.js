@@ -22,7 +22,9 @@ const RecipientsField = ({isCorrectedVersion, value, onChange, error}) => {
       )}
       {isChoosing && (
         <>
-          <Field label="Groups" help="Each person gets the document once.">
+          <Field
+            label="Send to groups"
+            help="Each person gets the document once.">
             <GroupChips
               groupIds={value.groupIds}
               onChange={groupIds => onChange({...value, groupIds})}

@@ -40,14 +40,16 @@ const SentDocumentCard = ({sentDocument, today, onPress}) => {
         <ProgressBar progress={answeredCount / recipientCount} />
       </View>
       <View style={styles.summary}>
-        <AppText variant="label" color="link" style={styles.progress}>
+        <AppText variant="label" color="link">
           {formatAnsweredCount(answeredCount, recipientCount)}
         </AppText>
-        {openCount > 0 && isPastDue(dueAt, today) && (
-          <Badge {...OVERDUE_BADGE} />
-        )}
-        {renderCountBadge('rejected', sentDocument.rejectedCount)}
-        {renderCountBadge('corrected', sentDocument.correctedCount)}
+        <View style={styles.badges}>
+          {openCount > 0 && isPastDue(dueAt, today) && (
+            <Badge {...OVERDUE_BADGE} />
+          )}
+          {renderCountBadge('rejected', sentDocument.rejectedCount)}
+          {renderCountBadge('corrected', sentDocument.correctedCount)}
+        </View>
       </View>
     </Card>
   );
@@ -59,9 +61,15 @@ const createStyles = theme =>
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
+      justifyContent: 'space-between',
       gap: theme.spacing.sm,
     },
-    progress: {flexGrow: 1},
+    badges: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: theme.spacing.xs,
+      maxWidth: '100%',
+    },
   });
 
 export default SentDocumentCard;

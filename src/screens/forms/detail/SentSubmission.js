@@ -1,5 +1,6 @@
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import ReturnComment from '../../../components/forms/ReturnComment';
 import SubmissionAnswers from '../../../components/forms/SubmissionAnswers';
 import SubmissionHistory from '../../../components/forms/SubmissionHistory';
 import SubmissionStatusBadge from '../../../components/forms/SubmissionStatusBadge';
@@ -8,7 +9,6 @@ import Screen from '../../../components/Screen';
 import ScreenScrollView from '../../../components/ScreenScrollView';
 import {formatSentDetails} from '../labels';
 import ResubmitButton from '../ResubmitButton';
-import ReturnComment from '../ReturnComment';
 
 const EXPLANATIONS_BY_STATUS = {
   submitted:

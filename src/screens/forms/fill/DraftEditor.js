@@ -18,7 +18,7 @@ import {useDraftActions} from './useDraftActions';
 import {useFailedEntry} from './useFailedEntry';
 import {useScrollToError} from './useScrollToError';
 
-/** `draft` gives the initial values. onEdit is called when the member changes anything. */
+/** `draft` gives the initial values. `onEdit`, which must be stable, is called as a change begins. */
 const DraftEditor = ({draft, changes, onEdit}) => {
   const {form} = draft;
   const navigation = useNavigation();
@@ -104,6 +104,7 @@ const DraftEditor = ({draft, changes, onEdit}) => {
           control={control}
           storeFile={storeFile}
           registerView={registerView}
+          onEditStart={onEdit}
         />
       </ScreenScrollView>
     </Screen>

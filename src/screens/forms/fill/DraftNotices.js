@@ -1,8 +1,8 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
+import ReturnComment from '../../../components/forms/ReturnComment';
 import Notice from '../../../components/Notice';
 import {useDrafts} from '../../../hooks/useDrafts';
 import {formatDayAndTime} from '../../../utils/dates';
-import ReturnComment from '../ReturnComment';
 
 const formatChanges = changes =>
   [

@@ -137,6 +137,17 @@ test('a new version does not replace the questions while the member types', asyn
   expect(screen.getByLabelText('Nights away')).toHaveDisplayValue('2');
 });
 
+test('a new version does not interrupt the choice of an attachment', async () => {
+  const device = await renderForm();
+  device.controls.selectFiles([{name: 'Letter.pdf', content: '%PDF-1.7'}]);
+  await pressButton('Add a photo or file: Letter');
+
+  await publishForm(device, {...TEST_FORM, version: 2});
+  await confirmDialog(/Choose a file/);
+
+  expect(screen.getByText('Letter.pdf')).toBeOnTheScreen();
+});
+
 test('a form that closes while the member types shows the answers read-only', async () => {
   const device = await renderForm();
   await typeAnswer('Nights away', '14');

@@ -1,41 +1,16 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import EmptyState from '../../../components/EmptyState';
+import SendStatus from '../../../components/forms/SendStatus';
 import Screen from '../../../components/Screen';
 import {formatReferenceNumber} from '../../../forms/submissionStatus';
-import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useQueueEntry} from '../../../hooks/useOfflineQueue';
 import {useSubmission} from '../../../hooks/useSubmissions';
 import {SUBMIT_FORM_OPERATION} from '../../../queue/operations/formsOperations';
 import {openFormsTab} from '../formsTab';
-
-const CONTENT_BY_STATUS = {
-  queued: {
-    icon: 'cloud-upload-outline',
-    tone: 'teal',
-    title: 'Will send when online',
-    message:
-      'Your form is saved on this phone. It will send by itself when Riverpost is open and has a connection.',
-  },
-  sending: {
-    icon: 'send-clock-outline',
-    tone: 'info',
-    title: 'Sending your form…',
-    message:
-      'On a slow connection this can take a while. You can keep using Riverpost.',
-  },
-  sent: {
-    icon: 'check-bold',
-    tone: 'success',
-    title: 'Your form was sent',
-    message:
-      'The band office has it. We’ll let you know when there’s an update.',
-  },
-};
 
 /** Follows a submit from the queue to its reference number. */
 const SubmitConfirmationScreen = ({navigation, route}) => {
@@ -43,8 +18,8 @@ const SubmitConfirmationScreen = ({navigation, route}) => {
   const entry = useQueueEntry(SUBMIT_FORM_OPERATION, submissionId);
   const referenceNumber = useSubmission(entry ? undefined : submissionId).data
     ?.referenceNumber;
-  const content = CONTENT_BY_STATUS[referenceNumber ? 'sent' : entry?.status];
-  useAnnouncement(content?.title);
+  const status = referenceNumber ? 'sent' : (entry?.status ?? 'discarded');
+  const isStopped = status === 'failed' || status === 'discarded';
 
   const openDetail = useCallback(
     () => navigation.popTo('SubmissionDetail', {submissionId}),
@@ -54,10 +29,10 @@ const SubmitConfirmationScreen = ({navigation, route}) => {
   // The detail screen explains a submit that was refused or discarded.
   useFocusEffect(
     useCallback(() => {
-      if (!content) {
+      if (isStopped) {
         openDetail();
       }
-    }, [content, openDetail]),
+    }, [isStopped, openDetail]),
   );
 
   const handleDone = () => openFormsTab(navigation, 'submitted');
@@ -73,7 +48,13 @@ const SubmitConfirmationScreen = ({navigation, route}) => {
           <Button variant="text" label="View your form" onPress={openDetail} />
         </>
       }>
-      <View>{content && <EmptyState {...content} />}</View>
+      {!isStopped && (
+        <SendStatus
+          status={status}
+          subject="form"
+          sentMessage="The band office has it. We’ll let you know when there’s an update."
+        />
+      )}
       {Boolean(referenceNumber) && (
         <Card accessible>
           <AppText variant="caption" align="center">

@@ -4,6 +4,25 @@ import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import {listQuestions} from '../../../forms/questions';
 import {formatCount} from '../../../utils/text';
+import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+
+/** Says why the form cannot be submitted yet. */
+const SubmitHint = ({needsSignature, errorCount}) => {
+  if (needsSignature) {
+    return (
+      <AppText variant="caption" align="center">
+        Sign the form to submit it
+      </AppText>
+    );
+  }
+  return (
+    errorCount > 0 && (
+      <AppText variant="caption" color="danger" align="center">
+        {formatCount(errorCount, 'answer needs', 'answers need')} another look
+      </AppText>
+    )
+  );
+};
 
 const SubmitFooter = ({
   form,
@@ -12,6 +31,7 @@ const SubmitFooter = ({
   onRetrySave,
   onSubmit,
 }) => {
+  const isKeyboardVisible = useIsKeyboardVisible();
   const {isSubmitted} = useFormState({control});
   const {needsSignature, errorCount} = useWatch({
     control,
@@ -32,15 +52,12 @@ const SubmitFooter = ({
           onAction={onRetrySave}
         />
       )}
-      {needsSignature && (
-        <AppText variant="caption" align="center">
-          Sign the form to submit it
-        </AppText>
-      )}
-      {!needsSignature && isSubmitted && errorCount > 0 && (
-        <AppText variant="caption" color="danger" align="center">
-          {formatCount(errorCount, 'answer needs', 'answers need')} another look
-        </AppText>
+      {/* With large text, the hint would leave no room for the focused field. */}
+      {!isKeyboardVisible && (
+        <SubmitHint
+          needsSignature={needsSignature}
+          errorCount={isSubmitted ? errorCount : 0}
+        />
       )}
       <Button label="Submit" disabled={needsSignature} onPress={onSubmit} />
     </>

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import uuid from 'react-native-uuid';
 import {useSelector} from 'react-redux';
 import {carryOverDraft} from '../../../drafts/carryOver';
@@ -31,7 +31,7 @@ const findExistingDraft = ({localDraft, submission, newId}) => {
  * Returns the draft to edit: a blank one of `form`, or the latest copy of
  * `submissionId`. `changes` is set if it was carried over from an older version.
  * Newer data replaces the result until `pinDraft` is called, so that nothing
- * changes while the member is typing.
+ * changes while the member types, signs or takes a photo.
  */
 export const useOpenedDraft = ({form, isClosed, submissionId, submission}) => {
   const [newId] = useState(() => uuid.v4());
@@ -40,15 +40,26 @@ export const useOpenedDraft = ({form, isClosed, submissionId, submission}) => {
     selectSubmissionDraft(state, submissionId),
   );
 
-  const resolveDraft = () => {
+  const result = useMemo(() => {
+    if (pinnedResult) {
+      return pinnedResult;
+    }
     const draft = submissionId
       ? findExistingDraft({localDraft, submission, newId})
       : form && createBlankDraft(form, newId);
     return draft && !isClosed && form?.version > draft.form.version
       ? carryOverDraft(draft, form)
       : {draft};
-  };
+  }, [
+    pinnedResult,
+    submissionId,
+    localDraft,
+    submission,
+    newId,
+    form,
+    isClosed,
+  ]);
+  const pinDraft = useCallback(() => setPinnedResult(result), [result]);
 
-  const result = pinnedResult ?? resolveDraft();
-  return {...result, pinDraft: () => setPinnedResult(result)};
+  return {...result, pinDraft};
 };

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
+import ReturnComment from '../../../components/forms/ReturnComment';
 import SubmissionStatusBadge from '../../../components/forms/SubmissionStatusBadge';
 import RecordCard from '../../../components/RecordCard';
 import {formatSentDetails} from '../labels';
 import ResubmitButton from '../ResubmitButton';
-import ReturnComment from '../ReturnComment';
 
 const SubmissionCard = ({submission}) => {
   const navigation = useNavigation();

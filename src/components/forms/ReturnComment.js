@@ -1,4 +1,4 @@
-import Notice from '../../components/Notice';
+import Notice from '../Notice';
 
 /** Shows why a reviewer returned a submission. */
 const ReturnComment = ({title, comment}) => (

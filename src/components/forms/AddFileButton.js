@@ -1,14 +1,21 @@
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
-import Button from '../../components/Button';
-import FileSourceSheet from '../../components/files/FileSourceSheet';
+import Button from '../Button';
+import FileSourceSheet from '../files/FileSourceSheet';
 
 /** Opens a FileSourceSheet, which receives the other props. */
-const AddFileButton = ({icon, label, ...sheetProps}) => {
+const AddFileButton = ({
+  icon,
+  label,
+  accessibilityLabel = label,
+  onOpen,
+  ...sheetProps
+}) => {
   const [isChoosing, setIsChoosing] = useState(false);
 
   const handlePress = () => {
     Keyboard.dismiss();
+    onOpen?.();
     setIsChoosing(true);
   };
 
@@ -18,6 +25,7 @@ const AddFileButton = ({icon, label, ...sheetProps}) => {
         variant="secondary"
         icon={icon}
         label={label}
+        aria-label={accessibilityLabel}
         onPress={handlePress}
       />
       <FileSourceSheet

@@ -2,6 +2,7 @@ import {formatAnswer} from '../../forms/answerText';
 import {isAnswered} from '../../forms/answerValidation';
 import {listShownFields} from '../../forms/conditions';
 import AppText from '../AppText';
+import Badge from '../Badge';
 import DetailRow from '../DetailRow';
 import ListSection from '../ListSection';
 import SignatureImage from '../signature/SignatureImage';
@@ -27,13 +28,16 @@ const Answer = ({field, answer}) => {
   }
 };
 
-/** Shows FormValues read-only. */
-const AnswerList = ({form, answers, signature}) => (
+/** Shows FormValues read-only, and marks the answers of `changedKeys`. */
+const AnswerList = ({form, answers, signature, changedKeys = []}) => (
   <>
     <ListSection title="Answers">
       {listShownFields(form.fields, answers).map(field => (
         <DetailRow key={field.key} label={field.label}>
           <Answer field={field} answer={answers[field.key]} />
+          {changedKeys.includes(field.key) && (
+            <Badge label="Changed" icon="pencil-outline" tone="purple" />
+          )}
         </DetailRow>
       ))}
     </ListSection>

@@ -7,7 +7,7 @@ import {
   TRAVEL_FIELD,
 } from '../../../../dev/testing/adminForms';
 import {createHttpError} from '../../../../dev/testing/fakeHttpAdapter';
-import {createFakeServer} from '../../../../dev/testing/fakeServer';
+import {createFakeServer, failWith} from '../../../../dev/testing/fakeServer';
 import {
   advanceSeconds,
   confirmDialog,
@@ -51,10 +51,6 @@ const saveAndGetBody = async (server, route = UPDATE_ROUTE) => {
   await pressButton('Save form');
   await screen.findByText('Form saved');
   return server.getRequests(route).at(-1).body;
-};
-
-const failWith = (status, code) => () => {
-  throw createHttpError(status, code);
 };
 
 beforeEach(() => jest.useFakeTimers());
@@ -163,7 +159,7 @@ test('a half-written question is restored after a restart', async () => {
 
 test('a failed save reports the error and keeps the work', async () => {
   const {server} = await openBuilder();
-  server.on(CREATE_ROUTE, failWith(500, 'internal_error'));
+  server.on(CREATE_ROUTE, failWith(createHttpError(500, 'internal_error')));
   await completeNewForm();
 
   await pressButton('Save form');
@@ -174,7 +170,7 @@ test('a failed save reports the error and keeps the work', async () => {
 
 test('saving after a lost response updates the form that was created', async () => {
   const {server} = await openBuilder();
-  server.on(CREATE_ROUTE, failWith(409, 'form_exists'));
+  server.on(CREATE_ROUTE, failWith(createHttpError(409, 'form_exists')));
   await completeNewForm();
 
   const {id} = await saveAndGetBody(server, CREATE_ROUTE);
@@ -185,7 +181,7 @@ test('saving after a lost response updates the form that was created', async () 
 test('another admin’s changes are replaced only after a confirmation', async () => {
   const savedForm = createTestAdminForm();
   const {server} = await openBuilder(savedForm);
-  server.on(UPDATE_ROUTE, failWith(409, 'form_changed'));
+  server.on(UPDATE_ROUTE, failWith(createHttpError(409, 'form_changed')));
   await pressButton('Save form');
   await advanceSeconds(1);
   server.on(UPDATE_ROUTE, savedForm);

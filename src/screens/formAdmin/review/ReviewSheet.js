@@ -66,7 +66,6 @@ const ReviewSheet = ({isVisible, action, submission, onSent, onClose}) => {
           <Button
             label={action.buttonLabel}
             isLoading={review.isPending}
-            disabled={!isVisible}
             onPress={handleSubmit(handleSend)}
           />
         }>

@@ -3,15 +3,18 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
+import ReturnComment from '../../../components/forms/ReturnComment';
 import SubmissionStatusBadge from '../../../components/forms/SubmissionStatusBadge';
 import {useToast} from '../../../context/ToastContext';
 import {useReviewSubmission} from '../../../hooks/useAdminSubmissions';
 import {formatDayAndTime} from '../../../utils/dates';
+import {findReturnComment} from './resubmission';
 
-/** Shows where a submission stands, with the actions that do not decide it. */
+/** Shows the status of `submission`, with the actions that do not decide it. */
 const StatusCard = ({submission, onComment}) => {
   const showToast = useToast();
   const review = useReviewSubmission(submission);
+  const returnComment = findReturnComment(submission);
 
   const handleMarkInReview = () =>
     review.mutate(
@@ -32,6 +35,9 @@ const StatusCard = ({submission, onComment}) => {
         {submission.revisions.length > 1 ? 'Sent again' : 'Sent'}{' '}
         {formatDayAndTime(submission.submittedAt)}
       </AppText>
+      {Boolean(returnComment) && submission.status !== 'accepted' && (
+        <ReturnComment title="Change requested" comment={returnComment} />
+      )}
       <ButtonRow>
         {submission.status === 'submitted' && (
           <Button

@@ -13,11 +13,14 @@ import {
   useNextSubmission,
   WAITING_STATUSES,
 } from '../../../hooks/useAdminSubmissions';
+import {joinDetails} from '../../../utils/text';
+import {listChangedKeys} from './resubmission';
 import {ACCEPT_ACTION, COMMENT_ACTION, RETURN_ACTION} from './reviewActions';
 import ReviewSheet from './ReviewSheet';
 import StatusCard from './StatusCard';
+import {useWaitingLabel} from './useWaitingLabel';
 
-/** With `queueFilter`, a decision leads on to the next submission of that list. */
+/** With `queueFilter`, a decision opens the next submission of that list. */
 const SubmissionReview = ({query, queueFilter}) => {
   const submission = query.data;
   const navigation = useNavigation();
@@ -27,6 +30,7 @@ const SubmissionReview = ({query, queueFilter}) => {
     action: COMMENT_ACTION,
   });
   const nextSubmission = useNextSubmission(submission, queueFilter);
+  const waitingLabel = useWaitingLabel(queueFilter);
   const reference = formatReferenceNumber(submission.referenceNumber);
 
   const openSheet = action => setSheet({isVisible: true, action});
@@ -49,7 +53,7 @@ const SubmissionReview = ({query, queueFilter}) => {
   return (
     <Screen
       title={submission.userName}
-      subtitle={reference}
+      subtitle={joinDetails(reference, waitingLabel)}
       query={query}
       actions={
         nextSubmission && (
@@ -76,6 +80,7 @@ const SubmissionReview = ({query, queueFilter}) => {
         <SubmissionAnswers
           revision={submission.revisions.at(-1)}
           files={submission.files}
+          changedKeys={listChangedKeys(submission)}
         />
         <SubmissionHistory submission={submission} />
         <PrintRecordButton

@@ -75,7 +75,13 @@ test('the list starts with the waiting submissions, oldest first', async () => {
   });
 });
 
-test('a decision leads on to the next waiting submission', async () => {
+test('a submission opened from the waiting list shows the length of that list', async () => {
+  await openSubmission(/Mary Joe/);
+
+  expect(await screen.findByText('No. 1001 · 2 waiting')).toBeOnTheScreen();
+});
+
+test('a decision opens the next waiting submission', async () => {
   const {submissions} = await openSubmission(/Mary Joe/);
 
   await openSheet('Accept');
@@ -90,7 +96,7 @@ test('a decision leads on to the next waiting submission', async () => {
   ]);
 });
 
-test('a decision on the last submission leads back to the list', async () => {
+test('a decision on the last submission returns to the list', async () => {
   await openSubmission(/Sam Paul/);
 
   await openSheet('Accept');

@@ -3,7 +3,7 @@ import {getErrorMessage} from '../../api/errorMessages';
 import ActionSheet from '../../components/ActionSheet';
 import {useToast} from '../../context/ToastContext';
 import {useUpdateForm} from '../../hooks/useAdminForms';
-import {toFormInput, toFormValues} from './builder/formValues';
+import {createFormInput, getFormValues} from './builder/formValues';
 
 const CLOSE_ACTION = {
   label: 'Close form',
@@ -27,7 +27,7 @@ const FormActions = ({form, isVisible, onClose}) => {
   const handleToggleOpen = () =>
     updateForm.mutate(
       {
-        ...toFormInput(toFormValues(form)),
+        ...createFormInput(getFormValues(form)),
         open: !form.open,
         baseUpdatedAt: form.updatedAt,
       },

@@ -41,7 +41,7 @@ const DocumentTrackingScreen = ({route}) => {
     ? documentQuery.data
     : undefined;
 
-  const refetch = () =>
+  const refetchQueries = () =>
     Promise.all([documentQuery.refetch(), requestsQuery.refetch()]);
 
   const sendReminder = async () =>
@@ -50,7 +50,7 @@ const DocumentTrackingScreen = ({route}) => {
   const renderRecipients = ({dueAt}) => (
     <PagedList
       isGrouped
-      query={{...requestsQuery, refetch}}
+      query={{...requestsQuery, refetch: refetchQueries}}
       renderItem={({item}) => (
         <RecipientRow request={{...item, dueAt}} today={today} />
       )}

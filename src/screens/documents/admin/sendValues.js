@@ -40,7 +40,7 @@ export const hasRecipients = ({scope, people, groupIds}) =>
   scope !== 'chosen' || people.length + groupIds.length > 0;
 
 /** @returns {import('../../../api/schema').components['schemas']['SendDocumentInput']} */
-export const toSendInput = ({
+export const createSendInput = ({
   recipients: {scope, people, groupIds},
   ...fields
 }) =>

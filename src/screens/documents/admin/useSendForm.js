@@ -9,7 +9,7 @@ import {useToast} from '../../../context/ToastContext';
 import {useSendDocument} from '../../../hooks/useAdminDocuments';
 import {useUploads} from '../../../hooks/useUploads';
 import {formatPeopleCount} from '../../../utils/people';
-import {createSendValues, toSendInput} from './sendValues';
+import {createSendValues, createSendInput} from './sendValues';
 
 const getSendErrorMessage = error => {
   // An earlier attempt with other values succeeded, but its response was lost.
@@ -46,7 +46,7 @@ export const useSendForm = ({params, onSent}) => {
     showToast('Some details are missing or need a change.', {tone: 'danger'});
 
   const handleConfirm = () =>
-    sendDocument.mutate(toSendInput(form.getValues()), {
+    sendDocument.mutate(createSendInput(form.getValues()), {
       onSuccess: sentDocument => {
         showToast(`Sent to ${formatPeopleCount(sentDocument.recipientCount)}`);
         onSent(sentDocument);

@@ -15,9 +15,9 @@ import {requireText} from '../../../utils/validation';
 import {FIELDS_RULES} from './fieldRules';
 import {
   copyFormValues,
-  createFormValues,
+  createBlankFormValues,
   hasSameContent,
-  toFormValues,
+  getFormValues,
 } from './formValues';
 import QuestionListField from './QuestionListField';
 import ReviewerFields from './ReviewerFields';
@@ -31,7 +31,7 @@ const getDraftOptions = (savedForm, sourceForm) => {
   if (savedForm) {
     return {
       storageName: `formBuilder/${savedForm.id}`,
-      createValues: () => toFormValues(savedForm),
+      createValues: () => getFormValues(savedForm),
       updatedAt: savedForm.updatedAt,
     };
   }
@@ -40,7 +40,7 @@ const getDraftOptions = (savedForm, sourceForm) => {
         storageName: `formBuilder/copy/${sourceForm.id}`,
         createValues: () => copyFormValues(sourceForm),
       }
-    : {storageName: 'formBuilder/new', createValues: createFormValues};
+    : {storageName: 'formBuilder/new', createValues: createBlankFormValues};
 };
 
 /** Edits `savedForm`, a copy of `sourceForm`, or a blank form. `onReset` remounts it. */
@@ -64,7 +64,7 @@ const FormEditor = ({savedForm, sourceForm, onReset}) => {
   };
   const saving = useFormSaving({form, baseUpdatedAt, onSaved: handleSaved});
 
-  const handleDiscard = () => {
+  const handleDraftDiscard = () => {
     discardLocalDraft();
     onReset();
   };
@@ -95,7 +95,7 @@ const FormEditor = ({savedForm, sourceForm, onReset}) => {
         <LocalDraftNotice
           subject="form"
           isOutdated={draft.isOutdated}
-          onDiscard={handleDiscard}
+          onDiscard={handleDraftDiscard}
         />
       )}
       <FormTextField

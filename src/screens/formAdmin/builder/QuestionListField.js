@@ -12,7 +12,7 @@ import {moveField, removeField, upsertField} from './fieldList';
 import {MAX_FIELD_COUNT} from './fieldRules';
 import QuestionRow from './QuestionRow';
 import QuestionSheet from './QuestionSheet';
-import {createField, isBlankField} from './questionValues';
+import {createBlankField, isBlankField} from './questionValues';
 
 const describeRemoval = ({fields, field}) => {
   const dependentCount = listDependentFields(fields, field.key).length;
@@ -39,12 +39,12 @@ const QuestionListField = ({value: fields, onChange, help, error}) => {
       id: uuid.v4(),
       fields,
       index,
-      field: fields[index] ?? createField(),
+      field: fields[index] ?? createBlankField(),
     });
     setVisibleModal('question');
   };
 
-  const handleFieldChange = (field, renamedOptions) => {
+  const handleQuestionChange = (field, renamedOptions) => {
     const isUnused =
       editing.index === editing.fields.length && isBlankField(field);
     onChange(
@@ -88,7 +88,7 @@ const QuestionListField = ({value: fields, onChange, help, error}) => {
             isVisible={visibleModal === 'question'}
             field={editing.field}
             earlierFields={editing.fields.slice(0, editing.index)}
-            onChange={handleFieldChange}
+            onChange={handleQuestionChange}
             onRemove={() => setVisibleModal('removal')}
             onClose={closeModal}
           />

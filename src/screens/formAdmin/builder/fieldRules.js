@@ -26,7 +26,7 @@ const getMaxLengthError = maxLength =>
   `Enter a limit from 1 to ${formatNumber(MAX_ANSWER_LENGTH)}, in digits only`;
 
 /** Returns a message for each invalid property of `field`. */
-export const validateField = (field, earlierFields) => {
+export const validateFieldDefinition = (field, earlierFields) => {
   const messages = {
     label: field.label
       ? getLengthError(field.label, MAX_LABEL_LENGTH)
@@ -47,7 +47,9 @@ export const validateField = (field, earlierFields) => {
 
 /** Returns the first message for the field at `index`, if it is invalid. */
 export const getFieldError = (fields, index) =>
-  Object.values(validateField(fields[index], fields.slice(0, index)))[0];
+  Object.values(
+    validateFieldDefinition(fields[index], fields.slice(0, index)),
+  )[0];
 
 export const FIELDS_RULES = {
   validate: fields => {

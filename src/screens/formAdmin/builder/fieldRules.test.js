@@ -1,8 +1,8 @@
 import {PLATE_FIELD, TRAVEL_FIELD} from '../../../../dev/testing/adminForms';
-import {validateField} from './fieldRules';
+import {validateFieldDefinition} from './fieldRules';
 
 test('a complete field has no errors', () => {
-  expect(validateField(PLATE_FIELD, [TRAVEL_FIELD])).toEqual({});
+  expect(validateFieldDefinition(PLATE_FIELD, [TRAVEL_FIELD])).toEqual({});
 });
 
 test.each([
@@ -25,7 +25,9 @@ test.each([
     'showIf',
   ],
 ])('a field with %s is invalid', (_, overrides, expectedProperty) => {
-  const errors = validateField({...PLATE_FIELD, ...overrides}, [TRAVEL_FIELD]);
+  const errors = validateFieldDefinition({...PLATE_FIELD, ...overrides}, [
+    TRAVEL_FIELD,
+  ]);
 
   expect(Object.keys(errors)).toEqual([expectedProperty]);
 });
@@ -34,5 +36,5 @@ test('a condition can test for an unchecked checkbox', () => {
   const checkbox = {key: 'escort', label: 'Escort', type: 'checkbox'};
   const field = {...PLATE_FIELD, showIf: {key: 'escort', value: false}};
 
-  expect(validateField(field, [checkbox])).toEqual({});
+  expect(validateFieldDefinition(field, [checkbox])).toEqual({});
 });

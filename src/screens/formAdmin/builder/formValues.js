@@ -1,7 +1,7 @@
 import uuid from 'react-native-uuid';
 
 /** reviewPolicy starts empty, because the admin must choose who reads the answers. */
-export const createFormValues = () => ({
+export const createBlankFormValues = () => ({
   id: uuid.v4(),
   title: '',
   description: '',
@@ -15,14 +15,14 @@ export const createFormValues = () => ({
 });
 
 /** Returns the values for editing an AdminForm. */
-export const toFormValues = savedForm =>
+export const getFormValues = savedForm =>
   Object.fromEntries(
-    Object.keys(createFormValues()).map(name => [name, savedForm[name]]),
+    Object.keys(createBlankFormValues()).map(name => [name, savedForm[name]]),
   );
 
 /** Returns the values of a new form that starts as a copy of `sourceForm`. */
 export const copyFormValues = sourceForm => ({
-  ...toFormValues(sourceForm),
+  ...getFormValues(sourceForm),
   id: uuid.v4(),
   title: `${sourceForm.title} (copy)`,
   open: true,
@@ -32,7 +32,7 @@ export const hasSameContent = (values, otherValues) =>
   JSON.stringify({...values, id: null}) ===
   JSON.stringify({...otherValues, id: null});
 
-export const toFormInput = ({reviewers, ...values}) => ({
+export const createFormInput = ({reviewers, ...values}) => ({
   ...values,
   reviewerIds: reviewers.map(reviewer => reviewer.id),
 });

@@ -5,11 +5,11 @@ export const BLANK_OPTION = {label: '', previousLabel: null};
 
 const normalizeText = text => text.trim().normalize('NFC');
 
-// Anything but digits becomes 0, which validateField refuses and, unlike NaN, JSON can store.
+// Anything but digits becomes 0, which validateFieldDefinition refuses and, unlike NaN, JSON can store.
 const parseMaxLength = text => (/^\d{1,9}$/.test(text) ? Number(text) : 0);
 
 /** The key is random, so a new question never inherits the answers to a removed one. */
-export const createField = () => ({
+export const createBlankField = () => ({
   key: `field_${uuid.v4().slice(0, 8)}`,
   label: '',
   type: 'text',
@@ -17,7 +17,7 @@ export const createField = () => ({
 });
 
 /** Returns the values with which the question sheet edits `field`. */
-export const toQuestionValues = field => ({
+export const createQuestionValues = field => ({
   ...field,
   helpText: field.helpText ?? '',
   options: field.options?.length
@@ -27,8 +27,8 @@ export const toQuestionValues = field => ({
   showIf: field.showIf ?? null,
 });
 
-/** The inverse of toQuestionValues. It omits blank options, and properties of other types. */
-export const toField = values => {
+/** The inverse of createQuestionValues. It omits blank options, and properties of other types. */
+export const convertToField = values => {
   const options = values.options
     .map(({label}) => normalizeText(label))
     .filter(Boolean);

@@ -3,20 +3,20 @@ import {
   PLATE_FIELD,
   TRAVEL_FIELD,
 } from '../../../../dev/testing/adminForms';
-import {validateField} from './fieldRules';
-import {toField, toQuestionValues} from './questionValues';
+import {validateFieldDefinition} from './fieldRules';
+import {convertToField, createQuestionValues} from './questionValues';
 
 test.each([
   TRAVEL_FIELD,
   NIGHTS_FIELD,
   {...PLATE_FIELD, helpText: 'As on the car', maxLength: 8},
 ])('an unedited $type field is unchanged', field => {
-  expect(toField(toQuestionValues(field))).toEqual(field);
+  expect(convertToField(createQuestionValues(field))).toEqual(field);
 });
 
 test('a field loses the properties of its previous type', () => {
-  const field = toField({
-    ...toQuestionValues(TRAVEL_FIELD),
+  const field = convertToField({
+    ...createQuestionValues(TRAVEL_FIELD),
     maxLength: '8',
     type: 'date',
   });
@@ -27,15 +27,18 @@ test('a field loses the properties of its previous type', () => {
 test('blank options are omitted', () => {
   const options = [{label: ' Bus '}, {label: ' '}];
 
-  expect(toField({...toQuestionValues(TRAVEL_FIELD), options}).options).toEqual(
-    ['Bus'],
-  );
+  expect(
+    convertToField({...createQuestionValues(TRAVEL_FIELD), options}).options,
+  ).toEqual(['Bus']);
 });
 
 test('a character limit that is not a whole number stays invalid in JSON', () => {
-  const field = toField({...toQuestionValues(PLATE_FIELD), maxLength: '1.5'});
+  const field = convertToField({
+    ...createQuestionValues(PLATE_FIELD),
+    maxLength: '1.5',
+  });
 
   expect(
-    validateField(JSON.parse(JSON.stringify(field)), [TRAVEL_FIELD]),
+    validateFieldDefinition(JSON.parse(JSON.stringify(field)), [TRAVEL_FIELD]),
   ).toHaveProperty('maxLength');
 });

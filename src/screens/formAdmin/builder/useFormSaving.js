@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {getErrorMessage} from '../../../api/errorMessages';
 import {useToast} from '../../../context/ToastContext';
 import {useCreateForm, useUpdateForm} from '../../../hooks/useAdminForms';
-import {toFormInput} from './formValues';
+import {createFormInput} from './formValues';
 
 /**
  * Validates and saves the builder's `form`. `baseUpdatedAt` is undefined for a
@@ -28,7 +28,10 @@ export const useFormSaving = ({form, baseUpdatedAt, onSaved}) => {
 
   const saveValues = async (values, preconditions) => {
     try {
-      await mutation.mutateAsync({...toFormInput(values), ...preconditions});
+      await mutation.mutateAsync({
+        ...createFormInput(values),
+        ...preconditions,
+      });
     } catch (error) {
       handleError(error);
       return;

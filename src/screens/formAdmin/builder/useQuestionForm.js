@@ -1,15 +1,19 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useForm} from 'react-hook-form';
 import {auditTime, Observable} from 'rxjs';
-import {validateField} from './fieldRules';
-import {getRenamedOptions, toField, toQuestionValues} from './questionValues';
+import {validateFieldDefinition} from './fieldRules';
+import {
+  getRenamedOptions,
+  convertToField,
+  createQuestionValues,
+} from './questionValues';
 
 // Reporting every keystroke would render the whole question list behind the sheet.
 const REPORT_INTERVAL_MS = 500;
 
 const resolveQuestion = (values, {earlierFields}) => {
   const messages = Object.entries(
-    validateField(toField(values), earlierFields),
+    validateFieldDefinition(convertToField(values), earlierFields),
   );
   const errors = Object.fromEntries(
     messages.map(([name, message]) => [name, {type: 'validate', message}]),
@@ -24,14 +28,14 @@ const resolveQuestion = (values, {earlierFields}) => {
  */
 export const useQuestionForm = ({field, earlierFields, isActive, onChange}) => {
   const form = useForm({
-    defaultValues: toQuestionValues(field),
+    defaultValues: createQuestionValues(field),
     resolver: resolveQuestion,
     context: {earlierFields},
   });
   const {subscribe, getValues} = form;
 
   const reportChanges = () =>
-    onChange(toField(getValues()), getRenamedOptions(getValues()));
+    onChange(convertToField(getValues()), getRenamedOptions(getValues()));
   const reportLatestChanges = useEffectEvent(reportChanges);
 
   useEffect(() => {

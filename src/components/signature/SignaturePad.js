@@ -17,8 +17,8 @@ const StrokePath = memo(({stroke}) => (
   />
 ));
 
-/** Shows `strokes`, and calls onStrokeEnd with each new one. */
-const SignaturePad = ({svgRef, strokes, onStrokeEnd}) => {
+/** Shows `strokes`. Calls onStrokeEnd with each new one, and onResize({width, height}). */
+const SignaturePad = ({svgRef, strokes, onStrokeEnd, onResize}) => {
   const [activeStroke, setActiveStroke] = useState([]);
   // Several touch events can arrive between two renders.
   const activeStrokeRef = useRef(activeStroke);
@@ -35,6 +35,12 @@ const SignaturePad = ({svgRef, strokes, onStrokeEnd}) => {
     if (activeStrokeRef.current.length > 0) {
       onStrokeEnd(activeStrokeRef.current);
       updateActiveStroke([]);
+    }
+  };
+
+  const handleLayout = ({nativeEvent: {layout}}) => {
+    if (layout.width > 0 && layout.height > 0) {
+      onResize(layout);
     }
   };
 
@@ -55,6 +61,7 @@ const SignaturePad = ({svgRef, strokes, onStrokeEnd}) => {
         aria-label="Signature pad"
         accessibilityHint="Draw here, or use the button below to type your name"
         collapsable={false}
+        onLayout={handleLayout}
         style={styles.pad}>
         <SignatureCanvas svgRef={svgRef} style={StyleSheet.absoluteFill}>
           {strokes.map((stroke, index) => (

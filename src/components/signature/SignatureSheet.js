@@ -9,7 +9,7 @@ import Notice from '../Notice';
 import Sheet from '../Sheet';
 import {exportSignature} from './exportSignature';
 import SignaturePad from './SignaturePad';
-import {hasSignatureLength} from './strokes';
+import {fitStrokes, hasSignatureLength} from './strokes';
 import TypedSignature, {isValidTypedName} from './TypedSignature';
 
 /**
@@ -113,6 +113,7 @@ const SignatureSheet = ({
           svgRef={svgRef}
           strokes={strokes}
           onStrokeEnd={stroke => setStrokes(previous => [...previous, stroke])}
+          onResize={size => setStrokes(previous => fitStrokes(previous, size))}
         />
       )}
       <Button

@@ -35,3 +35,13 @@ export const hasSignatureLength = strokes =>
         length + Math.hypot(end.x - start.x, end.y - start.y),
       0,
     ) >= MIN_SIGNATURE_LENGTH;
+
+/** Scales `strokes` down, if necessary, to fit a pad of `width` by `height`. */
+export const fitStrokes = (strokes, {width, height}) => {
+  const overflow = strokes
+    .flat()
+    .reduce((ratio, {x, y}) => Math.max(ratio, x / width, y / height), 1);
+  return strokes.map(stroke =>
+    stroke.map(({x, y}) => ({x: x / overflow, y: y / overflow})),
+  );
+};

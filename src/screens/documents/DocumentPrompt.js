@@ -8,7 +8,7 @@ import {useOpenRequests} from '../../hooks/useDocumentRequests';
 import {useQueueEntries} from '../../hooks/useOfflineQueue';
 import {DOCUMENT_RESPONSE_OPERATION} from '../../queue/operations/documentsOperations';
 import {formatCount, joinDetails} from '../../utils/text';
-import {formatDueDate, isPastDue} from './requestStatus';
+import {formatDueDate, hasQueuedResponse, isPastDue} from './requestStatus';
 
 const LATEST_DATE = '9999-12-31';
 
@@ -34,12 +34,8 @@ const DocumentPrompt = ({isFeedLoading}) => {
     hasFeedLoaded ? openRequests.map(({attachment}) => attachment.path) : [],
   );
 
-  const hasQueuedResponse = request =>
-    entries.some(
-      ({recordId, status}) => recordId === request.id && status !== 'failed',
-    );
   const requests = openRequests
-    .filter(request => !hasQueuedResponse(request))
+    .filter(request => !hasQueuedResponse(request, entries))
     .sort(compareDueDates);
 
   if (requests.length === 0) {

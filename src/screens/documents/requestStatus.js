@@ -4,7 +4,7 @@ import {joinDetails} from '../../utils/text';
 export const BADGES_BY_STATE = {
   pending: {label: 'Pending', icon: 'clock-outline', tone: 'warning'},
   authorized: {label: 'Authorized', icon: 'check', tone: 'success'},
-  rejected: {label: 'Rejected', icon: 'close', tone: 'danger'},
+  rejected: {label: 'Rejected', icon: 'close-circle-outline', tone: 'danger'},
   corrected: {label: 'Corrected', icon: 'pencil-outline', tone: 'purple'},
 };
 
@@ -25,6 +25,12 @@ export const REPLACED_BADGE = {
  * date in a cached open request.
  */
 export const isPastDue = (dueAt, today) => Boolean(dueAt) && dueAt < today;
+
+/** Reports whether one of the queue's `entries` will respond to `request`. */
+export const hasQueuedResponse = (request, entries) =>
+  entries.some(
+    ({recordId, status}) => recordId === request.id && status !== 'failed',
+  );
 
 export const getRequestBadge = ({state, isOpen, dueAt}, today) => {
   if (state === 'pending' && !isOpen) {

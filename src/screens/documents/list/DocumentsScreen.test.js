@@ -27,6 +27,7 @@ test('a request with a queued response is listed as waiting', async () => {
   await restartOffline(device, '/documents');
 
   expect(await screen.findByText('Will send when online')).toBeOnTheScreen();
+  expect(screen.queryByText('To answer')).toBeNull();
 });
 
 test('a sent response is listed even if the lists cannot be refetched', async () => {

@@ -2,16 +2,32 @@ import EmptyState from '../../../components/EmptyState';
 import PagedList from '../../../components/PagedList';
 import ScreenScrollView from '../../../components/ScreenScrollView';
 import {useCommunityDate} from '../../../hooks/useCommunityDate';
+import {useQueueEntries} from '../../../hooks/useOfflineQueue';
 import {useRequireSignIn} from '../../../hooks/useRequireSignIn';
 import {useSession} from '../../../hooks/useSession';
+import {DOCUMENT_RESPONSE_OPERATION} from '../../../queue/operations/documentsOperations';
+import {hasQueuedResponse} from '../requestStatus';
 import RequestCard from './RequestCard';
 
-const getSectionTitle = ({isOpen}) => (isOpen ? 'To answer' : 'Earlier');
+const SECTION_TITLES = ['To answer', 'Waiting to send', 'Earlier'];
+
+const getSectionTitle = (request, entries) => {
+  if (!request.isOpen) {
+    return 'Earlier';
+  }
+  return hasQueuedResponse(request, entries) ? 'Waiting to send' : 'To answer';
+};
+
+const sortBySection = (requests, entries) =>
+  SECTION_TITLES.flatMap(title =>
+    requests.filter(request => getSectionTitle(request, entries) === title),
+  );
 
 const RequestList = ({query}) => {
   const {isSignedIn} = useSession();
   const requireSignIn = useRequireSignIn();
   const today = useCommunityDate();
+  const entries = useQueueEntries(DOCUMENT_RESPONSE_OPERATION);
 
   if (!isSignedIn) {
     return (
@@ -29,8 +45,8 @@ const RequestList = ({query}) => {
   return (
     <PagedList
       query={query}
-      items={query.items}
-      getSectionTitle={getSectionTitle}
+      items={sortBySection(query.items, entries)}
+      getSectionTitle={request => getSectionTitle(request, entries)}
       renderItem={({item}) => <RequestCard request={item} today={today} />}
       emptyState={
         <EmptyState

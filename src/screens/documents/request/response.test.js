@@ -43,7 +43,7 @@ test('a reason of five spaces is refused', async () => {
   await enterReason('     ');
 
   expect(screen.getByText(/Give a reason of 5 or more/)).toBeOnTheScreen();
-  expect(screen.queryByText('Sign here')).toBeNull();
+  expect(screen.queryByText('Sign your rejection')).toBeNull();
 });
 
 test('a correction needs text', async () => {

@@ -156,7 +156,7 @@ test('acceptance check 7: a returned submission shows its comment, and is edited
   await memberPage.getByRole('button', {name: /^(Submit|Resubmit)$/}).click();
 
   await expect(
-    adminPage.getByRole('button', {name: /Sent again.*Submitted/}),
+    adminPage.getByRole('button', {name: /Submitted.*Sent again/}),
   ).toBeVisible();
   expect(await member.get(`/submissions/${submission.id}`)).toMatchObject({
     status: 'submitted',

@@ -18,7 +18,7 @@ const FormBuilderScreen = ({route}) => {
         <QueryFallback
           query={formQuery}
           subject="form"
-          skeleton={<Skeleton variant="rows" />}
+          skeleton={<Skeleton />}
         />
       </Screen>
     );

@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import Badge from '../../../components/Badge';
 import IconButton from '../../../components/IconButton';
 import ListRow from '../../../components/ListRow';
@@ -7,18 +8,25 @@ import {resolveCondition} from './conditions';
 import {getFieldError} from './fieldRules';
 import {getFieldType} from './fieldTypes';
 
+// Below this width, in points at 100% text, the icon leaves the label too little room.
+const MIN_WIDTH_FOR_ICON = 350;
+
 const describeCondition = (fields, index) => {
   const {showIf} = fields[index];
-  const condition = showIf && resolveCondition(showIf, fields.slice(0, index));
-  return (
-    condition &&
-    `Only if “${condition.sourceLabel}” is “${condition.valueLabel}”`
-  );
+  const condition = resolveCondition(showIf, fields.slice(0, index));
+  if (condition) {
+    return `Only if “${condition.sourceLabel}” is “${condition.valueLabel}”`;
+  }
+  const sourceIndex = fields.findIndex(({key}) => key === showIf.key);
+  return sourceIndex > index
+    ? `Must come after question ${sourceIndex + 1}`
+    : 'Choose the answer that it depends on';
 };
 
 /** `onMove` receives -1 for up and 1 for down. */
 const QuestionRow = ({fields, index, onPress, onMove}) => {
-  const {isLargeText} = useTheme();
+  const {fontScale} = useTheme();
+  const hasIcon = useWindowDimensions().width / fontScale >= MIN_WIDTH_FOR_ICON;
   const field = fields[index];
   const fieldType = getFieldType(field.type);
   const label = field.label || 'Untitled question';
@@ -29,9 +37,9 @@ const QuestionRow = ({fields, index, onPress, onMove}) => {
       subtitle={joinDetails(
         fieldType.label,
         field.required && 'Required',
-        describeCondition(fields, index),
+        field.showIf && describeCondition(fields, index),
       )}
-      icon={isLargeText ? undefined : fieldType.icon}
+      icon={hasIcon ? fieldType.icon : undefined}
       trailing={
         getFieldError(fields, index) && (
           <Badge

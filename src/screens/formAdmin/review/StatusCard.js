@@ -4,11 +4,11 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Card from '../../../components/Card';
 import ReturnComment from '../../../components/forms/ReturnComment';
-import SubmissionStatusBadge from '../../../components/forms/SubmissionStatusBadge';
 import {useToast} from '../../../context/ToastContext';
 import {useReviewSubmission} from '../../../hooks/useAdminSubmissions';
 import {formatDayAndTime} from '../../../utils/dates';
 import {findReturnComment} from './resubmission';
+import TitleWithStatus from './TitleWithStatus';
 
 /** Shows the status of `submission`, with the actions that do not decide it. */
 const StatusCard = ({submission, onComment}) => {
@@ -27,14 +27,15 @@ const StatusCard = ({submission, onComment}) => {
 
   return (
     <Card>
-      <SubmissionStatusBadge status={submission.status} />
-      <AppText role="heading" aria-level={2} variant="cardTitle">
-        {submission.form.title}
-      </AppText>
-      <AppText variant="secondary">
-        {submission.revisions.length > 1 ? 'Sent again' : 'Sent'}{' '}
-        {formatDayAndTime(submission.submittedAt)}
-      </AppText>
+      <TitleWithStatus status={submission.status}>
+        <AppText role="heading" aria-level={2} variant="cardTitle">
+          {submission.form.title}
+        </AppText>
+        <AppText variant="caption">
+          {submission.revisions.length > 1 ? 'Sent again' : 'Sent'}{' '}
+          {formatDayAndTime(submission.submittedAt)}
+        </AppText>
+      </TitleWithStatus>
       {Boolean(returnComment) && submission.status !== 'accepted' && (
         <ReturnComment title="Change requested" comment={returnComment} />
       )}
@@ -47,7 +48,7 @@ const StatusCard = ({submission, onComment}) => {
             onPress={handleMarkInReview}
           />
         )}
-        <Button variant="secondary" label="Add comment" onPress={onComment} />
+        <Button variant="secondary" label="Comment" onPress={onComment} />
       </ButtonRow>
     </Card>
   );

@@ -15,7 +15,7 @@ const SubmissionReviewScreen = ({route}) => {
         <QueryFallback
           query={query}
           subject="submission"
-          skeleton={<Skeleton variant="rows" />}
+          skeleton={<Skeleton />}
         />
       </Screen>
     );

@@ -2,7 +2,7 @@ export const ACCEPT_ACTION = {
   status: 'accepted',
   title: 'Accept this submission?',
   commentLabel: 'Comment (optional)',
-  help: 'The member is told. Accepting can’t be undone.',
+  help: 'The member is notified. Accepting can’t be undone.',
   buttonLabel: 'Accept submission',
   outcome: 'accepted',
 };

@@ -45,11 +45,7 @@ const SubmissionDetailScreen = ({navigation, route}) => {
           onAction={() => openFormsTab(navigation, 'drafts')}
         />
       ) : (
-        <QueryFallback
-          query={query}
-          subject="form"
-          skeleton={<Skeleton variant="rows" />}
-        />
+        <QueryFallback query={query} subject="form" skeleton={<Skeleton />} />
       )}
     </Screen>
   );

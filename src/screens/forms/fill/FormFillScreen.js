@@ -38,7 +38,7 @@ const FormFillScreen = ({navigation, route}) => {
           <QueryFallback
             query={submissionId ? submissionQuery : formQuery}
             subject="form"
-            skeleton={<Skeleton variant="rows" />}
+            skeleton={<Skeleton />}
           />
         )}
       </Screen>

@@ -110,7 +110,9 @@ export default [
   }),
   createScene('tracking', openTracking),
   createScene('tracking-recipients', openTracking, page =>
-    page.getByText('ᒫᕆ ᐊᓂ').scrollIntoViewIfNeeded(),
+    page
+      .getByText('ᒫᕆ ᐊᓂ')
+      .evaluate(element => element.scrollIntoView({block: 'center'})),
   ),
   createScene('tracking-reminder', openTracking, async page => {
     await getButton(page, 'Remind 2 people').click();

@@ -126,7 +126,7 @@ export default [
   createRequestScene('optional-signature', async page => {
     await fillCorrection(page, 'Wrong date');
     await getButton(page, 'Submit correction').click();
-    await waitForHeading(page, 'Sign here');
+    await waitForHeading(page, 'Sign your correction');
   }),
   createRequestScene('confirmation', async page => {
     await authorizeDocument(page);

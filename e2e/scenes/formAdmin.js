@@ -193,6 +193,13 @@ export default [
     [],
     'Please add your appointment letter.',
   ),
+  createScene('review-comment', 'review', ['Comment'], 'Add a comment'),
+  createScene(
+    'review-accepted',
+    'review',
+    ['Accept', 'Accept submission'],
+    'No. 1001 accepted',
+  ),
   createScene('review-accept', 'review', ['Accept'], 'Accept this submission?'),
   createScene(
     'review-return',

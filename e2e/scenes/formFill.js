@@ -89,6 +89,21 @@ export default [
     await attachLetter(page);
     await getButton(page, 'Retry').scrollIntoViewIfNeeded();
   }),
+  createFillScene('attachment-offline', SIGNED_FORM, async page => {
+    await setOnline(page, false);
+    await attachLetter(page);
+    await page.getByText('Will upload when online').scrollIntoViewIfNeeded();
+  }),
+  createFillScene('attachment-removal', SIGNED_FORM, async page => {
+    await attachLetter(page);
+    await page.getByRole('button', {name: /^Remove/}).click();
+    await getButton(page, 'Keep').waitFor();
+  }),
+  createFillScene('signature-removal', SIGNED_FORM, async page => {
+    await signForm(page);
+    await getButton(page, 'Remove: Signature').click();
+    await getButton(page, 'Keep').waitFor();
+  }),
   createFillScene('signature-drawn', SIGNED_FORM, async page => {
     await getButton(page, 'Tap to sign: Signature').click();
     await drawSignature(page);

@@ -157,6 +157,16 @@ export default [
     },
   },
   {
+    name: 'detail-queued',
+    open: async context => {
+      const {page} = await openBlankForm(context);
+      await submitOffline(page);
+      await getFormCard(page).click();
+      await getVisibleText(page, 'Answers').waitFor();
+      return page;
+    },
+  },
+  {
     name: 'detail-failed',
     open: async context => {
       const page = await openFailedSubmit(context);

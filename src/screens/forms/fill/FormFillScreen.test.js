@@ -9,6 +9,7 @@ import {
 } from '../../../../dev/testing/forms';
 import {
   advanceSeconds,
+  confirmDialog,
   pressButton,
 } from '../../../../dev/testing/interactions';
 

@@ -1,6 +1,7 @@
 import {
   answerDocument,
   authorizeDocument,
+  chooseResponse,
   createCorrection,
   fillCorrection,
   getCommunityDate,
@@ -115,7 +116,7 @@ export default [
     await getButton(page, 'View your answer').waitFor();
   }),
   createRequestScene('reject-invalid', async page => {
-    await getButton(page, 'Reject').click();
+    await chooseResponse(page, 'Reject');
     await page.getByRole('textbox', {name: 'Reason'}).fill('No');
     await getButton(page, 'Reject').click();
     await page.getByRole('alert').waitFor();

@@ -110,7 +110,7 @@ export default [
   }),
   createFillScene('signature-typed', SIGNED_FORM, async page => {
     await getButton(page, 'Tap to sign: Signature').click();
-    await getButton(page, 'Type my name instead').click();
+    await getButton(page, 'Type my name').click();
     await page.getByRole('textbox', {name: 'Full name'}).fill('Mary Joe');
   }),
   createFillScene('sent', {}, page =>

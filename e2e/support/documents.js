@@ -77,13 +77,23 @@ export const acceptSignature = async page => {
   await getButton(page, 'Accept').click();
 };
 
+/** With large text, the response buttons are in a menu. */
+export const chooseResponse = async (page, label) => {
+  const menuButton = getButton(page, 'Give your answer');
+  await menuButton.or(getButton(page, label)).waitFor();
+  if (await menuButton.isVisible()) {
+    await menuButton.click();
+  }
+  await getButton(page, label).click();
+};
+
 export const authorizeDocument = async page => {
-  await getButton(page, 'Authorize').click();
+  await chooseResponse(page, 'Authorize');
   await acceptSignature(page);
 };
 
 export const fillCorrection = async (page, text) => {
-  await getButton(page, 'Submit correction').click();
+  await chooseResponse(page, 'Submit correction');
   await page.getByRole('textbox', {name: 'What needs to change?'}).fill(text);
   await getButton(page, 'Add a photo').click();
   const photo = await createPhotoFile({name: 'Letter.jpg'});

@@ -12,6 +12,13 @@ import SignaturePad from './SignaturePad';
 import {fitStrokes, hasSignatureLength} from './strokes';
 import TypedSignature, {isValidTypedName} from './TypedSignature';
 
+const Instructions = ({isTyped}) => (
+  <AppText variant="secondary">
+    {isTyped ? 'Your typed name counts as signing.' : 'Use your finger.'} We
+    save the date and time with your signature.
+  </AppText>
+);
+
 /**
  * Collects a drawn or typed signature. It awaits onAccept(LocalSignature),
  * closes, and then calls onAccepted. After a rejection it stays open. Closing it
@@ -95,17 +102,14 @@ const SignatureSheet = ({
           )}
         </>
       }>
-      {hasFailed ? (
+      {hasFailed && (
         <Notice
           tone="danger"
           message="Your signature couldn’t be saved. Check that this phone has free space, then tap Accept again."
         />
-      ) : (
-        <AppText variant="secondary">
-          {isTyped ? 'Your typed name counts as signing.' : 'Use your finger.'}{' '}
-          We save the date and time with your signature.
-        </AppText>
       )}
+      {/* With large text, the instructions would push the input out of view. */}
+      {!isLargeText && !hasFailed && <Instructions isTyped={isTyped} />}
       {isTyped ? (
         <TypedSignature svgRef={svgRef} name={name} onChangeName={setName} />
       ) : (
@@ -119,9 +123,10 @@ const SignatureSheet = ({
       <Button
         variant="text"
         icon={isTyped ? 'draw' : 'keyboard-outline'}
-        label={isTyped ? 'Draw instead' : 'Type my name instead'}
+        label={isTyped ? 'Draw instead' : 'Type my name'}
         onPress={() => setIsTyped(!isTyped)}
       />
+      {isLargeText && <Instructions isTyped={isTyped} />}
     </Sheet>
   );
 };

@@ -15,7 +15,7 @@ const renderSheet = async (onAccept = jest.fn()) => {
 const getAcceptButton = () => screen.getByRole('button', {name: 'Accept'});
 
 const typeName = async name => {
-  await pressButton('Type my name instead');
+  await pressButton('Type my name');
   await fireEventAsync.changeText(screen.getByLabelText('Full name'), name);
 };
 

@@ -1,10 +1,12 @@
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
+import {useTheme} from '../../context/ThemeContext';
 import {useGroups} from '../../hooks/useGroups';
 import {formatAudience} from '../../utils/audience';
 import {formatCount, joinDetails} from '../../utils/text';
 
 const AdminFormRow = ({form, ...rowProps}) => {
+  const {isLargeText} = useTheme();
   const {data: groups} = useGroups();
 
   return (
@@ -14,7 +16,7 @@ const AdminFormRow = ({form, ...rowProps}) => {
         formatCount(form.fields.length, 'question'),
         formatAudience(form, groups),
       )}
-      icon="clipboard-text-outline"
+      icon={isLargeText ? undefined : 'clipboard-text-outline'}
       tone={form.open ? 'warning' : 'neutral'}
       trailing={
         !form.open && (

@@ -13,7 +13,7 @@ import FormActions from './FormActions';
 const EMPTY_STATE = {
   icon: 'clipboard-text-outline',
   title: 'No forms yet',
-  message: 'Tap New form to build one that members fill in on their phones.',
+  message: 'Tap + to build one that members fill in on their phones.',
 };
 
 const NO_RESULTS_STATE = {

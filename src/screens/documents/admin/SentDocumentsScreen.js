@@ -34,7 +34,7 @@ const SentDocumentsScreen = ({navigation}) => {
     <EmptyState
       icon="file-sign"
       title="No documents sent yet"
-      message="Tap Send document to ask people to read and sign a PDF or a photo."
+      message="Tap + to ask people to read and sign a PDF or a photo."
     />
   );
 

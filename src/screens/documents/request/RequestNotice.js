@@ -5,7 +5,9 @@ import {formatShortDate} from '../../../utils/dates';
 import {getRequestBadge, isPastDue} from '../requestStatus';
 
 const renderDate = date => (
-  <Text style={styles.date}>{formatShortDate(date)}</Text>
+  <Text style={styles.date}>
+    {formatShortDate(date).replace(' ', '\u00A0')}
+  </Text>
 );
 
 const renderMessage = ({state, isOpen, dueAt, respondedAt}, today) => {

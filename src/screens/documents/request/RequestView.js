@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import Button from '../../../components/Button';
-import ButtonRow from '../../../components/ButtonRow';
 import DocumentView from '../../../components/files/DocumentView';
 import QueueEntryStatus from '../../../components/QueueEntryStatus';
 import {useQueueEntry} from '../../../hooks/useOfflineQueue';
 import {DOCUMENT_RESPONSE_OPERATION} from '../../../queue/operations/documentsOperations';
 import RequestNotice from './RequestNotice';
+import ResponseButtons from './ResponseButtons';
 import SignatureStep from './SignatureStep';
 
 const RequestView = ({request}) => {
@@ -17,33 +17,13 @@ const RequestView = ({request}) => {
   const canRespond = request.isOpen && (!entry || entry.status === 'failed');
   const hasResponse = Boolean(entry) || request.state !== 'pending';
 
-  const openForm = state =>
-    navigation.navigate('DocumentResponseForm', {requestId, title, state});
+  const startResponse = state =>
+    state === 'authorized'
+      ? setIsSigning(true)
+      : navigation.navigate('DocumentResponseForm', {requestId, title, state});
 
   const openConfirmation = () =>
     navigation.navigate('DocumentResponseConfirmation', {requestId, title});
-
-  const responseButtons = (
-    <>
-      <Button
-        icon="draw"
-        label="Authorize"
-        onPress={() => setIsSigning(true)}
-      />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label="Submit correction"
-          onPress={() => openForm('corrected')}
-        />
-        <Button
-          variant="danger"
-          label="Reject"
-          onPress={() => openForm('rejected')}
-        />
-      </ButtonRow>
-    </>
-  );
 
   const linkButtons = (
     <>
@@ -76,7 +56,13 @@ const RequestView = ({request}) => {
             {(!entry || !request.isOpen) && <RequestNotice request={request} />}
           </>
         }
-        footer={canRespond ? responseButtons : linkButtons}
+        footer={
+          canRespond ? (
+            <ResponseButtons onSelect={startResponse} />
+          ) : (
+            linkButtons
+          )
+        }
       />
       <SignatureStep
         isVisible={isSigning}

@@ -90,7 +90,7 @@ const SubmissionReviewListScreen = ({navigation, route}) => {
         renderItem={renderItem}
         header={
           <>
-            <SearchField label="Search by name or number" onSearch={setQuery} />
+            <SearchField label="Name or number" onSearch={setQuery} />
             <FormFilter formId={formId} form={form} onChange={setFormId} />
             <ChipGroup
               isScrollable

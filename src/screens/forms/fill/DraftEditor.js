@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import FormProgress from '../../../components/forms/FormProgress';
 import QuestionList from '../../../components/forms/QuestionList';
@@ -75,8 +75,10 @@ const DraftEditor = ({draft, changes, onEdit}) => {
       title={form.title}
       subtitle={getSaveStatus()}
       actions={
-        savedDraft.updatedAt && (
+        savedDraft.updatedAt ? (
           <DeleteDraftButton draft={savedDraft} onDeleted={handleDeleted} />
+        ) : (
+          <View style={styles.deleteButtonPlaceholder} />
         )
       }
       footer={
@@ -113,6 +115,8 @@ const DraftEditor = ({draft, changes, onEdit}) => {
 
 const createStyles = theme =>
   StyleSheet.create({
+    // Keeps the first autosave from rewrapping the title and moving the questions.
+    deleteButtonPlaceholder: {width: theme.touchTarget},
     fixedProgress: {
       paddingHorizontal: theme.spacing.lg,
       paddingVertical: theme.spacing.sm,

@@ -72,8 +72,14 @@ export const restartOffline = async ({services, server, controls}, route) => {
   await renderApp({services, server, route});
 };
 
+/** Uses the large-text menu, because the Jest preset's font scale is 2. */
+export const chooseResponse = async label => {
+  await pressButton('Give your answer');
+  await confirmDialog(label);
+};
+
 export const authorizeDocument = async () => {
-  await pressButton('Authorize');
+  await chooseResponse('Authorize');
   await drawSignature();
   await confirmDialog('Accept');
 };

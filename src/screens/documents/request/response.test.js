@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {
   authorizeDocument,
+  chooseResponse,
   createTestRequest,
   renderRequests,
   REQUEST_LINK,
@@ -25,7 +26,7 @@ const renderRefusingServer = (error = createHttpError(400, 'bad_request')) =>
 const queryButton = name => screen.queryByRole('button', {name});
 
 const enterReason = async reason => {
-  await pressButton('Reject');
+  await chooseResponse('Reject');
   await typeAnswer('Reason', reason);
   await pressButton('Reject');
 };
@@ -48,7 +49,7 @@ test('a reason of five spaces is refused', async () => {
 
 test('a correction needs text', async () => {
   await renderRequest();
-  await pressButton('Submit correction');
+  await chooseResponse('Submit correction');
 
   await pressButton('Submit correction');
 
@@ -58,7 +59,7 @@ test('a correction needs text', async () => {
 test('an authorization cannot be sent without a signature', async () => {
   await renderRequest();
 
-  await pressButton('Authorize');
+  await chooseResponse('Authorize');
 
   expect(queryButton('Accept')).toBeDisabled();
   expect(queryButton('Send without signing')).toBeNull();
@@ -76,7 +77,7 @@ test('a rejection can be sent without a signature', async () => {
 
 test('a second tap on Accept queues no second response', async () => {
   const {server} = await renderRequest();
-  await pressButton('Authorize');
+  await chooseResponse('Authorize');
   await drawSignature();
 
   await pressButton('Accept');
@@ -104,7 +105,7 @@ test('a queued response replaces the response buttons', async () => {
   await pressButton('Back');
 
   expect(screen.getByText('Will send when online')).toBeOnTheScreen();
-  expect(queryButton('Authorize')).toBeNull();
+  expect(queryButton('Give your answer')).toBeNull();
 });
 
 test('Retry sends a refused response again', async () => {
@@ -142,12 +143,12 @@ test('Discard returns to the open request', async () => {
   await pressButton('Discard');
   await confirmDialog('Discard');
 
-  expect(queryButton('Authorize')).toBeOnTheScreen();
+  expect(queryButton('Give your answer')).toBeOnTheScreen();
 });
 
 test('leaving with a typed reason asks first', async () => {
   await renderRequest();
-  await pressButton('Reject');
+  await chooseResponse('Reject');
   await typeAnswer('Reason', 'Wrong date');
 
   await pressButton('Back');
@@ -157,23 +158,23 @@ test('leaving with a typed reason asks first', async () => {
 
 test('a typed reason is restored after a restart', async () => {
   const device = await renderRequest();
-  await pressButton('Reject');
+  await chooseResponse('Reject');
   await typeAnswer('Reason', 'Wrong date');
 
   await restartOffline(device, REQUEST_LINK);
-  await pressButton('Reject');
+  await chooseResponse('Reject');
 
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong date');
 });
 
 test('a discarded reason is not restored', async () => {
   await renderRequest();
-  await pressButton('Reject');
+  await chooseResponse('Reject');
   await typeAnswer('Reason', 'Wrong date');
   await pressButton('Back');
 
   await confirmDialog('Discard');
-  await pressButton('Reject');
+  await chooseResponse('Reject');
 
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
 });
@@ -189,7 +190,7 @@ test('a replaced request leads to its corrected version', async () => {
   await pressButton('Open corrected version');
 
   expect(await screen.findByText('Corrected version')).toBeOnTheScreen();
-  expect(queryButton('Authorize')).toBeOnTheScreen();
+  expect(queryButton('Give your answer')).toBeOnTheScreen();
 });
 
 test('printing a record offline says that it needs a connection', async () => {

@@ -68,7 +68,7 @@ test('an invalid form is not sent', async () => {
 
   await pressButton('Submit');
 
-  expect(screen.getByText('1 answer needs another look')).toBeOnTheScreen();
+  expect(screen.getByText('1 answer to check')).toBeOnTheScreen();
   expect(server.getRequests(SUBMIT_ROUTE)).toEqual([]);
 });
 

@@ -18,7 +18,7 @@ const SubmitHint = ({needsSignature, errorCount}) => {
   return (
     errorCount > 0 && (
       <AppText variant="caption" color="danger" align="center">
-        {formatCount(errorCount, 'answer needs', 'answers need')} another look
+        {formatCount(errorCount, 'answer')} to check
       </AppText>
     )
   );

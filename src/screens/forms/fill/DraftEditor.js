@@ -7,7 +7,7 @@ import Screen from '../../../components/Screen';
 import ScreenScrollView from '../../../components/ScreenScrollView';
 import {useStyles, useTheme} from '../../../context/ThemeContext';
 import {useAnswerForm} from '../../../hooks/useAnswerForm';
-import {useCurrentTime} from '../../../hooks/useCurrentTime';
+import {useDeviceTime} from '../../../hooks/useDeviceTime';
 import {selectDraft} from '../../../store/draftsSlice';
 import DeleteDraftButton from '../DeleteDraftButton';
 import {formatSaveTime} from '../labels';
@@ -24,7 +24,7 @@ const DraftEditor = ({draft, changes, onEdit}) => {
   const navigation = useNavigation();
   const {isLargeText} = useTheme();
   const styles = useStyles(createStyles);
-  const now = useCurrentTime();
+  const now = useDeviceTime();
   const savedDraft =
     useSelector(state => selectDraft(state, draft.id)) ?? draft;
   const answerForm = useAnswerForm(draft);

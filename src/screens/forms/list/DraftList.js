@@ -1,6 +1,6 @@
 import EmptyState from '../../../components/EmptyState';
 import PagedList from '../../../components/PagedList';
-import {useCurrentTime} from '../../../hooks/useCurrentTime';
+import {useDeviceTime} from '../../../hooks/useDeviceTime';
 import {useDrafts} from '../../../hooks/useDrafts';
 import {useAvailableForms} from '../../../hooks/useForms';
 import DraftCard from './DraftCard';
@@ -8,7 +8,7 @@ import DraftCard from './DraftCard';
 const DraftList = ({query, onBrowse}) => {
   const drafts = useDrafts();
   const {data: availableForms} = useAvailableForms();
-  const now = useCurrentTime();
+  const now = useDeviceTime();
 
   const isFormClosed = ({formId}) =>
     availableForms?.every(({id}) => id !== formId);

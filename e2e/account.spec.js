@@ -78,7 +78,7 @@ test('too many code requests show the wait time', async ({server, openApp}) => {
 
   await submitEmail(page, EMAIL);
 
-  await expect(page.getByText(/Try again in \d+:\d\d/)).toBeVisible();
+  await expect(page.getByText(/Try again in \d+ minutes/)).toBeVisible();
 });
 
 test('a request that exceeds the timeout marks the app offline', async ({

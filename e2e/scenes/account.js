@@ -116,8 +116,34 @@ export default [
       return page;
     },
   },
+  {
+    name: 'sign-in-reason',
+    open: async ({admin, openApp}) => {
+      await publishItem(admin, {title: POST_TITLE});
+      const page = await openApp();
+      await page.getByRole('button', {name: `Like ${POST_TITLE}`}).click();
+      await page.getByText('Sign in to like this post').waitFor();
+      return page;
+    },
+  },
   createVisitorScene('sign-in-required', '/liked', 'Sign in to continue'),
   createVisitorScene('link-not-found', '/canoes', 'This link can’t be opened'),
+  {
+    name: 'crash',
+    open: async ({openApp}) => {
+      const page = await openApp();
+      // React logs the render error, which would fail the scene.
+      await page.evaluate(() => {
+        console.error = () => {};
+      });
+      await page.route('**/items/malformed', route =>
+        route.fulfill({json: {}}),
+      );
+      await openLink(page, '/items/malformed');
+      await page.getByText('Riverpost ran into a problem').waitFor();
+      return page;
+    },
+  },
   createMemberScene('admin-required', '/admin/items', page =>
     page.getByText('You don’t have access').waitFor(),
   ),

@@ -17,7 +17,7 @@ const JOB_BODY = `Full time at the health centre, with housing.
 ## How to apply
 
 1. Update your résumé
-2. Send it to jobs@example.org or [call the office](tel:2505550100)
+2. Send it to jobs@example.org or call 250-555-0100
 
 > Community members are encouraged to apply.
 
@@ -49,6 +49,23 @@ const publishJob = admin =>
     body: JOB_BODY,
     jobClosesAt: format(addDays(new Date(), 21), 'yyyy-MM-dd'),
     publishAt: subDays(new Date(), 1),
+  });
+
+const publishPastEvent = admin =>
+  publishItem(admin, {
+    category: 'event',
+    title: 'Band meeting',
+    eventStart: subDays(new Date(), 9),
+    eventLocation: 'Community hall',
+    publishAt: subDays(new Date(), 20),
+  });
+
+const publishClosedJob = admin =>
+  publishItem(admin, {
+    category: 'job',
+    title: 'Medical van driver',
+    jobClosesAt: format(subDays(new Date(), 3), 'yyyy-MM-dd'),
+    publishAt: subDays(new Date(), 20),
   });
 
 const publishEmergency = admin =>
@@ -123,6 +140,26 @@ const createDetailScene = (name, publish) => ({
 export default [
   {name: 'list', open: openFeed},
   ...createStateScenes('list', {route: '/feed', role: 'member'}),
+  ...['visitor', 'admin'].flatMap(role =>
+    createStateScenes(`list-${role}`, {
+      route: '/feed',
+      role,
+      states: ['empty'],
+    }),
+  ),
+  {
+    name: 'list-past',
+    open: async ({admin, openApp}) => {
+      await Promise.all([
+        publishPastEvent(admin),
+        publishClosedJob(admin),
+        publishJob(admin),
+      ]);
+      const page = await openApp();
+      await page.getByText(/^Held /).waitFor();
+      return page;
+    },
+  },
   createFeedScene('list-category', async page => {
     await page.getByRole('radio', {name: 'Press releases'}).click();
   }),
@@ -150,9 +187,16 @@ export default [
       return openFeed(fixtures);
     },
   },
-  createSearchScene('search-start', '', 'Find a post'),
+  createSearchScene('search-start', '', 'Browse by topic'),
   createSearchScene('search-results', 'health', 'Community health nurse'),
   createSearchScene('search-no-results', 'canoe', 'No posts found'),
+  ...createStateScenes('search', {
+    route: '/search',
+    role: 'visitor',
+    states: ['offline'],
+  }),
+  createDetailScene('detail-past-event', publishPastEvent),
+  createDetailScene('detail-closed-job', publishClosedJob),
   createDetailScene('detail-event', publishEvent),
   createDetailScene('detail-job', publishJob),
   createDetailScene('detail-emergency', publishEmergency),

@@ -7,7 +7,7 @@ import CommunityFields from './CommunityFields';
 import {getDeviceTimeZone} from './timeZones';
 import {useCommunityForm} from './useCommunityForm';
 
-/** The screen that replaces the Admin home until the community is set up. */
+/** The screen that replaces Admin home and Compose until the community is set up. */
 const CommunitySetup = () => {
   const showToast = useToast();
   const {form, handleSave} = useCommunityForm({

@@ -56,6 +56,17 @@ test('set-up requires a name', async () => {
   ).toBeOnTheScreen();
 });
 
+test('Compose opens after set-up on a new installation', async () => {
+  const server = createServer();
+  server.on('GET /community', {...TEST_COMMUNITY, isSetUp: false});
+  await renderAsAdmin('/admin/compose', server);
+
+  await fillField('Community name', 'Cedar River');
+  await pressButton('Finish set-up');
+
+  expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
+});
+
 test('settings save a new time zone and keep the name', async () => {
   const {server} = await renderAsAdmin('/admin/community', createServer());
   await pressButton(/^Time zone/);

@@ -3,6 +3,8 @@ import QueryFallback from '../../components/QueryFallback';
 import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
 import {useAdminItem} from '../../hooks/useAdminItems';
+import {useCommunity} from '../../hooks/useCommunity';
+import CommunitySetup from '../community/CommunitySetup';
 import PostEditor from './PostEditor';
 
 const ComposeScreen = ({route}) => {
@@ -11,7 +13,12 @@ const ComposeScreen = ({route}) => {
   const isEmergency = String(route.params?.isEmergency) === 'true';
   const itemQuery = useAdminItem(itemId);
   const [resetCount, setResetCount] = useState(0);
+  const {data: community} = useCommunity();
 
+  // The server refuses to publish before set-up.
+  if (community && !community.isSetUp) {
+    return <CommunitySetup />;
+  }
   if (itemId && !itemQuery.data) {
     return (
       <Screen title="Edit post" isScrollable>

@@ -31,8 +31,14 @@ const closeEditor = (navigation, {status}) => {
 const PostEditor = ({item, isEmergency, onReset}) => {
   const navigation = useNavigation();
   const guardRef = useRef(null);
-  const {form, hasLocalDraft, isRestored, isOutdated, discardLocalDraft} =
-    usePostForm({item, isEmergency});
+  const {
+    form,
+    hasLocalDraft,
+    isRestored,
+    isOutdated,
+    baseUpdatedAt,
+    discardLocalDraft,
+  } = usePostForm({item, isEmergency});
   const {control} = form;
   const [category, isAlert] = useWatch({
     control,
@@ -52,6 +58,7 @@ const PostEditor = ({item, isEmergency, onReset}) => {
   const submission = usePostSubmission({
     form,
     item,
+    baseUpdatedAt,
     blockingMessage,
     onSaved: handleSaved,
   });

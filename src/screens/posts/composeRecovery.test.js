@@ -124,6 +124,28 @@ describe('after a failed request', () => {
     ]);
   });
 
+  test('an edit replaces a newer version only after a warning', async () => {
+    const item = createTestAdminItem();
+    const newerItem = {...item, updatedAt: '2027-02-01T00:00:00Z'};
+    const {server} = await renderAsAdmin(
+      `/admin/compose?itemId=${item.id}`,
+      createPostServer([item]),
+    );
+    await fillField('Title', 'Corrected hours');
+    server.on('GET /admin/items/:id', newerItem);
+    failRoute(server, 'PUT /admin/items/:id', 409, 'item_changed');
+    await pressButton('Save changes');
+    await screen.findByText(/changed after you started editing/);
+
+    await pressButton('Save changes');
+    await advanceSeconds(1);
+
+    expect(server.getRequests('PUT /admin/items/:id')).toMatchObject([
+      {body: {baseUpdatedAt: item.updatedAt}},
+      {body: {baseUpdatedAt: newerItem.updatedAt}},
+    ]);
+  });
+
   test('saving the same edit again reuses the idempotency key', async () => {
     const item = createTestAdminItem();
     const {server} = await renderAsAdmin(

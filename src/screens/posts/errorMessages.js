@@ -4,6 +4,8 @@ export default {
   expires_before_publishing: 'Choose a time after the post goes out',
   invalid_item_status:
     'This post was published or archived in the meantime. Check it in Posts.',
+  item_changed:
+    'Someone changed this post after you opened it. Load the latest version at the top, or save again to replace it.',
   item_exists: 'This post was already saved. You can find it in Posts.',
   not_in_future: 'Choose a time in the future',
 };

@@ -20,7 +20,13 @@ const shouldConfirmAlert = (item, values) => {
  * `submitPost(status)` validates the form and saves it with that status. An alert is
  * saved only after confirmation: spread `confirmationProps` on an AlertConfirmation.
  */
-export const usePostSubmission = ({form, item, blockingMessage, onSaved}) => {
+export const usePostSubmission = ({
+  form,
+  item,
+  baseUpdatedAt,
+  blockingMessage,
+  onSaved,
+}) => {
   const showToast = useToast();
   const createItem = useCreateItem();
   const updateItem = useUpdateItem();
@@ -44,9 +50,19 @@ export const usePostSubmission = ({form, item, blockingMessage, onSaved}) => {
     }
   };
 
+  // A save after item_changed replaces the newer version. Any other retry
+  // repeats the previous request, so that it keeps its idempotency key.
+  const getBaseUpdatedAt = () =>
+    mutation.error?.code === 'item_changed'
+      ? item.updatedAt
+      : (mutation.variables?.baseUpdatedAt ?? baseUpdatedAt);
+
   const savePost = () =>
     mutation
-      .mutateAsync(createItemInput(form.getValues()))
+      .mutateAsync({
+        ...createItemInput(form.getValues()),
+        baseUpdatedAt: getBaseUpdatedAt(),
+      })
       .then(handleSaved, handleFieldErrors);
 
   const handleValid = values => {

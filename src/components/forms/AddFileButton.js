@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 import Button from '../Button';
 import FileSourceSheet from '../files/FileSourceSheet';
 
@@ -14,7 +13,6 @@ const AddFileButton = ({
   const [isChoosing, setIsChoosing] = useState(false);
 
   const handlePress = () => {
-    Keyboard.dismiss();
     onOpen?.();
     setIsChoosing(true);
   };

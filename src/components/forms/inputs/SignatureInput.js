@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 import Button from '../../Button';
 import ButtonRow from '../../ButtonRow';
 import Field from '../../Field';
@@ -19,7 +18,6 @@ const SignatureInput = ({
   const [isRemoving, setIsRemoving] = useState(false);
 
   const handleSignPress = () => {
-    Keyboard.dismiss();
     onEditStart?.();
     setIsSigning(true);
   };

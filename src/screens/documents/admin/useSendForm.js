@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {Keyboard} from 'react-native';
 import {
   getErrorMessage,
   getFieldErrorMessage,
@@ -36,10 +35,7 @@ export const useSendForm = ({params, onSent}) => {
     },
   });
 
-  const handleValid = () => {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  };
+  const handleValid = () => setIsConfirming(true);
 
   // The invalid field may be scrolled out of view.
   const handleInvalid = () =>

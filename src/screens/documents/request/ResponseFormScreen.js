@@ -1,5 +1,4 @@
 import {useRef, useState} from 'react';
-import {Keyboard} from 'react-native';
 import Button from '../../../components/Button';
 import FormTextField from '../../../components/FormTextField';
 import Screen from '../../../components/Screen';
@@ -53,10 +52,7 @@ const ResponseFormScreen = ({navigation, route}) => {
   });
   const {control, handleSubmit} = draft.form;
 
-  const handleValid = () => {
-    Keyboard.dismiss();
-    setIsSigning(true);
-  };
+  const handleValid = () => setIsSigning(true);
 
   const handleQueued = () => {
     draft.discardLocalDraft();

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 import uuid from 'react-native-uuid';
 import Button from '../../../components/Button';
 import ConfirmDialog from '../../../components/ConfirmDialog';
@@ -34,7 +33,6 @@ const QuestionListField = ({value: fields, onChange, help, error}) => {
   useAnnouncement(moveMessage);
 
   const handleEdit = index => {
-    Keyboard.dismiss();
     setEditing({
       id: uuid.v4(),
       fields,

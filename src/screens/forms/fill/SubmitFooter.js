@@ -3,8 +3,8 @@ import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import {listQuestions} from '../../../forms/questions';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {formatCount} from '../../../utils/text';
-import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
 /** Says why the form cannot be submitted yet. */
 const SubmitHint = ({needsSignature, errorCount}) => {

@@ -69,6 +69,7 @@ const QuestionSheet = ({
         name="label"
         label="Question"
         maxLength={MAX_LABEL_LENGTH}
+        autoFocus={!field.label}
         isRequired
       />
       <Field label="Kind of answer" help={TYPE_HELP[type]}>

@@ -19,6 +19,7 @@ const MAX_COMMENT_LENGTH = 2000;
 const ReviewSheet = ({isVisible, action, submission, onSent, onClose}) => {
   const showToast = useToast();
   const review = useReviewSubmission(submission);
+  const isCommentRequired = Boolean(action.requiredMessage);
   const {control, formState, handleSubmit, clearErrors, reset} = useForm({
     defaultValues: {adminComment: ''},
   });
@@ -78,7 +79,8 @@ const ReviewSheet = ({isVisible, action, submission, onSent, onClose}) => {
           name="adminComment"
           label={action.commentLabel}
           help={action.help}
-          isRequired={Boolean(action.requiredMessage)}
+          isRequired={isCommentRequired}
+          autoFocus={isCommentRequired}
           rules={action.requiredMessage && requireText(action.requiredMessage)}
           maxLength={MAX_COMMENT_LENGTH}
         />

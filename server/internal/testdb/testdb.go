@@ -37,6 +37,7 @@ func Open(t testing.TB, url string, clk clock.Clock) *database.DB {
 // Create returns the URL of a migrated database that exists until the test ends.
 func Create(t testing.TB) string {
 	t.Helper()
+	reserveSlot(t)
 	templateName, err := getTemplateName()
 	require.NoError(t, err)
 	return cloneDatabase(t, templateName)
@@ -45,7 +46,17 @@ func Create(t testing.TB) string {
 // CreateEmpty returns the URL of a database without tables that exists until the test ends.
 func CreateEmpty(t testing.TB) string {
 	t.Helper()
+	reserveSlot(t)
 	return cloneDatabase(t, "template0")
+}
+
+// reserveSlot holds a slot until the test ends. A test must call t.Parallel before it, or it would
+// hold the slot while it is paused.
+func reserveSlot(t testing.TB) {
+	t.Helper()
+	slot, err := acquireSlot()
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, slot.Unlock()) })
 }
 
 func cloneDatabase(t testing.TB, templateName string) string {

@@ -78,7 +78,7 @@ func TestExportThatFailsBeforeItsFirstByteGivesAnErrorStatus(t *testing.T) {
 	t.Parallel()
 	s := newScenario(t)
 
-	s.executeSQL("ALTER TABLE audit_events ADD CHECK (false) NOT VALID")
+	s.ExecuteSQL("ALTER TABLE audit_events ADD CHECK (false) NOT VALID")
 
 	s.admin.Get("/admin/submissions/export").RequireError(http.StatusInternalServerError, "internal_error")
 }

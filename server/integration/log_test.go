@@ -44,10 +44,10 @@ func assertNoPrivateData(t *testing.T, logs string) {
 // PostgreSQL puts the whole row in the detail of that error.
 func (s *scenario) addRejectionSwitch() {
 	tables := s.listTables()
-	s.executeSQL(`CREATE TABLE rejection_switch AS SELECT false AS is_on`)
-	s.executeSQL(`CREATE FUNCTION is_write_allowed() RETURNS boolean LANGUAGE sql RETURN NOT (SELECT is_on FROM rejection_switch)`)
+	s.ExecuteSQL(`CREATE TABLE rejection_switch AS SELECT false AS is_on`)
+	s.ExecuteSQL(`CREATE FUNCTION is_write_allowed() RETURNS boolean LANGUAGE sql RETURN NOT (SELECT is_on FROM rejection_switch)`)
 	for _, table := range tables {
-		s.executeSQL("ALTER TABLE " + table + " ADD CONSTRAINT injected_failure CHECK (is_write_allowed())")
+		s.ExecuteSQL("ALTER TABLE " + table + " ADD CONSTRAINT injected_failure CHECK (is_write_allowed())")
 	}
 }
 
@@ -76,9 +76,9 @@ func TestLogsOfRejectedDatabaseWritesContainNoPrivateData(t *testing.T) {
 	for _, operation := range apitest.ListOperations(t, "/") {
 		sender := s.signInAuthorizedSender(operation)
 		input := s.buildValidRequest(operation, sender)
-		s.executeSQL("UPDATE rejection_switch SET is_on = true")
+		s.ExecuteSQL("UPDATE rejection_switch SET is_on = true")
 		s.send(sender, operation, input)
-		s.executeSQL("UPDATE rejection_switch SET is_on = false")
+		s.ExecuteSQL("UPDATE rejection_switch SET is_on = false")
 	}
 	s.Stop()
 

@@ -11,7 +11,6 @@ import (
 	"riverpost/server/internal/document/documenttest"
 	"riverpost/server/internal/form/formtest"
 	"riverpost/server/internal/item/itemtest"
-	"riverpost/server/internal/mail/mailtest"
 	"riverpost/server/internal/user/usertest"
 )
 
@@ -30,11 +29,6 @@ func generateEmail() string {
 
 func (s *scenario) formatFutureTime(dayCount int) string {
 	return s.Clock.Now().AddDate(0, 0, dayCount).Format(time.RFC3339)
-}
-
-func (s *scenario) requestSignInCode(email string) string {
-	s.Visitor.Post("/auth/code", object{"email": email}).RequireStatus(http.StatusNoContent)
-	return mailtest.FindSignInCode(s.Mailer.ListMessages(email)[0])
 }
 
 func (s *scenario) createMember() uuid.UUID {

@@ -95,11 +95,6 @@ func (s *scenario) requireEveryReadSucceeds() {
 	}
 }
 
-func (s *scenario) executeSQL(statement string) {
-	s.t.Helper()
-	require.NoError(s.t, s.DB.Session(s.t.Context()).Exec(statement).Error)
-}
-
 func (s *scenario) listTables() []string {
 	return s.listValues("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
 }

@@ -26,7 +26,7 @@ var validRequests = map[string]func(s *scenario, sender *apitest.Client) request
 	},
 	"verifySignInCode": func(s *scenario, sender *apitest.Client) request {
 		email := cmp.Or(sender.User.Email, generateEmail())
-		return request{body: object{"email": email, "code": s.requestSignInCode(email)}}
+		return request{body: object{"email": email, "code": s.RequestSignInCode(email)}}
 	},
 	"updateMe": func(*scenario, *apitest.Client) request {
 		return request{body: object{"displayName": personalText}}

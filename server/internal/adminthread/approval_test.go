@@ -111,8 +111,7 @@ func TestDecisionIsAuditedWithoutItsNote(t *testing.T) {
 
 	f.approveRequest()
 
-	var event audit.Event
-	require.NoError(t, f.DB.Session(t.Context()).Take(&event, "action = ?", adminthread.ActionApprovalDecided).Error)
+	event := f.RequireAuditEvent(adminthread.ActionApprovalDecided)
 	assert.Equal(t, audit.Details{"messageId": f.requestID.String(), "approval": "approved"}, event.Details)
 }
 

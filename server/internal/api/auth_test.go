@@ -11,18 +11,11 @@ import (
 
 	"riverpost/server/internal/apitest"
 	"riverpost/server/internal/application"
-	"riverpost/server/internal/mail/mailtest"
 	"riverpost/server/internal/openapi"
 )
 
-func requestSignInCode(f *apitest.Fixture, email string) *apitest.Response {
+func sendCodeRequest(f *apitest.Fixture, email string) *apitest.Response {
 	return f.Visitor.Post("/auth/code", apitest.Object{"email": email})
-}
-
-func signInByEmail(f *apitest.Fixture, email string) *apitest.Response {
-	requestSignInCode(f, email).RequireStatus(http.StatusNoContent)
-	code := mailtest.FindSignInCode(f.Mailer.ListMessages(email)[0])
-	return f.Visitor.Post("/auth/verify", apitest.Object{"email": email, "code": code})
 }
 
 func exhaustSignInLimitPerIP(client *apitest.Client) {
@@ -35,7 +28,7 @@ func TestEmailedCodeYieldsATokenForTheNewAccount(t *testing.T) {
 	t.Parallel()
 	f := apitest.NewEmpty(t)
 
-	session := apitest.Decode[openapi.Session](signInByEmail(f, "chief@example.org"), http.StatusOK)
+	session := apitest.Decode[openapi.Session](f.SignInByEmail("chief@example.org"), http.StatusOK)
 
 	me := apitest.Decode[openapi.User](f.NewClient(session.Token).Get("/me"), http.StatusOK)
 	assert.Equal(t, session.User, me)
@@ -45,7 +38,7 @@ func TestEmailedCodeYieldsATokenForTheNewAccount(t *testing.T) {
 func TestWrongSignInCodeIsUnauthorized(t *testing.T) {
 	t.Parallel()
 	f := apitest.New(t)
-	requestSignInCode(f, "mary@example.org").RequireStatus(http.StatusNoContent)
+	sendCodeRequest(f, "mary@example.org").RequireStatus(http.StatusNoContent)
 
 	response := f.Visitor.Post("/auth/verify", apitest.Object{"email": "mary@example.org", "code": "wrong"})
 
@@ -56,8 +49,8 @@ func TestCodeRequestAnswersAlikeForKnownAndUnknownAddresses(t *testing.T) {
 	t.Parallel()
 	f := apitest.New(t)
 
-	known := requestSignInCode(f, f.SignInMember().User.Email)
-	unknown := requestSignInCode(f, "stranger@example.org")
+	known := sendCodeRequest(f, f.SignInMember().User.Email)
+	unknown := sendCodeRequest(f, "stranger@example.org")
 
 	assert.Equal(t, known.Status, unknown.Status)
 	assert.Equal(t, known.Body, unknown.Body)
@@ -68,25 +61,25 @@ func TestCodeRequestFailsWhileMailIsDown(t *testing.T) {
 	f := apitest.New(t)
 	f.Mailer.SetError(errors.New("connection refused"))
 
-	requestSignInCode(f, "mary@example.org").RequireError(http.StatusServiceUnavailable, "mail_unavailable")
+	sendCodeRequest(f, "mary@example.org").RequireError(http.StatusServiceUnavailable, "mail_unavailable")
 }
 
 func TestBootstrapAdminEmailSettingRestrictsTheFirstSignIn(t *testing.T) {
 	t.Parallel()
 	f := apitest.NewEmpty(t, func(options *application.Options) { options.Config.BootstrapAdminEmail = "chief@example.org" })
 
-	signInByEmail(f, "stranger@example.org").RequireError(http.StatusForbidden, "bootstrap_restricted")
+	f.SignInByEmail("stranger@example.org").RequireError(http.StatusForbidden, "bootstrap_restricted")
 }
 
 func TestReplicasShareTheCodeLimitPerAddress(t *testing.T) {
 	t.Parallel()
 	f := apitest.New(t)
 	for range 5 {
-		requestSignInCode(f, "mary@example.org").RequireStatus(http.StatusNoContent)
+		sendCodeRequest(f, "mary@example.org").RequireStatus(http.StatusNoContent)
 	}
 	f.Clock.Advance(time.Minute)
 
-	response := requestSignInCode(f.StartReplica(), "mary@example.org")
+	response := sendCodeRequest(f.StartReplica(), "mary@example.org")
 
 	response.RequireError(http.StatusTooManyRequests, "rate_limited")
 	assert.Equal(t, "540", response.Header.Get("Retry-After"))

@@ -18,13 +18,6 @@ func getCommunity(f *apitest.Fixture) openapi.Community {
 	return apitest.Decode[openapi.Community](f.Visitor.Get("/community"), http.StatusOK)
 }
 
-func listCommunityAuditEvents(t *testing.T, f *apitest.Fixture) []audit.Event {
-	t.Helper()
-	var events []audit.Event
-	require.NoError(t, f.DB.Session(t.Context()).Find(&events, "action = ?", community.ActionUpdated).Error)
-	return events
-}
-
 func TestNewInstallationIsOpenAndNotSetUp(t *testing.T) {
 	t.Parallel()
 	f := apitest.NewEmpty(t)
@@ -89,10 +82,9 @@ func TestCommunityUpdateIsAudited(t *testing.T) {
 
 	admin.Patch("/admin/community", apitest.Object{"membershipPolicy": "approval"}).RequireStatus(http.StatusOK)
 
-	events := listCommunityAuditEvents(t, f)
-	require.Len(t, events, 1)
-	assert.Equal(t, &admin.User.ID, events[0].ActorID)
-	assert.Equal(t, audit.Details{"membershipPolicy": "approval"}, events[0].Details)
+	event := f.RequireAuditEvent(community.ActionUpdated)
+	assert.Equal(t, &admin.User.ID, event.ActorID)
+	assert.Equal(t, audit.Details{"membershipPolicy": "approval"}, event.Details)
 }
 
 func TestTodayIsTheDateInTheCommunityTimeZone(t *testing.T) {

@@ -82,7 +82,7 @@ func TestLogsContainNoCodeTokenOrAddress(t *testing.T) {
 	f := apitest.New(t, func(options *application.Options) {
 		options.Logger = slog.New(slog.NewTextHandler(&logs, &slog.HandlerOptions{Level: slog.LevelDebug}))
 	})
-	session := apitest.Decode[openapi.Session](signInByEmail(f, "mary@example.org"), http.StatusOK)
+	session := apitest.Decode[openapi.Session](f.SignInByEmail("mary@example.org"), http.StatusOK)
 	client := f.NewClient(session.Token)
 	client.Get("/me?query=mary@example.org").RequireStatus(http.StatusOK)
 	client.Get("/mary@example.org").RequireStatus(http.StatusNotFound)

@@ -16,15 +16,11 @@ import (
 	"riverpost/server/internal/openapi"
 )
 
-func uploadFileContent(client *apitest.Client, fileName string, content []byte) openapi.File {
-	return apitest.Decode[openapi.File](client.Upload("/files", fileName, content), http.StatusCreated)
-}
-
 func TestFileOfTenMegabytesIsAccepted(t *testing.T) {
 	t.Parallel()
 	member := apitest.New(t).SignInMember()
 
-	uploaded := uploadFileContent(member, "plan.pdf", filetest.CreatePDF(10*1024*1024))
+	uploaded := member.UploadFile("plan.pdf", filetest.CreatePDF(10*1024*1024))
 
 	assert.Equal(t, openapi.File{
 		ID: uploaded.ID, Path: "/files/" + uploaded.ID.String(), MIME: "application/pdf", SizeBytes: 10_485_760, FileName: "plan.pdf",
@@ -72,7 +68,7 @@ func TestFileNamedWithSyllabicsKeepsItsNameAndBytes(t *testing.T) {
 	fileName, content := "ᐊᓂᔑᓈᐯ réunion; 100%.pdf", filetest.CreatePDF(100)
 
 	for _, sentName := range []string{fileName, url.PathEscape(fileName)} {
-		response := member.Get(uploadFileContent(member, sentName, content).Path)
+		response := member.Get(member.UploadFile(sentName, content).Path)
 
 		_, parameters, err := mime.ParseMediaType(response.Header.Get("Content-Disposition"))
 		require.NoError(t, err)
@@ -84,7 +80,7 @@ func TestFileNamedWithSyllabicsKeepsItsNameAndBytes(t *testing.T) {
 func TestThumbnailOfPNGIsServedAsJPEG(t *testing.T) {
 	t.Parallel()
 	member := apitest.New(t).SignInMember()
-	uploaded := uploadFileContent(member, "map.png", filetest.CreatePNG(t, 64, 64))
+	uploaded := member.UploadFile("map.png", filetest.CreatePNG(t, 64, 64))
 
 	response := member.Get(uploaded.Path + "?variant=thumbnail")
 
@@ -95,7 +91,7 @@ func TestThumbnailOfPNGIsServedAsJPEG(t *testing.T) {
 func TestPDFHasNoThumbnail(t *testing.T) {
 	t.Parallel()
 	member := apitest.New(t).SignInMember()
-	uploaded := uploadFileContent(member, "plan.pdf", filetest.CreatePDF(100))
+	uploaded := member.UploadFile("plan.pdf", filetest.CreatePDF(100))
 
 	member.Get(uploaded.Path + "?variant=thumbnail").RequireStatus(http.StatusNotFound)
 }
@@ -103,7 +99,7 @@ func TestPDFHasNoThumbnail(t *testing.T) {
 func TestUnattachedFileIsHiddenFromEveryoneButItsUploader(t *testing.T) {
 	t.Parallel()
 	f := apitest.New(t)
-	uploaded := uploadFileContent(f.SignInMember(), "rash.jpg", filetest.CreateJPEG(t, 8, 8))
+	uploaded := f.SignInMember().UploadFile("rash.jpg", filetest.CreateJPEG(t, 8, 8))
 
 	for _, client := range []*apitest.Client{f.Visitor, f.SignInMember(), f.SignInAdmin()} {
 		for _, suffix := range []string{"", "?variant=thumbnail", "/metadata"} {
@@ -116,7 +112,7 @@ func TestScheduledJobRemovesOrphanedFiles(t *testing.T) {
 	t.Parallel()
 	f := apitest.New(t)
 	member := f.SignInMember()
-	uploaded := uploadFileContent(member, "plan.pdf", filetest.CreatePDF(100))
+	uploaded := member.UploadFile("plan.pdf", filetest.CreatePDF(100))
 
 	f.Clock.Advance(file.OrphanRetention)
 	f.RunJobs()

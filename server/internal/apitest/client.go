@@ -9,6 +9,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"riverpost/server/internal/openapi"
 	"riverpost/server/internal/user"
 )
 
@@ -83,6 +84,12 @@ func (c *Client) Upload(path, fileName string, content []byte) *Response {
 	require.NoError(t, err)
 	require.NoError(t, writer.Close())
 	return c.WithHeader("Content-Type", writer.FormDataContentType()).Post(path, &body)
+}
+
+// UploadFile stores content as a file called fileName.
+func (c *Client) UploadFile(fileName string, content []byte) openapi.File {
+	c.fixture.t.Helper()
+	return Decode[openapi.File](c.Upload("/files", fileName, content), http.StatusCreated)
 }
 
 // Send sends a request and validates the response against openapi.yaml. A nil body is omitted,

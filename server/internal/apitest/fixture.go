@@ -22,8 +22,6 @@ import (
 	"riverpost/server/internal/database"
 	"riverpost/server/internal/mail/mailtest"
 	"riverpost/server/internal/testdb"
-	"riverpost/server/internal/user"
-	"riverpost/server/internal/user/usertest"
 )
 
 const requestTimeout = time.Minute
@@ -93,34 +91,6 @@ func (f *Fixture) Stop() {
 func (f *Fixture) RunJobs() {
 	f.t.Helper()
 	require.NoError(f.t, f.App.RunJobs(f.t.Context()))
-}
-
-// CreateGroup creates a group called name.
-func (f *Fixture) CreateGroup(name string) user.Group {
-	f.t.Helper()
-	return usertest.CreateGroup(f.t, f.DB, name)
-}
-
-// SignInMember creates an approved member of groups and signs them in.
-func (f *Fixture) SignInMember(groups ...user.Group) *Client {
-	f.t.Helper()
-	return f.SignIn(usertest.CreateMember(f.t, f.DB, groups...))
-}
-
-// SignInAdmin creates an admin who is a member of groups and signs them in.
-func (f *Fixture) SignInAdmin(groups ...user.Group) *Client {
-	f.t.Helper()
-	return f.SignIn(usertest.CreateAdmin(f.t, f.DB, groups...))
-}
-
-// SignIn starts a new session for account.
-func (f *Fixture) SignIn(account user.User) *Client {
-	f.t.Helper()
-	token, err := f.App.Auth.CreateSession(f.t.Context(), account.ID)
-	require.NoError(f.t, err)
-	client := f.NewClient(token)
-	client.User = account
-	return client
 }
 
 func (f *Fixture) startApplication(overrides []Option, options application.Options) {

@@ -15,7 +15,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"riverpost/server/internal/apitest"
-	"riverpost/server/internal/audit"
 	"riverpost/server/internal/dataexport"
 	"riverpost/server/internal/form/formtest"
 	"riverpost/server/internal/privacytest"
@@ -48,6 +47,7 @@ func decodeExport(t *testing.T, entries map[string]string) (export dataexport.Ex
 }
 
 func TestOwnCopyHasEveryRecordInPageAndJSON(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 
 	entries := downloadArchive(t, f.Subject, ownExportPath)
@@ -63,6 +63,7 @@ func TestOwnCopyHasEveryRecordInPageAndJSON(t *testing.T) {
 }
 
 func TestOwnCopyListsLikesAndDevicesWithoutToken(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 
 	entries := downloadArchive(t, f.Subject, ownExportPath)
@@ -74,6 +75,7 @@ func TestOwnCopyListsLikesAndDevicesWithoutToken(t *testing.T) {
 }
 
 func TestOwnCopyHasContentOfEveryFile(t *testing.T) {
+	t.Parallel()
 	const uploadedCount, receivedCount = 7, 2
 	f := privacytest.New(t)
 
@@ -87,6 +89,7 @@ func TestOwnCopyHasContentOfEveryFile(t *testing.T) {
 }
 
 func TestOwnCopyOfAdminHasNoOtherUsersRecords(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 
 	export := decodeExport(t, downloadArchive(t, f.Admin, ownExportPath))
@@ -99,6 +102,7 @@ func TestOwnCopyOfAdminHasNoOtherUsersRecords(t *testing.T) {
 }
 
 func TestReviewersCopyHasSubmissionAndNoDrafts(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 
 	content := fmt.Sprint(downloadArchive(t, f.Admin, f.SubjectPath+"/export"))
@@ -110,6 +114,7 @@ func TestReviewersCopyHasSubmissionAndNoDrafts(t *testing.T) {
 }
 
 func TestOtherAdminsCopyHasNothingOfFormThatTheyDoNotReview(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 
 	content := fmt.Sprint(downloadArchive(t, f.SignInAdmin(), f.SubjectPath+"/export"))
@@ -122,18 +127,18 @@ func TestOtherAdminsCopyHasNothingOfFormThatTheyDoNotReview(t *testing.T) {
 }
 
 func TestOnlyAdminsCopyIsAudited(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 
 	downloadArchive(t, f.Subject, ownExportPath)
 	downloadArchive(t, f.Admin, f.SubjectPath+"/export")
 
-	var events []audit.Event
-	require.NoError(t, f.DB.Session(t.Context()).Find(&events, "action = ?", dataexport.ActionExported).Error)
-	require.Len(t, events, 1)
-	assert.Equal(t, []uuid.UUID{f.Admin.User.ID, f.Subject.User.ID}, []uuid.UUID{*events[0].ActorID, *events[0].SubjectID})
+	event := f.RequireAuditEvent(dataexport.ActionExported)
+	assert.Equal(t, []uuid.UUID{f.Admin.User.ID, f.Subject.User.ID}, []uuid.UUID{*event.ActorID, *event.SubjectID})
 }
 
 func TestPageEscapesAnswers(t *testing.T) {
+	t.Parallel()
 	f := apitest.New(t)
 	member := f.SignInMember()
 	formtest.Submit(member, formtest.Create(f.SignInAdmin(), nil).ID, apitest.Object{"notes": "<b>bold</b>"})
@@ -142,6 +147,7 @@ func TestPageEscapesAnswers(t *testing.T) {
 }
 
 func TestFilesWithEqualNamesGetDistinctPortablePaths(t *testing.T) {
+	t.Parallel()
 	member := apitest.New(t).SignInMember()
 	formtest.UploadPNG(t, member, "ᐊ #1?.png")
 	formtest.UploadPNG(t, member, "ᐊ #1?.png")
@@ -154,6 +160,7 @@ func TestFilesWithEqualNamesGetDistinctPortablePaths(t *testing.T) {
 }
 
 func TestExportOfUnknownUserIsNotFound(t *testing.T) {
+	t.Parallel()
 	response := apitest.New(t).SignInAdmin().Get("/admin/users/" + uuid.NewString() + "/export")
 
 	response.RequireError(http.StatusNotFound, "user_not_found")

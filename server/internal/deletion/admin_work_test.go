@@ -69,6 +69,7 @@ func addAdminThread(f *privacytest.Fixture) (threadPath string) {
 }
 
 func TestDeletedAdminsWorkOnOtherRecordsStays(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 	records := addAdminWork(t, f)
 
@@ -80,6 +81,7 @@ func TestDeletedAdminsWorkOnOtherRecordsStays(t *testing.T) {
 }
 
 func TestAdminThreadIsDeletedWithItsLastMember(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 	addAdminWork(t, f)
 	deleteSubject(f)

@@ -11,7 +11,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"riverpost/server/internal/apitest"
-	"riverpost/server/internal/audit"
 	"riverpost/server/internal/deletion"
 	"riverpost/server/internal/privacytest"
 )
@@ -25,6 +24,7 @@ func deleteSubject(f *privacytest.Fixture) {
 }
 
 func TestFixtureHasRowForEveryForeignKeyToUsers(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 
 	addAdminWork(t, f)
@@ -33,6 +33,7 @@ func TestFixtureHasRowForEveryForeignKeyToUsers(t *testing.T) {
 }
 
 func TestDeletionLeavesOnlyOpaqueIDInAuditLog(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 	addAdminWork(t, f)
 
@@ -45,6 +46,7 @@ func TestDeletionLeavesOnlyOpaqueIDInAuditLog(t *testing.T) {
 }
 
 func TestDeletionRemovesStoredFilesAndThumbnails(t *testing.T) {
+	t.Parallel()
 	const originalCount, thumbnailCount = 9, 6
 	f := privacytest.New(t)
 	fileIDs := queryStrings(t, f, "SELECT id::text FROM files WHERE file_name ~ ?", privacytest.Marker)
@@ -57,6 +59,7 @@ func TestDeletionRemovesStoredFilesAndThumbnails(t *testing.T) {
 }
 
 func TestRolledBackDeletionKeepsStoredFiles(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 	expectedFiles := findStoredFiles(t, f, ".")
 	errRollback := errors.New("rollback")
@@ -71,6 +74,7 @@ func TestRolledBackDeletionKeepsStoredFiles(t *testing.T) {
 }
 
 func TestDeletionRemovesSignInCodes(t *testing.T) {
+	t.Parallel()
 	const query = "SELECT id::text FROM sign_in_codes"
 	f := privacytest.New(t)
 	require.NotEmpty(t, queryStrings(t, f, query))
@@ -81,6 +85,7 @@ func TestDeletionRemovesSignInCodes(t *testing.T) {
 }
 
 func TestDeletionRemovesIDFromUndeliveredJobs(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 	f.Gateway.SetError(errors.New("gateway is unavailable"))
 	f.NotifyUser(f.Subject, "Reply")
@@ -93,6 +98,7 @@ func TestDeletionRemovesIDFromUndeliveredJobs(t *testing.T) {
 }
 
 func TestDeletionKeepsUnrelatedStoredResponses(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 	member := privacytest.WithNewKey(f.SignInMember())
 	input := apitest.Object{"subject": "Printing", "text": "How do I print?"}
@@ -104,6 +110,7 @@ func TestDeletionKeepsUnrelatedStoredResponses(t *testing.T) {
 }
 
 func TestDeletionEndsSessionAndSocket(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 	socket := f.OpenSocket(f.DeviceToken)
 
@@ -114,24 +121,26 @@ func TestDeletionEndsSessionAndSocket(t *testing.T) {
 }
 
 func TestDeletionIsAudited(t *testing.T) {
+	t.Parallel()
 	f := apitest.New(t)
 	admin, member := f.SignInAdmin(), f.SignInMember()
 
 	admin.Delete(getUserPath(member)).RequireStatus(http.StatusNoContent)
 
-	var event audit.Event
-	require.NoError(t, f.DB.Session(t.Context()).Take(&event, "action = ?", deletion.ActionUserDeleted).Error)
+	event := f.RequireAuditEvent(deletion.ActionUserDeleted)
 	assert.Equal(t, admin.User.ID, *event.ActorID)
 	assert.Equal(t, member.User.ID, *event.SubjectID)
 }
 
 func TestLastAdminCannotBeDeleted(t *testing.T) {
+	t.Parallel()
 	admin := apitest.New(t).SignInAdmin()
 
 	admin.Delete(getUserPath(admin)).RequireError(http.StatusConflict, "last_admin")
 }
 
 func TestAdminCanDeleteOwnAccountIfAnotherAdminRemains(t *testing.T) {
+	t.Parallel()
 	f := apitest.New(t)
 	admin, otherAdmin := f.SignInAdmin(), f.SignInAdmin()
 

@@ -39,6 +39,7 @@ func previewDeletion(admin, subject *apitest.Client) openapi.DeletionPreview {
 }
 
 func TestRepeatedRequestNotifiesAdminsOnce(t *testing.T) {
+	t.Parallel()
 	f := notificationtest.New(t)
 	admin, member := f.SignInAdmin(), f.SignInMember()
 
@@ -52,6 +53,7 @@ func TestRepeatedRequestNotifiesAdminsOnce(t *testing.T) {
 }
 
 func TestRequestsAreListedByTimeOfFirstRequest(t *testing.T) {
+	t.Parallel()
 	f := apitest.New(t)
 	first, second := f.SignInMember(), f.SignInMember()
 
@@ -64,6 +66,7 @@ func TestRequestsAreListedByTimeOfFirstRequest(t *testing.T) {
 }
 
 func TestWithdrawalRemovesRequestFromListAndInbox(t *testing.T) {
+	t.Parallel()
 	f := notificationtest.New(t)
 	admin, member := f.SignInAdmin(), f.SignInMember()
 	require.NotNil(t, requestDeletion(member).DeletionRequestedAt)
@@ -77,6 +80,7 @@ func TestWithdrawalRemovesRequestFromListAndInbox(t *testing.T) {
 }
 
 func TestDeletionOnRequestIsRefusedAfterWithdrawal(t *testing.T) {
+	t.Parallel()
 	f := apitest.New(t)
 	member := f.SignInMember()
 	requestDeletion(member)
@@ -88,6 +92,7 @@ func TestDeletionOnRequestIsRefusedAfterWithdrawal(t *testing.T) {
 }
 
 func TestSummaryCountsOpenRequests(t *testing.T) {
+	t.Parallel()
 	f := apitest.New(t)
 	f.SignInMember()
 	requestDeletion(f.SignInMember())
@@ -99,6 +104,7 @@ func TestSummaryCountsOpenRequests(t *testing.T) {
 }
 
 func TestPreviewCountsOwnRecordsAndNotAdminWork(t *testing.T) {
+	t.Parallel()
 	f := privacytest.New(t)
 	addAdminWork(t, f)
 
@@ -109,6 +115,7 @@ func TestPreviewCountsOwnRecordsAndNotAdminWork(t *testing.T) {
 }
 
 func TestPreviewIdentifiesLastAdmin(t *testing.T) {
+	t.Parallel()
 	f := apitest.New(t)
 	admin := f.SignInAdmin()
 

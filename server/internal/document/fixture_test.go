@@ -4,10 +4,7 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/stretchr/testify/require"
-
 	"riverpost/server/internal/apitest"
-	"riverpost/server/internal/audit"
 	"riverpost/server/internal/document/documenttest"
 	"riverpost/server/internal/form/formtest"
 	"riverpost/server/internal/notification/notificationtest"
@@ -73,14 +70,4 @@ func (f *fixture) getSentDocument() openapi.SentDocument {
 
 func (f *fixture) postReminder() *apitest.Response {
 	return f.admin.Post(f.documentPath+"/reminders", nil)
-}
-
-func (f *fixture) executeSQL(statement string, values ...any) {
-	require.NoError(f.t, f.DB.Session(f.t.Context()).Exec(statement, values...).Error)
-}
-
-func (f *fixture) listAuditEvents(action audit.Action) []audit.Event {
-	var events []audit.Event
-	require.NoError(f.t, f.DB.Session(f.t.Context()).Find(&events, "action = ?", action).Error)
-	return events
 }

@@ -14,7 +14,7 @@ import (
 
 func (f *fixture) deleteUser(client *apitest.Client) {
 	f.DrainOutbox()
-	f.executeSQL("DELETE FROM users WHERE id = ?", client.User.ID)
+	f.ExecuteSQL("DELETE FROM users WHERE id = ?", client.User.ID)
 	require.NoError(f.t, f.App.Files.RemoveOrphans(f.t.Context()))
 }
 
@@ -60,10 +60,9 @@ func TestAdminsViewOfAResponseIsAudited(t *testing.T) {
 
 	f.admin.Get("/admin" + f.requestPath).RequireStatus(http.StatusOK)
 
-	events := f.listAuditEvents(document.ActionResponseViewed)
-	require.Len(t, events, 1)
-	assert.Equal(t, &f.admin.User.ID, events[0].ActorID)
-	assert.Equal(t, &f.member.User.ID, events[0].SubjectID)
+	event := f.RequireAuditEvent(document.ActionResponseViewed)
+	assert.Equal(t, &f.admin.User.ID, event.ActorID)
+	assert.Equal(t, &f.member.User.ID, event.SubjectID)
 }
 
 func TestDocumentStaysWhileItHasARecipient(t *testing.T) {

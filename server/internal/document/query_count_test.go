@@ -17,7 +17,7 @@ import (
 // countSendStatements sends a document to a new group of recipientCount people.
 func (f *fixture) countSendStatements(recipientCount int) (statementCount int) {
 	group := f.CreateGroup(uuid.NewString())
-	f.executeSQL(`WITH created AS (
+	f.ExecuteSQL(`WITH created AS (
 			INSERT INTO users (id, email, display_name, role, search_text, created_at)
 			SELECT gen_random_uuid(), gen_random_uuid() || '@example.org', '', 'member', '', now()
 			FROM generate_series(1, ?::int) RETURNING id)

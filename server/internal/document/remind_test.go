@@ -47,5 +47,5 @@ func TestReminderIsAudited(t *testing.T) {
 
 	f.postReminder().RequireStatus(http.StatusOK)
 
-	assert.Len(t, f.listAuditEvents(document.ActionReminderSent), 1)
+	f.RequireAuditEvent(document.ActionReminderSent)
 }

@@ -17,10 +17,6 @@ import (
 	"riverpost/server/internal/openapi"
 )
 
-func (f *fixture) suspendUser(client *apitest.Client) {
-	f.executeSQL("UPDATE users SET suspended_at = now() WHERE id = ?", client.User.ID)
-}
-
 func TestRecipientGetsAPendingRequest(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
@@ -51,7 +47,7 @@ func TestSuspendedGroupMemberGetsNoRequest(t *testing.T) {
 	f := newFixture(t)
 	elders := f.CreateGroup("Elders")
 	f.SignInMember(elders)
-	f.suspendUser(f.SignInMember(elders))
+	f.SuspendUser(f.SignInMember(elders))
 
 	sent := documenttest.Send(f.admin, apitest.Object{"groupIds": []uuid.UUID{elders.ID}})
 
@@ -61,8 +57,8 @@ func TestSuspendedGroupMemberGetsNoRequest(t *testing.T) {
 func TestInvalidDocumentIsRefused(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.suspendUser(f.otherMember)
-	image := apitest.Decode[openapi.File](f.admin.Upload("/files", "Scan.png", filetest.CreatePNG(t, 8, 8)), http.StatusCreated)
+	f.SuspendUser(f.otherMember)
+	image := f.admin.UploadFile("Scan.png", filetest.CreatePNG(t, 8, 8))
 	cases := []struct {
 		overrides                   apitest.Object
 		expectedField, expectedCode string
@@ -113,9 +109,8 @@ func TestSendingIsAudited(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	events := f.listAuditEvents(document.ActionSent)
+	event := f.RequireAuditEvent(document.ActionSent)
 
-	require.Len(t, events, 1)
-	assert.Equal(t, &f.sent.ID, events[0].TargetID)
-	assert.Equal(t, audit.Details{"recipientCount": 2.0}, events[0].Details)
+	assert.Equal(t, &f.sent.ID, event.TargetID)
+	assert.Equal(t, audit.Details{"recipientCount": 2.0}, event.Details)
 }

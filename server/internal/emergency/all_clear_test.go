@@ -13,6 +13,7 @@ import (
 )
 
 func TestAllClearUnpinsTheAlert(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident, alert := f.signInResident("Mary"), f.createAlert()
 
@@ -23,14 +24,16 @@ func TestAllClearUnpinsTheAlert(t *testing.T) {
 }
 
 func TestAllClearIsAudited(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.postUpdate(f.createAlert(), allClear)
 
-	assert.Equal(t, &f.admin.User.ID, f.findAuditEvent(emergency.ActionEnded).ActorID)
+	assert.Equal(t, &f.admin.User.ID, f.RequireAuditEvent(emergency.ActionEnded).ActorID)
 }
 
 func TestEndedAlertRefusesUpdates(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	f.postUpdate(alert, allClear)
@@ -41,6 +44,7 @@ func TestEndedAlertRefusesUpdates(t *testing.T) {
 }
 
 func TestEditWithoutExpiryKeepsTheAllClear(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	f.postUpdate(alert, allClear)
@@ -51,6 +55,7 @@ func TestEditWithoutExpiryKeepsTheAllClear(t *testing.T) {
 }
 
 func TestEditWithALaterExpiryReopensTheAlert(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	f.postUpdate(alert, allClear)
@@ -61,6 +66,7 @@ func TestEditWithALaterExpiryReopensTheAlert(t *testing.T) {
 }
 
 func TestOneOfTwoConcurrentAllClearsSucceeds(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	postAllClear := func() *apitest.Response { return f.admin.Post(getAdminPath(alert)+"/updates", allClear) }

@@ -14,6 +14,7 @@ import (
 )
 
 func TestNewAnswerReplacesThePreviousOne(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident, alert := f.signInResident("Mary"), f.createAlert()
 	f.admin.Put(getRecordPath(alert, resident), needHelp).RequireStatus(http.StatusOK)
@@ -24,6 +25,7 @@ func TestNewAnswerReplacesThePreviousOne(t *testing.T) {
 }
 
 func TestMemberReadsOnlyTheirOwnAnswer(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 
@@ -33,6 +35,7 @@ func TestMemberReadsOnlyTheirOwnAnswer(t *testing.T) {
 }
 
 func TestOlderAnswerDoesNotOverwriteANewerOne(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident, alert := f.signInResident("Mary"), f.createAlert()
 	queuedAnswer := fields{"status": "safe", "answeredAt": f.Clock.Now()}
@@ -46,6 +49,7 @@ func TestOlderAnswerDoesNotOverwriteANewerOne(t *testing.T) {
 }
 
 func TestAnsweredAtIsClampedBetweenPublishingAndNow(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident, alert := f.signInResident("Mary"), f.createAlert()
 	f.Clock.Advance(time.Hour)
@@ -57,6 +61,7 @@ func TestAnsweredAtIsClampedBetweenPublishingAndNow(t *testing.T) {
 }
 
 func TestAnswerOutsideTheAudienceIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.SignInMember().Put(getCheckInPath(f.createAlert()), safe)
@@ -65,6 +70,7 @@ func TestAnswerOutsideTheAudienceIsNotFound(t *testing.T) {
 }
 
 func TestAnswerRequiresARequestedCheckIn(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert(fields{"checkInRequested": false})
 
@@ -74,6 +80,7 @@ func TestAnswerRequiresARequestedCheckIn(t *testing.T) {
 }
 
 func TestRequestForHelpIsAcceptedAfterTheAllClear(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	f.postUpdate(alert, allClear)
@@ -84,6 +91,7 @@ func TestRequestForHelpIsAcceptedAfterTheAllClear(t *testing.T) {
 }
 
 func TestRequestForHelpNotifiesAnAdminOutsideTheAudience(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 
@@ -96,6 +104,7 @@ func TestRequestForHelpNotifiesAnAdminOutsideTheAudience(t *testing.T) {
 }
 
 func TestOnlyANewOrChangedRequestForHelpNotifies(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident, alert := f.signInResident("Mary"), f.createAlert()
 
@@ -109,6 +118,7 @@ func TestOnlyANewOrChangedRequestForHelpNotifies(t *testing.T) {
 }
 
 func TestAnswerRefreshesTheScreensOfAdmins(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident, alert := f.signInResident("Mary"), f.createAlert()
 	f.DrainOutbox()
@@ -121,6 +131,7 @@ func TestAnswerRefreshesTheScreensOfAdmins(t *testing.T) {
 }
 
 func TestMemberSeesThatAnAdminRecordedTheirAnswer(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident, alert := f.signInResident("Mary"), f.createAlert()
 
@@ -130,17 +141,19 @@ func TestMemberSeesThatAnAdminRecordedTheirAnswer(t *testing.T) {
 }
 
 func TestRecordingIsAuditedWithoutTheAnswer(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident := f.signInResident("Mary")
 
 	f.admin.Put(getRecordPath(f.createAlert(), resident), needHelp).RequireStatus(http.StatusOK)
 
-	event := f.findAuditEvent(emergency.ActionCheckInRecorded)
+	event := f.RequireAuditEvent(emergency.ActionCheckInRecorded)
 	assert.Equal(t, &resident.User.ID, event.SubjectID)
 	assert.Empty(t, event.Details)
 }
 
 func TestRecordingForSomeoneOutsideTheAudienceIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.admin.Put(getRecordPath(f.createAlert(), f.SignInMember()), safe)

@@ -51,6 +51,7 @@ func (f fixture) endMailOutage() {
 }
 
 func TestMailOutageAffectsNeitherPushNorInbox(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident := f.signInResident("Mary")
 	token := f.RegisterDevice(resident)
@@ -62,6 +63,7 @@ func TestMailOutageAffectsNeitherPushNorInbox(t *testing.T) {
 }
 
 func TestEmailIsSentOnceAfterAMailOutage(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident := f.signInResident("Mary")
 	f.createAlertDuringMailOutage()
@@ -73,17 +75,19 @@ func TestEmailIsSentOnceAfterAMailOutage(t *testing.T) {
 }
 
 func TestDelayedEmailSkipsAnAccountThatWasSuspendedMeanwhile(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident := f.signInResident("Mary")
 	f.createAlertDuringMailOutage()
 
-	f.suspendUser(resident)
+	f.SuspendUser(resident)
 	f.endMailOutage()
 
 	assert.Empty(t, f.listSubjects(resident))
 }
 
 func TestAllClearCancelsDelayedEmails(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident := f.signInResident("Mary")
 	alert := f.createAlertDuringMailOutage()
@@ -96,6 +100,7 @@ func TestAllClearCancelsDelayedEmails(t *testing.T) {
 }
 
 func TestArchivingCancelsDelayedEmails(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident := f.signInResident("Mary")
 	alert := f.createAlertDuringMailOutage()
@@ -107,6 +112,7 @@ func TestArchivingCancelsDelayedEmails(t *testing.T) {
 }
 
 func TestRefusedAddressDoesNotStopTheRest(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	first, refused, last := f.signInResident("Ann"), f.signInResident("Ben"), f.signInResident("Cora")
 	f.Mailer.RefuseRecipient(refused.User.Email)
@@ -118,6 +124,7 @@ func TestRefusedAddressDoesNotStopTheRest(t *testing.T) {
 }
 
 func TestRefusedAddressIsNotRetried(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.Mailer.RefuseRecipient(f.signInResident("Ben").User.Email)
 
@@ -130,6 +137,7 @@ func TestRefusedAddressIsNotRetried(t *testing.T) {
 }
 
 func TestInterruptedBatchResendsOnlyItsFailedMessages(t *testing.T) {
+	t.Parallel()
 	var isInterrupted atomic.Bool
 	f := newFixture(t, interceptBatches(func(ctx context.Context, recorder mail.Mailer, messages []mail.Message) []error {
 		if isInterrupted.CompareAndSwap(false, true) {
@@ -146,6 +154,7 @@ func TestInterruptedBatchResendsOnlyItsFailedMessages(t *testing.T) {
 }
 
 func TestLargeAudienceIsSplitIntoFullBatches(t *testing.T) {
+	t.Parallel()
 	var batchCount atomic.Int32
 	f := newFixture(t, interceptBatches(func(ctx context.Context, recorder mail.Mailer, messages []mail.Message) []error {
 		batchCount.Add(1)
@@ -161,6 +170,7 @@ func TestLargeAudienceIsSplitIntoFullBatches(t *testing.T) {
 }
 
 func TestSignInCodeIsSentWhileABatchIsBlocked(t *testing.T) {
+	t.Parallel()
 	batchStarted, resumeBatch := make(chan struct{}), make(chan struct{})
 	f := newFixture(t, interceptBatches(func(ctx context.Context, recorder mail.Mailer, messages []mail.Message) []error {
 		close(batchStarted)

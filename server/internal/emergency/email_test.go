@@ -10,6 +10,7 @@ import (
 )
 
 func TestAlertIsEmailedToItsAudienceOnly(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	settings := fields{"officePhone": "250-555-0100", "timeZone": "America/Regina"}
 	f.admin.Patch("/admin/community", settings).RequireStatus(http.StatusOK)
@@ -31,6 +32,7 @@ func TestAlertIsEmailedToItsAudienceOnly(t *testing.T) {
 }
 
 func TestOnlyANotifyingEmergencyIsEmailed(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident := f.signInResident("Mary")
 
@@ -42,9 +44,10 @@ func TestOnlyANotifyingEmergencyIsEmailed(t *testing.T) {
 }
 
 func TestSuspendedAccountGetsNoEmail(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident := f.signInResident("Mary")
-	f.suspendUser(resident)
+	f.SuspendUser(resident)
 
 	f.createAlert(withNotify)
 

@@ -21,6 +21,7 @@ func (f fixture) countRemindersAt(instants ...time.Time) []int {
 }
 
 func TestAdminsAreRemindedOnceTwelveHoursBeforeExpiry(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	dueAt := f.createAlert().ExpiresAt.Add(-12 * time.Hour)
 
@@ -30,6 +31,7 @@ func TestAdminsAreRemindedOnceTwelveHoursBeforeExpiry(t *testing.T) {
 }
 
 func TestShortAlertIsRemindedWhenAQuarterRemains(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	now := f.Clock.Now()
 	f.createAlert(fields{"expiresAt": now.Add(time.Hour)})
@@ -40,6 +42,7 @@ func TestShortAlertIsRemindedWhenAQuarterRemains(t *testing.T) {
 }
 
 func TestExtensionBringsAnotherExpiryReminder(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	f.countRemindersAt(alert.ExpiresAt.Add(-time.Hour))
@@ -51,6 +54,7 @@ func TestExtensionBringsAnotherExpiryReminder(t *testing.T) {
 }
 
 func TestEndedAlertBringsNoExpiryReminder(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 
@@ -60,6 +64,7 @@ func TestEndedAlertBringsNoExpiryReminder(t *testing.T) {
 }
 
 func TestExpiryReminderIsEmailedToAdminsOnly(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident := f.signInResident("Mary")
 	f.Clock.Set(f.createAlert().ExpiresAt.Add(-time.Hour))
@@ -71,6 +76,7 @@ func TestExpiryReminderIsEmailedToAdminsOnly(t *testing.T) {
 }
 
 func TestTwoReplicasSendOneExpiryReminder(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	replica := f.StartReplica()
 	f.Clock.Set(f.createAlert().ExpiresAt.Add(-time.Hour))

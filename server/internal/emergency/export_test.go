@@ -13,6 +13,7 @@ import (
 )
 
 func TestExportListsRespondentsByUrgency(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.admin.Patch("/admin/community", fields{"timeZone": "America/Regina"}).RequireStatus(http.StatusOK)
 	alert := f.createAlert()
@@ -31,15 +32,17 @@ func TestExportListsRespondentsByUrgency(t *testing.T) {
 }
 
 func TestExportIsAuditedWithItsRowCount(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createResidents(2)
 
 	f.admin.Get(getAdminPath(f.createAlert()) + "/check-ins/export").RequireStatus(http.StatusOK)
 
-	assert.Equal(t, audit.Details{"rowCount": 2.0}, f.findAuditEvent(emergency.ActionCheckInsExported).Details)
+	assert.Equal(t, audit.Details{"rowCount": 2.0}, f.RequireAuditEvent(emergency.ActionCheckInsExported).Details)
 }
 
 func TestExportOfAnOrdinaryItemIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.admin.Get(getAdminPath(f.createAlert(fields{"isEmergency": false})) + "/check-ins/export")

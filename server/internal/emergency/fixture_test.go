@@ -4,10 +4,7 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/stretchr/testify/require"
-
 	"riverpost/server/internal/apitest"
-	"riverpost/server/internal/audit"
 	"riverpost/server/internal/item/itemtest"
 	"riverpost/server/internal/notification/notificationtest"
 	"riverpost/server/internal/openapi"
@@ -34,7 +31,6 @@ type fixture struct {
 
 func newFixture(t *testing.T, options ...apitest.Option) fixture {
 	t.Helper()
-	t.Parallel()
 	server := notificationtest.New(t, options...)
 	return fixture{Fixture: server, t: t, group: server.CreateGroup("Lower village"), admin: server.SignInAdmin()}
 }
@@ -58,10 +54,6 @@ func (f fixture) createResidents(residentCount int) {
 	}
 }
 
-func (f fixture) suspendUser(client *apitest.Client) {
-	require.NoError(f.t, f.DB.Session(f.t.Context()).Model(&client.User).Update("suspended_at", f.Clock.Now()).Error)
-}
-
 func (f fixture) postUpdate(alert openapi.AdminItem, input fields) openapi.Emergency {
 	return apitest.Decode[openapi.Emergency](f.admin.Post(getAdminPath(alert)+"/updates", input), http.StatusCreated)
 }
@@ -78,12 +70,6 @@ func (f fixture) listSubjects(client *apitest.Client) []string {
 		subjects = append(subjects, message.Subject)
 	}
 	return subjects
-}
-
-func (f fixture) findAuditEvent(action audit.Action) audit.Event {
-	var event audit.Event
-	require.NoError(f.t, f.DB.Session(f.t.Context()).Take(&event, "action = ?", action).Error)
-	return event
 }
 
 func answerCheckIn(client *apitest.Client, alert openapi.AdminItem, input fields) openapi.CheckIn {

@@ -15,6 +15,7 @@ import (
 )
 
 func TestCheckInQueryCountDoesNotDependOnTheRespondentCount(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	loadCheckIn := func(app *application.Application) {
@@ -38,6 +39,7 @@ func TestCheckInQueryCountDoesNotDependOnTheRespondentCount(t *testing.T) {
 }
 
 func TestPublishingEnqueuesOneEmailJobForAnyAudienceSize(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createResidents(emergency.EmailBatchSize + 1)
 	f.Stop()

@@ -13,6 +13,7 @@ import (
 )
 
 func TestListHasPublishedEmergenciesWithActiveOnesFirst(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createAlert(fields{"title": "Active"})
 	f.postUpdate(f.createAlert(fields{"title": "Ended"}), allClear)
@@ -26,6 +27,7 @@ func TestListHasPublishedEmergenciesWithActiveOnesFirst(t *testing.T) {
 }
 
 func TestSummaryHasActiveAlertsWithTheirRequestsForHelp(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.postUpdate(f.createAlert(), allClear)
 	alert := f.createAnsweredAlert()

@@ -16,6 +16,7 @@ func (f fixture) postReminder(alert openapi.AdminItem) *apitest.Response {
 }
 
 func TestReminderReachesThoseWhoHaveNotAnswered(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident := f.signInResident("Mary")
 
@@ -27,6 +28,7 @@ func TestReminderReachesThoseWhoHaveNotAnswered(t *testing.T) {
 }
 
 func TestReminderSkipsThoseWhoHaveAnswered(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident, alert := f.signInResident("Mary"), f.createAlert()
 	answerCheckIn(resident, alert, safe)
@@ -38,6 +40,7 @@ func TestReminderSkipsThoseWhoHaveAnswered(t *testing.T) {
 }
 
 func TestSecondReminderRequiresTheMinimumInterval(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	f.postReminder(alert).RequireStatus(http.StatusOK)
@@ -50,6 +53,7 @@ func TestSecondReminderRequiresTheMinimumInterval(t *testing.T) {
 }
 
 func TestEndedAlertRefusesReminders(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 

@@ -41,6 +41,7 @@ func (f fixture) createAnsweredAlert() openapi.AdminItem {
 }
 
 func TestCountsPartitionTheAudience(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	detail := f.getEmergency(f.createAnsweredAlert())
@@ -49,6 +50,7 @@ func TestCountsPartitionTheAudience(t *testing.T) {
 }
 
 func TestStatusSelectsItsRespondentsByName(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	alert := f.createAnsweredAlert()
@@ -59,12 +61,14 @@ func TestStatusSelectsItsRespondentsByName(t *testing.T) {
 }
 
 func TestSearchCoversEveryStatusAndIgnoresAccents(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	assert.Equal(t, []string{"Zoë", "Zoey"}, f.listNames(f.createAnsweredAlert(), "query=ZOE"))
 }
 
 func TestOldestRequestForHelpIsFirst(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 
@@ -76,6 +80,7 @@ func TestOldestRequestForHelpIsFirst(t *testing.T) {
 }
 
 func TestRequestForHelpStaysListedAfterLeavingTheAudience(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident, alert := f.signInResident("Mary"), f.createAlert()
 	answerCheckIn(resident, alert, needHelp)
@@ -86,14 +91,16 @@ func TestRequestForHelpStaysListedAfterLeavingTheAudience(t *testing.T) {
 }
 
 func TestSuspendedAccountIsNotCountedAsUnanswered(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
-	f.suspendUser(f.signInResident("Mary"))
+	f.SuspendUser(f.signInResident("Mary"))
 
 	assert.Zero(t, f.getEmergency(f.createAlert()).NoAnswerCount)
 }
 
 func TestNextCursorContinuesTheRespondents(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	f.createResidents(paging.PageSize)

@@ -23,6 +23,7 @@ func listPinnedItems(client *apitest.Client) []openapi.ItemSummary {
 }
 
 func TestReadersSeeUpdatesNewestFirst(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 
@@ -35,6 +36,7 @@ func TestReadersSeeUpdatesNewestFirst(t *testing.T) {
 }
 
 func TestUpdateChangesUpdatedAtInTheFeed(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	f.Clock.Advance(time.Minute)
@@ -45,6 +47,7 @@ func TestUpdateChangesUpdatedAtInTheFeed(t *testing.T) {
 }
 
 func TestUpdateWithNotifyReachesInboxAndEmail(t *testing.T) {
+	t.Parallel()
 	testCases := map[string]struct{ expectedBody, expectedSubject string }{
 		"update":    {"Emergency update: Stay tuned", "Emergency update: Evacuation order"},
 		"extension": {"Emergency update: Extended until Friday, January 22", "Emergency update: Evacuation order"},
@@ -52,6 +55,7 @@ func TestUpdateWithNotifyReachesInboxAndEmail(t *testing.T) {
 	}
 	for kind, testCase := range testCases {
 		t.Run(kind, func(t *testing.T) {
+			t.Parallel()
 			f := newFixture(t)
 			resident, nextWeek := f.signInResident("Mary"), f.Clock.Now().AddDate(0, 0, 7)
 
@@ -66,6 +70,7 @@ func TestUpdateWithNotifyReachesInboxAndEmail(t *testing.T) {
 }
 
 func TestUpdateWithoutNotifyOnlyRefreshesReaders(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	resident, alert := f.signInResident("Mary"), f.createAlert()
 	f.DrainOutbox()
@@ -80,6 +85,7 @@ func TestUpdateWithoutNotifyOnlyRefreshesReaders(t *testing.T) {
 }
 
 func TestResentUpdateIsPostedOnce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	admin := f.admin.WithHeader("Idempotency-Key", uuid.NewString())
@@ -92,6 +98,7 @@ func TestResentUpdateIsPostedOnce(t *testing.T) {
 }
 
 func TestInvalidUpdateNamesItsField(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert, now := f.createAlert(), f.Clock.Now()
 	testCases := []struct {
@@ -112,6 +119,7 @@ func TestInvalidUpdateNamesItsField(t *testing.T) {
 }
 
 func TestOnlyAPublishedEmergencyTakesUpdates(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	for _, overrides := range []fields{{"status": "draft"}, {"isEmergency": false}} {
@@ -121,6 +129,7 @@ func TestOnlyAPublishedEmergencyTakesUpdates(t *testing.T) {
 }
 
 func TestExtensionPinsAnExpiredAlertAgain(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
 	f.Clock.Set(alert.ExpiresAt.Add(time.Hour))

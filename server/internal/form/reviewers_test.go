@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"riverpost/server/internal/apitest"
-	"riverpost/server/internal/audit"
 	"riverpost/server/internal/form"
 	"riverpost/server/internal/form/formtest"
 	"riverpost/server/internal/openapi"
@@ -86,7 +85,7 @@ func TestAnyAdminChangesTheReviewersOnceNoneIsActive(t *testing.T) {
 	for _, deactivation := range deactivations {
 		reviewer := f.SignInAdmin()
 		created := formtest.Create(reviewer, formtest.ChooseReviewers(reviewer))
-		require.NoError(t, f.DB.Session(t.Context()).Exec(deactivation, reviewer.User.ID).Error)
+		f.ExecuteSQL(deactivation, reviewer.User.ID)
 
 		updated := formtest.Update(otherAdmin, created.ID, formtest.ChooseReviewers(otherAdmin))
 
@@ -103,9 +102,7 @@ func TestOnlyAnActualReviewerChangeIsAudited(t *testing.T) {
 	formtest.Update(admin, created.ID, formtest.ChooseReviewers(newReviewer))
 	formtest.Update(admin, created.ID, formtest.ChooseReviewers(newReviewer))
 
-	var events []audit.Event
-	require.NoError(t, f.DB.Session(t.Context()).Find(&events, "action = ?", form.ActionReviewersChanged).Error)
-	require.Len(t, events, 1)
-	assert.Equal(t, &admin.User.ID, events[0].ActorID)
-	assert.Equal(t, []any{newReviewer.User.ID.String()}, events[0].Details["reviewerIds"])
+	event := f.RequireAuditEvent(form.ActionReviewersChanged)
+	assert.Equal(t, &admin.User.ID, event.ActorID)
+	assert.Equal(t, []any{newReviewer.User.ID.String()}, event.Details["reviewerIds"])
 }

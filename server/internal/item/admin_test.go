@@ -16,6 +16,7 @@ import (
 )
 
 func TestAdminListFiltersByStatusAndQuery(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createItem(fields{"title": "Clinic hours", "status": "published"})
 	f.createItem(fields{"title": "Clinic closure", "status": "draft"})
@@ -25,6 +26,7 @@ func TestAdminListFiltersByStatusAndQuery(t *testing.T) {
 }
 
 func TestAdminListIncludesGroupsThatTheAdminIsNotIn(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.createItem(itemtest.AddressToGroups(f.CreateGroup("Elders")))
@@ -33,6 +35,7 @@ func TestAdminListIncludesGroupsThatTheAdminIsNotIn(t *testing.T) {
 }
 
 func TestRestoredItemReturnsToItsPositionInTheFeed(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	older := f.createItem(fields{"title": "Older"})
 	f.archiveItem(older)
@@ -46,6 +49,7 @@ func TestRestoredItemReturnsToItsPositionInTheFeed(t *testing.T) {
 }
 
 func TestDraftCannotBeArchivedOrRestored(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	draft := f.createItem(fields{"status": "draft"})
 
@@ -54,6 +58,7 @@ func TestDraftCannotBeArchivedOrRestored(t *testing.T) {
 }
 
 func TestDeletedDraftIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	draft := f.createItemWithFiles(t, itemtest.AddressToGroups(f.CreateGroup("Elders")), fields{"status": "draft"})
 
@@ -63,12 +68,14 @@ func TestDeletedDraftIsNotFound(t *testing.T) {
 }
 
 func TestPublishedItemCannotBeDeleted(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.admin.Delete(getAdminPath(f.createItem())).RequireError(http.StatusConflict, "invalid_item_status")
 }
 
 func TestRecipientCountIncludesAPersonInTwoGroupsOnce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	elders, staff := f.CreateGroup("Elders"), f.CreateGroup("Staff")
 	f.SignInMember(elders, staff)
@@ -81,6 +88,7 @@ func TestRecipientCountIncludesAPersonInTwoGroupsOnce(t *testing.T) {
 }
 
 func TestSummaryCountsDraftsAndScheduledItems(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createItem(fields{"status": "draft"})
 	f.createItem(fields{"status": "draft"})
@@ -94,6 +102,7 @@ func TestSummaryCountsDraftsAndScheduledItems(t *testing.T) {
 }
 
 func TestEachStatusChangeIsAudited(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	created := f.createItem(fields{"status": "draft"})
 	f.updateItem(created, scheduleAt(f.Clock.Now().Add(time.Hour)))

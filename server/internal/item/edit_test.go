@@ -15,6 +15,7 @@ import (
 )
 
 func TestTitleOf120SyllabicsIsAccepted(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	title := strings.Repeat("ᐊ", 120)
 
@@ -22,6 +23,7 @@ func TestTitleOf120SyllabicsIsAccepted(t *testing.T) {
 }
 
 func TestInvalidInputIsRefused(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	past, future := f.Clock.Now().Add(-time.Hour), f.Clock.Now().Add(time.Hour)
 
@@ -65,6 +67,7 @@ func TestOnlyDraftsCanBeSavedBeforeTheCommunityIsSetUp(t *testing.T) {
 }
 
 func TestReaderReceivesTheEventDetails(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	start, end := f.Clock.Now().Add(time.Hour), f.Clock.Now().Add(2*time.Hour)
 	created := f.createItem(fields{"category": "event", "eventStart": start, "eventEnd": end, "eventLocation": "Hall"})
@@ -75,6 +78,7 @@ func TestReaderReceivesTheEventDetails(t *testing.T) {
 }
 
 func TestJobClosingDateKeepsItsDay(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.createItem(fields{"category": "job", "jobClosesAt": "2027-03-01"})
@@ -83,6 +87,7 @@ func TestJobClosingDateKeepsItsDay(t *testing.T) {
 }
 
 func TestCategoryChangeDiscardsTheEventFields(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	eventFields := fields{"category": "event", "eventStart": f.Clock.Now(), "eventLocation": "Hall"}
 
@@ -93,6 +98,7 @@ func TestCategoryChangeDiscardsTheEventFields(t *testing.T) {
 }
 
 func TestEditKeepsThePositionInTheFeed(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	older := f.createItem(fields{"title": "Older"})
 	f.Clock.Advance(time.Minute)
@@ -105,6 +111,7 @@ func TestEditKeepsThePositionInTheFeed(t *testing.T) {
 }
 
 func TestPublishedItemCannotBecomeADraft(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.admin.Put(getAdminPath(f.createItem()), itemtest.BuildInput(fields{"status": "draft"}))
@@ -113,6 +120,7 @@ func TestPublishedItemCannotBecomeADraft(t *testing.T) {
 }
 
 func TestClientGeneratedIDCannotBeUsedTwice(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	input := fields{"id": uuid.New()}
 	f.createItem(input)

@@ -19,10 +19,11 @@ const insertExpiredAlertsSQL = `
 	FROM generate_series(1, 2000) AS n`
 
 func TestFeedQueryReusesAGenericPlan(t *testing.T) {
+	t.Parallel()
 	// PostgreSQL plans the first five executions of a statement separately.
 	const executionCount = 6
 	f := newFixture(t)
-	require.NoError(t, f.DB.Session(t.Context()).Exec(insertExpiredAlertsSQL+"; ANALYZE items").Error)
+	f.ExecuteSQL(insertExpiredAlertsSQL + "; ANALYZE items")
 
 	// A transaction keeps every query on one connection.
 	var genericPlanCount int

@@ -20,6 +20,7 @@ import (
 )
 
 func TestEmptyFeedHasEmptyLists(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.Visitor.Get("/feed")
@@ -28,6 +29,7 @@ func TestEmptyFeedHasEmptyLists(t *testing.T) {
 }
 
 func TestItemsWithOnePublishAtArePagedOnceEach(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	var expectedTitles []string
 	for index := range 45 {
@@ -42,6 +44,7 @@ func TestItemsWithOnePublishAtArePagedOnceEach(t *testing.T) {
 }
 
 func TestFeedMergesAudiencesAndOverlappingGroupsNewestFirst(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	elders, staff := f.CreateGroup("Elders"), f.CreateGroup("Staff")
 	audiences := []fields{
@@ -61,6 +64,7 @@ func TestFeedMergesAudiencesAndOverlappingGroupsNewestFirst(t *testing.T) {
 }
 
 func TestCategoryFilterListsOnlyThatCategory(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createItem(fields{"category": "news"})
 	f.createItem(fields{"category": "job", "title": "Nurse"})
@@ -69,6 +73,7 @@ func TestCategoryFilterListsOnlyThatCategory(t *testing.T) {
 }
 
 func TestGroupItemMovesToItsNewCategory(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	elders := f.CreateGroup("Elders")
 	elder := f.SignInMember(elders)
@@ -81,6 +86,7 @@ func TestGroupItemMovesToItsNewCategory(t *testing.T) {
 }
 
 func TestFeedCardHasAPlainTextExcerpt(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createItem(fields{"body": "**Rides** are [free](https://example.org). " + strings.Repeat("More. ", 100)})
 
@@ -91,6 +97,7 @@ func TestFeedCardHasAPlainTextExcerpt(t *testing.T) {
 }
 
 func TestUnchangedFeedIsNotModified(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createItem()
 	entityTag := f.Visitor.Get("/feed").Header.Get("ETag")
@@ -100,6 +107,7 @@ func TestUnchangedFeedIsNotModified(t *testing.T) {
 }
 
 func TestFullPageIsAtMost6KBCompressed(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	// Random text compresses worse than any post.
 	for range 20 {
@@ -119,6 +127,7 @@ func TestFullPageIsAtMost6KBCompressed(t *testing.T) {
 }
 
 func TestFeedRefusesAnInvalidCursor(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.Visitor.Get("/feed?cursor=abc").RequireError(http.StatusBadRequest, "invalid_cursor")

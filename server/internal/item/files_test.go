@@ -13,6 +13,7 @@ import (
 )
 
 func TestFeedCardHasOnlyTheFirstImage(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	first, second := uploadPhoto(t, f.admin), uploadPhoto(t, f.admin)
 
@@ -22,6 +23,7 @@ func TestFeedCardHasOnlyTheFirstImage(t *testing.T) {
 }
 
 func TestAnotherAdminCanReorderTheImages(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	first, second := uploadPhoto(t, f.admin), uploadPhoto(t, f.admin)
 	created := f.createItem(fields{"imagePaths": []string{first.Path, second.Path}})
@@ -32,6 +34,7 @@ func TestAnotherAdminCanReorderTheImages(t *testing.T) {
 }
 
 func TestAnotherAdminCanReadTheFilesOfADraft(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	draft := f.createItemWithFiles(t, fields{"status": "draft"})
 
@@ -39,6 +42,7 @@ func TestAnotherAdminCanReadTheFilesOfADraft(t *testing.T) {
 }
 
 func TestRemovedImageIsNoLongerReadable(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	created := f.createItemWithFiles(t)
 
@@ -48,6 +52,7 @@ func TestRemovedImageIsNoLongerReadable(t *testing.T) {
 }
 
 func TestAnotherUsersUploadCannotBeAttached(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	membersFile := uploadPDF(f.SignInMember(), "Referral.pdf")
 
@@ -55,6 +60,7 @@ func TestAnotherUsersUploadCannotBeAttached(t *testing.T) {
 }
 
 func TestPDFCannotBeAnImage(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	agenda := uploadPDF(f.admin, "Agenda.pdf")
 
@@ -62,6 +68,7 @@ func TestPDFCannotBeAnImage(t *testing.T) {
 }
 
 func TestPrefetchReturnsTheFullContentOfEachItem(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	older := f.createItemWithFiles(t, fields{"body": "**Older**"})
 	f.Clock.Advance(time.Minute)

@@ -20,7 +20,6 @@ type fixture struct {
 
 func newFixture(t *testing.T) fixture {
 	t.Helper()
-	t.Parallel()
 	server := notificationtest.New(t)
 	return fixture{Fixture: server, admin: server.SignInAdmin()}
 }
@@ -43,11 +42,11 @@ func (f fixture) archiveItem(target openapi.AdminItem) {
 
 func uploadPhoto(t *testing.T, client *apitest.Client) openapi.File {
 	t.Helper()
-	return apitest.Decode[openapi.File](client.Upload("/files", "photo.jpg", filetest.CreateJPEG(t, 8, 8)), http.StatusCreated)
+	return client.UploadFile("photo.jpg", filetest.CreateJPEG(t, 8, 8))
 }
 
 func uploadPDF(client *apitest.Client, fileName string) openapi.File {
-	return apitest.Decode[openapi.File](client.Upload("/files", fileName, filetest.CreatePDF(1024)), http.StatusCreated)
+	return client.UploadFile(fileName, filetest.CreatePDF(1024))
 }
 
 func getPath(target openapi.AdminItem) string {

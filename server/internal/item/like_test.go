@@ -22,6 +22,7 @@ func (f fixture) likeInOrder(member *apitest.Client, targets ...openapi.AdminIte
 }
 
 func TestLikesAreListedNewestLikeFirstAcrossPages(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	member := f.SignInMember()
 	var expectedTitles []string
@@ -35,6 +36,7 @@ func TestLikesAreListedNewestLikeFirstAcrossPages(t *testing.T) {
 }
 
 func TestRepeatedLikeKeepsItsPosition(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	member := f.SignInMember()
 	first, second := f.createItem(fields{"title": "First"}), f.createItem(fields{"title": "Second"})
@@ -45,6 +47,7 @@ func TestRepeatedLikeKeepsItsPosition(t *testing.T) {
 }
 
 func TestLikedFlagIsSetOnlyForTheMemberWhoLikes(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	member, created := f.SignInMember(), f.createItem()
 
@@ -57,6 +60,7 @@ func TestLikedFlagIsSetOnlyForTheMemberWhoLikes(t *testing.T) {
 }
 
 func TestUnlikeRemovesOnlyTheCallersLike(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	member, created := f.SignInMember(), f.createItem()
 	f.likeInOrder(member, created)
@@ -69,6 +73,7 @@ func TestUnlikeRemovesOnlyTheCallersLike(t *testing.T) {
 }
 
 func TestLikedItemLeavesTheListOnceHidden(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	member, created := f.SignInMember(), f.createItem()
 	f.likeInOrder(member, created)
@@ -79,6 +84,7 @@ func TestLikedItemLeavesTheListOnceHidden(t *testing.T) {
 }
 
 func TestHiddenItemCannotBeLiked(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	created := f.createItem(itemtest.AddressToGroups(f.CreateGroup("Staff")))
 
@@ -86,6 +92,7 @@ func TestHiddenItemCannotBeLiked(t *testing.T) {
 }
 
 func TestVisitorCannotLike(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.Visitor.Put(getPath(f.createItem())+"/like", nil).RequireStatus(http.StatusUnauthorized)

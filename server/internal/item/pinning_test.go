@@ -11,6 +11,7 @@ import (
 )
 
 func TestEmergencyIsPinnedOnEveryCategoryTab(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createItem(fields{"title": "Boil water", "category": "news", "isEmergency": true})
 
@@ -18,6 +19,7 @@ func TestEmergencyIsPinnedOnEveryCategoryTab(t *testing.T) {
 }
 
 func TestPinnedEmergencyIsNotRepeatedOnAnyPage(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	elders := f.CreateGroup("Elders")
 	elder := f.SignInMember(elders)
@@ -35,6 +37,7 @@ func TestPinnedEmergencyIsNotRepeatedOnAnyPage(t *testing.T) {
 }
 
 func TestEmergencyFallsIntoNormalOrderAtItsExpiry(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	expiresAt := f.Clock.Now().Add(time.Hour)
 	f.createItem(fields{"title": "Boil water", "isEmergency": true, "expiresAt": expiresAt})
@@ -49,6 +52,7 @@ func TestEmergencyFallsIntoNormalOrderAtItsExpiry(t *testing.T) {
 }
 
 func TestExpiryDefaultsTo72HoursAfterPublishing(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	draft := f.createItem(fields{"isEmergency": true, "status": "draft"})
 	f.Clock.Advance(24 * time.Hour)
@@ -59,6 +63,7 @@ func TestExpiryDefaultsTo72HoursAfterPublishing(t *testing.T) {
 }
 
 func TestEditWithoutExpiryKeepsTheExpiry(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	created := f.createItem(fields{"isEmergency": true})
 	f.Clock.Advance(time.Hour)
@@ -69,6 +74,7 @@ func TestEditWithoutExpiryKeepsTheExpiry(t *testing.T) {
 }
 
 func TestOldItemThatBecomesAnEmergencyIsPinned(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	created := f.createItem()
 	f.Clock.Advance(100 * time.Hour)

@@ -12,6 +12,7 @@ import (
 )
 
 func TestFeedQueryCountDoesNotDependOnTheItemCount(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	elders := f.CreateGroup("Elders")
 	reader := f.SignInMember(elders).User

@@ -14,6 +14,7 @@ func scheduleAt(publishAt time.Time) fields {
 }
 
 func TestScheduledItemReachesItsGroupAtItsTime(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	elders, publishAt := f.CreateGroup("Elders"), f.Clock.Now().Add(time.Hour)
 	f.createItem(itemtest.AddressToGroups(elders), scheduleAt(publishAt))
@@ -25,6 +26,7 @@ func TestScheduledItemReachesItsGroupAtItsTime(t *testing.T) {
 }
 
 func TestScheduledEmergencyExpires72HoursAfterItsTime(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	publishAt := f.Clock.Now().Add(time.Hour)
 	f.createItem(scheduleAt(publishAt), fields{"isEmergency": true})
@@ -36,6 +38,7 @@ func TestScheduledEmergencyExpires72HoursAfterItsTime(t *testing.T) {
 }
 
 func TestScheduledItemSavedAsADraftIsNotPublished(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	publishAt := f.Clock.Now().Add(time.Hour)
 	f.updateItem(f.createItem(scheduleAt(publishAt)), fields{"status": "draft"})

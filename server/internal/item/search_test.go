@@ -8,6 +8,7 @@ import (
 )
 
 func TestSearchMatches(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createItem(fields{"title": "Café opening", "body": "Fresh **ban**nock at [the hall](https://example.org)"})
 	f.createItem(fields{"title": "ᐊᓂᔑᓈᐯ classes"})
@@ -33,6 +34,7 @@ func TestSearchMatches(t *testing.T) {
 }
 
 func TestSearchAppliesTheCategoryFilter(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createItem(fields{"category": "news", "title": "New nurse"})
 	f.createItem(fields{"category": "job", "title": "Nurse"})
@@ -41,6 +43,7 @@ func TestSearchAppliesTheCategoryFilter(t *testing.T) {
 }
 
 func TestSearchListsAnEmergencyAmongItsResults(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.createItem(fields{"title": "Boil water", "isEmergency": true})
 

@@ -41,6 +41,7 @@ func assertVisibility(t *testing.T, reader *apitest.Client, target openapi.Admin
 }
 
 func TestPublicItemIsVisibleToAVisitor(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	created := f.createItemWithFiles(t, fields{"audience": "public"})
@@ -49,6 +50,7 @@ func TestPublicItemIsVisibleToAVisitor(t *testing.T) {
 }
 
 func TestMembersItemIsVisibleOnlyAfterSignIn(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	created := f.createItemWithFiles(t, fields{"audience": "members"})
@@ -58,6 +60,7 @@ func TestMembersItemIsVisibleOnlyAfterSignIn(t *testing.T) {
 }
 
 func TestGroupItemIsVisibleOnlyToThatGroup(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	elders, youth := f.CreateGroup("Elders"), f.CreateGroup("Youth")
 
@@ -68,6 +71,7 @@ func TestGroupItemIsVisibleOnlyToThatGroup(t *testing.T) {
 }
 
 func TestGroupEmergencyIsHiddenFromOtherMembers(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	created := f.createItemWithFiles(t, itemtest.AddressToGroups(f.CreateGroup("Staff")), fields{"isEmergency": true})
@@ -76,6 +80,7 @@ func TestGroupEmergencyIsHiddenFromOtherMembers(t *testing.T) {
 }
 
 func TestMembersItemIsHiddenFromAnAccountAwaitingApproval(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	usertest.RequireApproval(t, f.DB)
 
@@ -85,6 +90,7 @@ func TestMembersItemIsHiddenFromAnAccountAwaitingApproval(t *testing.T) {
 }
 
 func TestDraftIsHidden(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	draft := f.createItemWithFiles(t, fields{"status": "draft"})
@@ -93,6 +99,7 @@ func TestDraftIsHidden(t *testing.T) {
 }
 
 func TestScheduledItemIsHiddenBeforeItsTime(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	scheduled := f.createItemWithFiles(t, scheduleAt(f.Clock.Now().Add(time.Hour)))
 
@@ -102,6 +109,7 @@ func TestScheduledItemIsHiddenBeforeItsTime(t *testing.T) {
 }
 
 func TestArchivedItemIsHiddenFromItsGroup(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	elders := f.CreateGroup("Elders")
 	created := f.createItemWithFiles(t, itemtest.AddressToGroups(elders))
@@ -112,6 +120,7 @@ func TestArchivedItemIsHiddenFromItsGroup(t *testing.T) {
 }
 
 func TestHiddenItemIsNotFound(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	created := f.createItem(fields{"audience": "members"})
 

@@ -158,7 +158,5 @@ func TestOldBroadcastsAreRemoved(t *testing.T) {
 
 	f.RunJobs()
 
-	var rowCount int64
-	require.NoError(t, f.DB.Session(t.Context()).Table("live_broadcasts").Count(&rowCount).Error)
-	assert.EqualValues(t, 1, rowCount)
+	assert.Equal(t, 1, f.CountRows("live_broadcasts"))
 }

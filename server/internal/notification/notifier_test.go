@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"riverpost/server/internal/apitest"
-	"riverpost/server/internal/mail/mailtest"
 	"riverpost/server/internal/notification"
 	"riverpost/server/internal/notification/notificationtest"
 	"riverpost/server/internal/user/usertest"
@@ -86,10 +85,7 @@ func TestNewAccountThatAwaitsApprovalNotifiesAdmins(t *testing.T) {
 	admin := f.SignInAdmin()
 	usertest.RequireApproval(t, f.DB)
 	const email = "mary@example.org"
-	f.Visitor.Post("/auth/code", apitest.Object{"email": email}).RequireStatus(http.StatusNoContent)
-	code := mailtest.FindSignInCode(f.Mailer.ListMessages(email)[0])
-
-	f.Visitor.Post("/auth/verify", apitest.Object{"email": email, "code": code}).RequireStatus(http.StatusOK)
+	f.SignInByEmail(email).RequireStatus(http.StatusOK)
 
 	entries := f.GetInbox(admin).Items
 	require.Len(t, entries, 1)

@@ -39,7 +39,6 @@ type fixture struct {
 }
 
 func newFixture(t *testing.T) fixture {
-	t.Parallel()
 	clk := clocktest.New()
 	return fixture{t: t, db: testdb.New(t, clk), clock: clk}
 }
@@ -101,6 +100,7 @@ func newBlockingHandler(started chan<- struct{}) func(ctx context.Context, paylo
 }
 
 func TestRolledBackTransactionLeavesNoJob(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	err := f.db.RunInTransaction(t.Context(), func(ctx context.Context) error {
@@ -113,6 +113,7 @@ func TestRolledBackTransactionLeavesNoJob(t *testing.T) {
 }
 
 func TestTwoWorkersRunEachJobOnce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	names := make([]string, 50)
 	for index := range names {
@@ -134,6 +135,7 @@ func TestTwoWorkersRunEachJobOnce(t *testing.T) {
 }
 
 func TestFailedJobRollsBackItsWrites(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.enqueue(firstLane, "Elders")
 
@@ -144,6 +146,7 @@ func TestFailedJobRollsBackItsWrites(t *testing.T) {
 }
 
 func TestRetryDelayDoublesUpToTheMaximum(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.enqueue(firstLane, "Elders")
 	worker, _ := f.startWorker(handlers{firstLane: f.createGroupAndFail})
@@ -160,6 +163,7 @@ func TestRetryDelayDoublesUpToTheMaximum(t *testing.T) {
 }
 
 func TestFailingJobIsDiscardedAtTheMaximumAge(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.enqueue(firstLane, "Elders")
 	f.clock.Advance(outbox.MaxJobAge)
@@ -170,6 +174,7 @@ func TestFailingJobIsDiscardedAtTheMaximumAge(t *testing.T) {
 }
 
 func TestPanickingJobDoesNotBlockLaterJobs(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.enqueue(firstLane, "Elders", "Youth")
 
@@ -184,6 +189,7 @@ func TestPanickingJobDoesNotBlockLaterJobs(t *testing.T) {
 }
 
 func TestBlockedLaneDoesNotDelayAnotherLane(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.enqueue(firstLane, "Elders")
 	started := make(chan struct{})
@@ -197,6 +203,7 @@ func TestBlockedLaneDoesNotDelayAnotherLane(t *testing.T) {
 }
 
 func TestJobOfAStoppedWorkerRunsOnAnotherWorker(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.enqueue(firstLane, "Elders")
 	started := make(chan struct{})

@@ -67,8 +67,7 @@ func (f *Fixture) uploadImage(uploader *apitest.Client, label string) string {
 }
 
 func uploadPDF(uploader *apitest.Client, label string) openapi.File {
-	response := uploader.Upload("/files", Marker+" "+label+".pdf", []byte("%PDF-1.7 "+Marker+" "+label))
-	return apitest.Decode[openapi.File](response, http.StatusCreated)
+	return uploader.UploadFile(Marker+" "+label+".pdf", []byte("%PDF-1.7 "+Marker+" "+label))
 }
 
 func (f *Fixture) createAccountRecords() {

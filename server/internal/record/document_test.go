@@ -122,5 +122,5 @@ func TestOnlyTheAdminsViewOfADocumentRecordIsAudited(t *testing.T) {
 	f.getRecord(f.member)
 	f.getRecord(f.admin)
 
-	assert.Equal(t, []uuid.UUID{f.admin.User.ID}, f.listAuditActorIDs(document.ActionResponseViewed))
+	assert.Equal(t, &f.admin.User.ID, f.RequireAuditEvent(document.ActionResponseViewed).ActorID)
 }

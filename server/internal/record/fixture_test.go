@@ -4,12 +4,9 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"riverpost/server/internal/apitest"
-	"riverpost/server/internal/audit"
 	"riverpost/server/internal/form/formtest"
 )
 
@@ -36,13 +33,6 @@ func (f *fixture) getRecord(reader *apitest.Client) string {
 	response := reader.Get(f.recordPath)
 	response.RequireStatus(http.StatusOK)
 	return string(response.Body)
-}
-
-func (f *fixture) listAuditActorIDs(action audit.Action) []uuid.UUID {
-	var actorIDs []uuid.UUID
-	query := f.DB.Session(f.t.Context()).Model(&audit.Event{}).Where("action = ?", action)
-	require.NoError(f.t, query.Pluck("actor_id", &actorIDs).Error)
-	return actorIDs
 }
 
 func assertContainsAll(t *testing.T, record string, expectedTexts ...string) {

@@ -131,5 +131,5 @@ func TestOnlyTheReviewersViewOfASubmissionRecordIsAudited(t *testing.T) {
 	f.getRecord(f.member)
 	f.getRecord(f.admin)
 
-	assert.Equal(t, []uuid.UUID{f.admin.User.ID}, f.listAuditActorIDs(submission.ActionViewed))
+	assert.Equal(t, &f.admin.User.ID, f.RequireAuditEvent(submission.ActionViewed).ActorID)
 }

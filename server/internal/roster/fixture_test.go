@@ -99,9 +99,3 @@ func (f *fixture) findAccount(email string) user.User {
 	require.NoError(f.t, f.DB.Session(f.t.Context()).Select(user.Columns).Take(&account, "email = ?", email).Error)
 	return account
 }
-
-func (f *fixture) countRows(table string) int {
-	var rowCount int64
-	require.NoError(f.t, f.DB.Session(f.t.Context()).Table(table).Count(&rowCount).Error)
-	return int(rowCount)
-}

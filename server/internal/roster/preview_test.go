@@ -17,17 +17,19 @@ import (
 )
 
 func TestDryRunWritesNothing(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	for _, queryString := range []string{"?dryRun", "?dryRun=true", "?dryRun=1"} {
 		f.sendRoster(queryString, cleanCSV).RequireStatus(http.StatusOK)
 	}
 
-	assert.Equal(t, 1, f.countRows("users"))
-	assert.Zero(t, f.countRows("groups"))
+	assert.Equal(t, 1, f.CountRows("users"))
+	assert.Zero(t, f.CountRows("groups"))
 }
 
 func TestPreviewEqualsReportOfImport(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	content := cleanCSV + ",Ann Paul\n" + f.admin.User.Email + ",Dana"
 
@@ -38,12 +40,14 @@ func TestPreviewEqualsReportOfImport(t *testing.T) {
 }
 
 func TestTypeIsDetectedFromContent(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	assert.Equal(t, f.previewRoster(cleanCSV), f.previewRoster(encodeWorkbook(t, newWorkbook(t))))
 }
 
 func TestPreviewListsEachNewGroupOnce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	preview := f.previewRoster("email,groups\nann@example.org,Youth; YOUTH\nbob@example.org,youth.; Ｙｏｕｔｈ")
@@ -52,6 +56,7 @@ func TestPreviewListsEachNewGroupOnce(t *testing.T) {
 }
 
 func TestExistingGroupMatchesDespiteCaseApostropheAndComma(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.CreateGroup("Elders’ circle")
 	f.CreateGroup("Health, Wellness")
@@ -62,6 +67,7 @@ func TestExistingGroupMatchesDespiteCaseApostropheAndComma(t *testing.T) {
 }
 
 func TestGroupsWithSimilarNamesStayDistinct(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.CreateGroup("Admin")
 	f.CreateGroup("Admin.")
@@ -72,6 +78,7 @@ func TestGroupsWithSimilarNamesStayDistinct(t *testing.T) {
 }
 
 func TestPhoneWithOtherPunctuationIsUnchanged(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	account := usertest.Create(t, f.DB, user.User{Phone: new("250-555-0142"), ApprovedAt: new(f.Clock.Now())})
 
@@ -79,6 +86,7 @@ func TestPhoneWithOtherPunctuationIsUnchanged(t *testing.T) {
 }
 
 func TestPreviewOfLargestRosterIsSmall(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.sendRoster("?dryRun", buildCSV(roster.MaxRowCount/2)+strings.Repeat(",Ann Paul\n", roster.MaxRowCount/2))
@@ -89,6 +97,7 @@ func TestPreviewOfLargestRosterIsSmall(t *testing.T) {
 }
 
 func TestFileOverSizeLimitIsRefused(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	response := f.sendRoster("", strings.Repeat("x", file.MaxSizeBytes+1))
@@ -97,6 +106,7 @@ func TestFileOverSizeLimitIsRefused(t *testing.T) {
 }
 
 func TestTooManyNewGroupsAreRefused(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	content := "email,groups\n"
 	for index := range roster.MaxNewGroupCount + 1 {

@@ -7,11 +7,9 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"riverpost/server/internal/apitest"
 	"riverpost/server/internal/audit"
-	"riverpost/server/internal/mail/mailtest"
 	"riverpost/server/internal/openapi"
 	"riverpost/server/internal/roster"
 	"riverpost/server/internal/user"
@@ -19,21 +17,21 @@ import (
 )
 
 func TestImportedPersonSigningInWithOtherCaseHasOneAccountWithGroups(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	usertest.RequireApproval(t, f.DB)
 	f.importRoster("email,groups\nMary@Example.org,Elders; Staff")
 
-	f.Visitor.Post("/auth/code", apitest.Object{"email": "MARY@example.ORG"}).RequireStatus(http.StatusNoContent)
-	code := mailtest.FindSignInCode(f.Mailer.ListMessages("mary@example.org")[0])
-	response := f.Visitor.Post("/auth/verify", apitest.Object{"email": "MARY@example.ORG", "code": code})
+	response := f.SignInByEmail("MARY@example.ORG")
 
 	account := apitest.Decode[openapi.Session](response, http.StatusOK).User
-	assert.Equal(t, 2, f.countRows("users"))
+	assert.Equal(t, 2, f.CountRows("users"))
 	assert.Equal(t, []string{"Elders", "Staff"}, []string{account.Groups[0].Name, account.Groups[1].Name})
 	assert.False(t, account.IsApprovalPending)
 }
 
 func TestImportUpdatesNameAndPhone(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	usertest.Create(t, f.DB, user.User{Email: "mary@example.org", DisplayName: "Mary", Phone: new("250-555-0100")})
 
@@ -46,6 +44,7 @@ func TestImportUpdatesNameAndPhone(t *testing.T) {
 }
 
 func TestImportKeepsRoleSuspensionValuesAndGroups(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	now, staff, elders := f.Clock.Now(), f.CreateGroup("Staff"), f.CreateGroup("Elders")
 	expected := usertest.Create(t, f.DB, user.User{
@@ -61,6 +60,7 @@ func TestImportKeepsRoleSuspensionValuesAndGroups(t *testing.T) {
 }
 
 func TestRepeatedImportChangesNothing(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	f.importRoster(cleanCSV)
 	expected := f.findAccount("mary@example.org")
@@ -73,6 +73,7 @@ func TestRepeatedImportChangesNothing(t *testing.T) {
 }
 
 func TestImportApprovesAndNotifiesWaitingAccount(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	usertest.RequireApproval(t, f.DB)
 	waiting := f.SignIn(usertest.Create(t, f.DB, user.User{}))
@@ -84,27 +85,29 @@ func TestImportApprovesAndNotifiesWaitingAccount(t *testing.T) {
 }
 
 func TestImportIsAuditedWithCounts(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 
 	f.importRoster(cleanCSV + ",Ann Paul")
 
-	var event audit.Event
-	require.NoError(t, f.DB.Session(t.Context()).Take(&event, "action = ?", roster.ActionImported).Error)
+	event := f.RequireAuditEvent(roster.ActionImported)
 	assert.Equal(t, f.admin.User.ID, *event.ActorID)
 	assert.Equal(t, audit.Details{"createdCount": 2.0, "updatedCount": 0.0, "skippedCount": 1.0, "newGroupCount": 2.0}, event.Details)
 }
 
 func TestFailedImportWritesNothing(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
-	require.NoError(t, f.DB.Session(t.Context()).Exec("ALTER TABLE user_groups ADD CHECK (FALSE)").Error)
+	f.ExecuteSQL("ALTER TABLE user_groups ADD CHECK (FALSE)")
 
 	f.sendRoster("", cleanCSV).RequireStatus(http.StatusInternalServerError)
 
-	assert.Equal(t, 1, f.countRows("users"))
-	assert.Zero(t, f.countRows("groups"))
+	assert.Equal(t, 1, f.CountRows("users"))
+	assert.Zero(t, f.CountRows("groups"))
 }
 
 func TestConcurrentImportsCreateEachAccountOnce(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t)
 	createdCounts := make([]int, 2)
 

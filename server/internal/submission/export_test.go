@@ -146,8 +146,7 @@ func TestExportIsAuditedWithItsRowCount(t *testing.T) {
 
 	exportColumns(t, f.reviewer, "formId="+f.formID.String())
 
-	events := f.listAuditEvents(submission.ActionExported)
-	require.Len(t, events, 1)
-	assert.Equal(t, &f.formID, events[0].TargetID)
-	assert.Equal(t, audit.Details{"rowCount": 1.0}, events[0].Details)
+	event := f.RequireAuditEvent(submission.ActionExported)
+	assert.Equal(t, &f.formID, event.TargetID)
+	assert.Equal(t, audit.Details{"rowCount": 1.0}, event.Details)
 }

@@ -6,10 +6,8 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
 
 	"riverpost/server/internal/apitest"
-	"riverpost/server/internal/audit"
 	"riverpost/server/internal/form"
 	"riverpost/server/internal/form/formtest"
 	"riverpost/server/internal/notification/notificationtest"
@@ -123,10 +121,4 @@ func (f *fixture) listDraftNotes() []any {
 
 func (f *fixture) uploadImage() string {
 	return formtest.UploadPNG(f.t, f.member, "Letter.png")
-}
-
-func (f *fixture) listAuditEvents(action audit.Action) []audit.Event {
-	var events []audit.Event
-	require.NoError(f.t, f.DB.Session(f.t.Context()).Find(&events, "action = ?", action).Error)
-	return events
 }

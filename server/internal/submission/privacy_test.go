@@ -161,9 +161,8 @@ func TestReviewersViewIsAudited(t *testing.T) {
 
 	f.getForReview()
 
-	events := f.listAuditEvents(submission.ActionViewed)
-	require.Len(t, events, 1)
-	assert.Equal(t, &f.reviewer.User.ID, events[0].ActorID)
-	assert.Equal(t, &f.id, events[0].TargetID)
-	assert.Equal(t, &f.member.User.ID, events[0].SubjectID)
+	event := f.RequireAuditEvent(submission.ActionViewed)
+	assert.Equal(t, &f.reviewer.User.ID, event.ActorID)
+	assert.Equal(t, &f.id, event.TargetID)
+	assert.Equal(t, &f.member.User.ID, event.SubjectID)
 }

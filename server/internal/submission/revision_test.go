@@ -36,7 +36,7 @@ func TestSubmitWithoutTheRequiredSignatureIsRefused(t *testing.T) {
 func TestSignatureMustBeAPNG(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, signedForm)
-	pdf := apitest.Decode[openapi.File](f.member.Upload("/files", "Signature.png", filetest.CreatePDF(1000)), http.StatusCreated)
+	pdf := f.member.UploadFile("Signature.png", filetest.CreatePDF(1000))
 
 	f.sendSubmit(withSignature(pdf.Path)).RequireFieldError("signaturePath", "unsupported_file_type")
 }

@@ -11,7 +11,6 @@ import (
 	"riverpost/server/internal/apitest"
 	"riverpost/server/internal/file/filetest"
 	"riverpost/server/internal/form/formtest"
-	"riverpost/server/internal/openapi"
 	"riverpost/server/internal/ticket"
 )
 
@@ -106,7 +105,7 @@ func TestReplyCannotAttachAnotherUsersImage(t *testing.T) {
 func TestReplyCannotAttachPDF(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	pdf := apitest.Decode[openapi.File](f.owner.Upload("/files", "Agenda.pdf", filetest.CreatePDF(100)), http.StatusCreated)
+	pdf := f.owner.UploadFile("Agenda.pdf", filetest.CreatePDF(100))
 
 	response := f.owner.Post(f.path+"/messages", apitest.Object{"text": "Here.", "imagePath": pdf.Path})
 

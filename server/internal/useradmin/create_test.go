@@ -35,7 +35,7 @@ func TestAddedUserWhoSignsInWithAnotherLetterCaseHasOneAccount(t *testing.T) {
 	elders := f.CreateGroup("Elders")
 	added := f.addUser(" Mary.Joe@Example.org ", elders)
 
-	session := apitest.Decode[openapi.Session](f.signInByEmail("MARY.JOE@example.ORG"), http.StatusOK)
+	session := apitest.Decode[openapi.Session](f.SignInByEmail("MARY.JOE@example.ORG"), http.StatusOK)
 
 	assert.Equal(t, added.ID, session.User.ID)
 	assert.Equal(t, []uuid.UUID{elders.ID}, session.User.GroupIDs)

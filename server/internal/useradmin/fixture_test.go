@@ -9,7 +9,6 @@ import (
 
 	"riverpost/server/internal/apitest"
 	"riverpost/server/internal/audit"
-	"riverpost/server/internal/mail/mailtest"
 	"riverpost/server/internal/notification/notificationtest"
 	"riverpost/server/internal/openapi"
 	"riverpost/server/internal/paging"
@@ -50,12 +49,6 @@ func (f *fixture) createUser(account user.User, groups ...user.Group) user.User 
 
 func (f *fixture) signInPendingMember() *apitest.Client {
 	return f.SignIn(f.createUser(user.User{DisplayName: "Pending Member"}))
-}
-
-func (f *fixture) signInByEmail(email string) *apitest.Response {
-	f.Visitor.Post("/auth/code", apitest.Object{"email": email}).RequireStatus(http.StatusNoContent)
-	code := mailtest.FindSignInCode(f.Mailer.ListMessages(email)[0])
-	return f.Visitor.Post("/auth/verify", apitest.Object{"email": email, "code": code})
 }
 
 func (f *fixture) getUser(subject *apitest.Client) openapi.User {

@@ -47,7 +47,7 @@ func TestSuspendedAccountCannotSignIn(t *testing.T) {
 
 	f.setSuspended(member, true)
 
-	f.signInByEmail(member.User.Email).RequireError(http.StatusForbidden, "account_suspended")
+	f.SignInByEmail(member.User.Email).RequireError(http.StatusForbidden, "account_suspended")
 }
 
 func TestRestoredAccountNeedsANewSignIn(t *testing.T) {
@@ -59,7 +59,7 @@ func TestRestoredAccountNeedsANewSignIn(t *testing.T) {
 	f.setSuspended(member, false)
 
 	member.Get("/me").RequireStatus(http.StatusUnauthorized)
-	f.signInByEmail(member.User.Email).RequireStatus(http.StatusOK)
+	f.SignInByEmail(member.User.Email).RequireStatus(http.StatusOK)
 }
 
 func TestSessionRevocationAffectsEveryDeviceOfOneUser(t *testing.T) {

@@ -40,7 +40,7 @@ func PostDocument(admin *apitest.Client, overrides ...apitest.Object) *apitest.R
 
 // UploadPDF uploads a file called Consent.pdf.
 func UploadPDF(uploader *apitest.Client) openapi.File {
-	return apitest.Decode[openapi.File](uploader.Upload("/files", "Consent.pdf", filetest.CreatePDF(100)), http.StatusCreated)
+	return uploader.UploadFile("Consent.pdf", filetest.CreatePDF(100))
 }
 
 // ListRequests returns the first page of the requests of recipient that match queryString.

@@ -67,6 +67,5 @@ func SendSubmit(member *apitest.Client, id uuid.UUID, input apitest.Object) *api
 // UploadPNG returns the path of a new image called fileName, for a file answer or a signature.
 func UploadPNG(t testing.TB, member *apitest.Client, fileName string) string {
 	t.Helper()
-	response := member.Upload("/files", fileName, filetest.CreatePNG(t, 40, 20))
-	return apitest.Decode[openapi.File](response, http.StatusCreated).Path
+	return member.UploadFile(fileName, filetest.CreatePNG(t, 40, 20)).Path
 }

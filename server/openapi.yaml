@@ -2027,7 +2027,7 @@ components:
     Query:
       name: query
       in: query
-      description: Text to search for, ignoring case and accents.
+      description: Words that must each occur, in any order, ignoring case and accents.
       x-go-type-skip-optional-pointer: true
       schema:
         type: string

@@ -56,9 +56,7 @@ type Summary struct {
 // ListProgress returns a page of the documents whose title contains searchQuery, newest first.
 func (s *Service) ListProgress(ctx context.Context, searchQuery, cursor string) (paging.Page[Progress], error) {
 	query := s.DB.Session(ctx).Preload(clause.Associations)
-	if searchQuery != "" {
-		query = search.Filter(query, "search_text LIKE ?", searchQuery)
-	}
+	query = search.Filter(query, "search_text LIKE ?", searchQuery)
 	page, err := documentOrder.FindPage(query, cursor)
 	if err != nil {
 		return paging.Page[Progress]{}, err

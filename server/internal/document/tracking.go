@@ -44,8 +44,5 @@ func (f TrackingFilter) apply(query *gorm.DB) *gorm.DB {
 	if f.State != "" {
 		query = query.Where("document_requests.state = ?", f.State)
 	}
-	if f.Query != "" {
-		query = search.Filter(query, "users.search_text LIKE ?", f.Query)
-	}
-	return query
+	return search.Filter(query, "users.search_text LIKE ?", f.Query)
 }

@@ -59,9 +59,7 @@ func (s *Service) ListRespondents(
 		return paging.Page[Respondent]{}, err
 	}
 	query := s.queryRespondents(ctx, alert).Select(respondentColumns)
-	if filter.Query != "" {
-		query = search.Filter(query, "users.search_text LIKE ?", filter.Query)
-	}
+	query = search.Filter(query, "users.search_text LIKE ?", filter.Query)
 	switch filter.Status {
 	case StatusNeedHelp:
 		return answerTimeOrder.FindPage(query.Where("check_ins.status = ?", filter.Status), filter.Cursor)

@@ -55,9 +55,7 @@ func (s *Service) ListForAdmin(
 	if filter.IsReviewedByActor {
 		query = query.Where(BuildReviewerCondition(actor))
 	}
-	if filter.Query != "" {
-		query = search.Filter(query, "forms.search_text LIKE ?", filter.Query)
-	}
+	query = search.Filter(query, "forms.search_text LIKE ?", filter.Query)
 	return newTitleOrder(AdminForm.getCursor).FindPage(query, cursor)
 }
 

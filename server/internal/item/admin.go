@@ -37,9 +37,7 @@ func (s *Service) ListItems(ctx context.Context, filter ListFilter) (paging.Page
 	if filter.Status != "" {
 		query = query.Where("items.status = ?", filter.Status)
 	}
-	if filter.Query != "" {
-		query = search.Filter(query, "items.search_text LIKE ?", filter.Query)
-	}
+	query = search.Filter(query, "items.search_text LIKE ?", filter.Query)
 	return adminOrder.FindPage(query, filter.Cursor)
 }
 

@@ -21,6 +21,9 @@ func TestSearchMatches(t *testing.T) {
 	}{
 		{"without case and accents", "CAFE", []string{"Café opening"}},
 		{"the body without its markup", "bannock", []string{"Café opening"}},
+		{"words of the title and the body in any order", "hall cafe", []string{"Café opening"}},
+		{"nothing unless every word occurs", "cafe classes", []string{}},
+		{"words without their surrounding punctuation", "“bannock”, fresh?", []string{"Café opening"}},
 		{"no link address", "example.org", []string{}},
 		{"syllabics", "ᓂᔑᓈ", []string{"ᐊᓂᔑᓈᐯ classes"}},
 		{"a percent sign literally", "%", []string{"50% off"}},

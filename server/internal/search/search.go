@@ -2,16 +2,28 @@
 package search
 
 import (
+	"cmp"
+	"strings"
+
 	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
 	"riverpost/server/internal/text"
 )
 
-// Filter adds condition to query. The one parameter of condition is a LIKE pattern for the folded
-// text that contains term, as in "users.search_text LIKE ?".
-func Filter(query *gorm.DB, condition, term string) *gorm.DB {
-	return query.Where(condition, text.BuildContainsPattern(term)).Scopes(disablePlanCache)
+// ignoredPunctuation is trimmed from both ends of a search word.
+const ignoredPunctuation = `,.;:!?"“”`
+
+// Filter adds condition to query once for each word of searchQuery, so the words match in any
+// order. The one parameter of condition is a LIKE pattern for the folded text that contains the
+// word, as in "users.search_text LIKE ?". A blank searchQuery adds nothing.
+func Filter(query *gorm.DB, condition, searchQuery string) *gorm.DB {
+	for word := range strings.FieldsSeq(searchQuery) {
+		// "Joe, Mary" must match "Mary Joe".
+		word = cmp.Or(strings.Trim(word, ignoredPunctuation), word)
+		query = query.Where(condition, text.BuildContainsPattern(word)).Scopes(disablePlanCache)
+	}
+	return query
 }
 
 // disablePlanCache runs query as an unnamed statement. After five executions of a prepared one,

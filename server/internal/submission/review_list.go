@@ -80,8 +80,5 @@ func (f Filter) apply(query *gorm.DB) *gorm.DB {
 	if match := referencePattern.FindStringSubmatch(text.Fold(f.Query)); match != nil {
 		return query.Where("submissions.reference_number = ?::bigint", match[1])
 	}
-	if f.Query != "" {
-		return search.Filter(query, "submissions.user_id IN (SELECT id FROM users WHERE search_text LIKE ?)", f.Query)
-	}
-	return query
+	return search.Filter(query, "submissions.user_id IN (SELECT id FROM users WHERE search_text LIKE ?)", f.Query)
 }

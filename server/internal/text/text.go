@@ -2,6 +2,7 @@
 package text
 
 import (
+	"cmp"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -13,6 +14,14 @@ import (
 )
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
+
+// baseCharacters maps the lowercase variants that Unicode does not decompose, such as those in
+// Tłı̨chǫ and SENĆOŦEN, to what an English keyboard has.
+var baseCharacters = map[rune]rune{
+	'‘': '\'', '’': '\'', 'ʼ': '\'',
+	'ⱥ': 'a', 'ȼ': 'c', 'đ': 'd', 'ı': 'i', 'ɨ': 'i', 'ł': 'l', 'ƚ': 'l', 'ɫ': 'l', 'ɬ': 'l',
+	'ø': 'o', 'ŧ': 't', 'ⱦ': 't', 'ʉ': 'u',
+}
 
 // Normalize returns value in Unicode normalization form C.
 func Normalize(value string) string {
@@ -71,12 +80,8 @@ func BuildContainsPattern(query string) string {
 }
 
 func foldCodePoint(codePoint rune) rune {
-	switch {
-	case unicode.Is(unicode.Mn, codePoint):
+	if unicode.Is(unicode.Mn, codePoint) {
 		return -1
-	case codePoint == '‘', codePoint == '’', codePoint == 'ʼ':
-		return '\''
-	default:
-		return codePoint
 	}
+	return cmp.Or(baseCharacters[codePoint], codePoint)
 }

@@ -26,6 +26,10 @@ func TestFoldRemovesCaseAccentsAndSpacing(t *testing.T) {
 	}
 }
 
+func TestFoldReplacesStrokedAndDotlessLetters(t *testing.T) {
+	assert.Equal(t, "tlicho lutsel k'e sencoten", text.Fold("Tłı̨chǫ Łutsël K’é SENĆOŦEN"))
+}
+
 func TestFoldKeepsSyllabics(t *testing.T) {
 	assert.Equal(t, "ᓀᐦᐃᔭᐍᐏᐣ", text.Fold("ᓀᐦᐃᔭᐍᐏᐣ"))
 }

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -121,8 +120,5 @@ func (f Filter) apply(query *gorm.DB) *gorm.DB {
 	if f.Status != "" {
 		query = query.Where(statusConditions[f.Status])
 	}
-	for word := range strings.FieldsSeq(f.Query) {
-		query = search.Filter(query, "users.search_text LIKE ?", word)
-	}
-	return query
+	return search.Filter(query, "users.search_text LIKE ?", f.Query)
 }

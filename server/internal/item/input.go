@@ -13,8 +13,6 @@ import (
 // DefaultEmergencyDuration is how long an emergency without an expiry stays pinned.
 const DefaultEmergencyDuration = 72 * time.Hour
 
-const maxExcerptLength = 140
-
 // Input is what an admin enters. Its fields are described on Item.
 type Input struct {
 	Category         Category
@@ -40,14 +38,14 @@ type Input struct {
 
 // applyInput returns previous with its content replaced, leaving out the fields that do not apply.
 func applyInput(previous Item, input Input, now time.Time) Item {
-	plainBody := extractPlainText(input.Body)
+	bodyBlocks := extractTextBlocks(input.Body)
 	next := Item{
 		ID:            previous.ID,
 		AuthorID:      previous.AuthorID,
 		Category:      input.Category,
-		Title:         strings.Join(strings.Fields(input.Title), " "),
+		Title:         text.CollapseSpaces(input.Title),
 		Body:          input.Body,
-		Excerpt:       text.Truncate(plainBody, maxExcerptLength),
+		Excerpt:       buildExcerpt(bodyBlocks),
 		ImageIDs:      input.ImageIDs,
 		AttachmentIDs: input.AttachmentIDs,
 		Audience:      input.Audience.Audience,
@@ -74,7 +72,7 @@ func applyInput(previous Item, input Input, now time.Time) Item {
 	if input.Category == CategoryJob {
 		next.JobClosesAt = input.JobClosesAt
 	}
-	searchText := next.Title + " " + plainBody
+	searchText := next.Title + " " + strings.Join(bodyBlocks, " ")
 	if input.Category == CategoryEvent {
 		next.EventStart, next.EventEnd = input.EventStart, input.EventEnd
 		if location := strings.TrimSpace(input.EventLocation); location != "" {

@@ -1,6 +1,7 @@
 package item
 
 import (
+	"regexp"
 	"strings"
 
 	"github.com/yuin/goldmark"
@@ -8,16 +9,47 @@ import (
 	"github.com/yuin/goldmark/extension"
 	markdowntext "github.com/yuin/goldmark/text"
 	"github.com/yuin/goldmark/util"
+
+	"riverpost/server/internal/text"
 )
 
-var markdownParser = goldmark.New(goldmark.WithExtensions(extension.Strikethrough, extension.Table)).Parser()
+const maxExcerptLength = 140
 
-// extractPlainText returns the words that a reader of markdown sees, on one line.
-func extractPlainText(markdown string) string {
+var (
+	markdownParser = goldmark.New(goldmark.WithExtensions(extension.Strikethrough, extension.Table)).Parser()
+	// U+166E is the full stop of Canadian syllabics.
+	finalPunctuationPattern = regexp.MustCompile(`[.,:;!?…\x{166E}]["”’)]?$`)
+)
+
+// extractTextBlocks returns the text that a reader of markdown sees, with one element per heading,
+// paragraph, list item or table cell.
+func extractTextBlocks(markdown string) []string {
 	source := []byte(markdown)
 	var output strings.Builder
 	writePlainText(&output, markdownParser.Parse(markdowntext.NewReader(source)), source)
-	return strings.Join(strings.Fields(output.String()), " ")
+
+	var blocks []string
+	for line := range strings.Lines(output.String()) {
+		if block := text.CollapseSpaces(line); block != "" {
+			blocks = append(blocks, block)
+		}
+	}
+	return blocks
+}
+
+// buildExcerpt returns the start of blocks on one line, with a separator after each block that
+// does not end in punctuation.
+func buildExcerpt(blocks []string) string {
+	var excerpt strings.Builder
+	separator := ""
+	for _, block := range blocks {
+		excerpt.WriteString(separator + block)
+		separator = " · "
+		if finalPunctuationPattern.MatchString(block) {
+			separator = " "
+		}
+	}
+	return text.Truncate(excerpt.String(), maxExcerptLength)
 }
 
 func writePlainText(output *strings.Builder, node ast.Node, source []byte) {
@@ -42,6 +74,6 @@ func writePlainText(output *strings.Builder, node ast.Node, source []byte) {
 		writePlainText(output, child, source)
 	}
 	if node.Type() == ast.TypeBlock {
-		output.WriteByte(' ')
+		output.WriteByte('\n')
 	}
 }

@@ -2345,6 +2345,10 @@ components:
         notifyAgain:
           type: boolean
           description: Notifies the audience of this edit to a published item.
+        baseUpdatedAt:
+          type: string
+          format: date-time
+          description: The updatedAt of the item that was edited. The update fails with item_changed if it is outdated.
     AdminItemSummary:
       type: object
       required: [id, category, title, excerpt, audience, groupIds, isEmergency, status, publishAt, updatedAt]

@@ -34,6 +34,7 @@ func toItemInput(body *openapi.ItemInput) (item.Input, error) {
 		EventEnd:         body.EventEnd,
 		EventLocation:    getValue(body.EventLocation),
 		FormID:           body.FormID,
+		BaseUpdatedAt:    body.BaseUpdatedAt,
 	}
 	if body.JobClosesAt != nil {
 		input.JobClosesAt = &body.JobClosesAt.Time

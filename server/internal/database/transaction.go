@@ -4,7 +4,9 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 type (
@@ -58,6 +60,17 @@ func (db *DB) Lock(ctx context.Context, name string) error {
 		return fmt.Errorf("advisory lock %q requires a transaction", name)
 	}
 	return db.Session(ctx).Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", name).Error
+}
+
+// LockRow locks the row of table with id, if it exists, until the transaction that ctx carries
+// ends. Read the row afterwards: the subqueries of a locking SELECT would return the state from
+// before it waited. The lock does not block the insertion of rows that refer to this one.
+func (db *DB) LockRow(ctx context.Context, table string, id uuid.UUID) error {
+	err := db.Session(ctx).Exec("SELECT FROM ? WHERE id = ? FOR NO KEY UPDATE", clause.Table{Name: table}, id).Error
+	if err != nil {
+		return fmt.Errorf("lock row %s of %s: %w", id, table, err)
+	}
+	return nil
 }
 
 func getTransaction(ctx context.Context) (*gorm.DB, bool) {

@@ -10,7 +10,6 @@ import (
 	"log/slog"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
 
 	"riverpost/server/internal/apperror"
 	"riverpost/server/internal/audit"
@@ -54,7 +53,7 @@ func (s *Service) DeleteUser(ctx context.Context, actor user.User, userID uuid.U
 		if err := user.RequireAnotherAdmin(ctx, s.DB, userID); err != nil {
 			return err
 		}
-		account, err := s.lockAccount(ctx, userID)
+		account, err := user.FindForUpdate(ctx, s.DB, userID)
 		if err != nil {
 			return err
 		}
@@ -71,20 +70,6 @@ func (s *Service) DeleteUser(ctx context.Context, actor user.User, userID uuid.U
 		}
 		return s.Notifier.Refresh(ctx, notification.ToAdmins(), adminResources...)
 	})
-}
-
-// lockAccount blocks a concurrent withdrawal. A stronger lock would deadlock with an outbox job
-// that is inserting the user's Inbox entry.
-func (s *Service) lockAccount(ctx context.Context, userID uuid.UUID) (user.User, error) {
-	var account user.User
-	err := s.DB.Session(ctx).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&account, "id = ?", userID).Error
-	if database.IsNotFound(err) {
-		return user.User{}, user.ErrNotFound
-	}
-	if err != nil {
-		return user.User{}, fmt.Errorf("lock user %s: %w", userID, err)
-	}
-	return account, nil
 }
 
 func (s *Service) deleteAccount(ctx context.Context, account user.User) error {

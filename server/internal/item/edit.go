@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
 
 	"riverpost/server/internal/apperror"
 	"riverpost/server/internal/database"
@@ -31,6 +30,9 @@ func (s *Service) UpdateItem(ctx context.Context, actor user.User, itemID uuid.U
 		if err != nil {
 			return err
 		}
+		if input.BaseUpdatedAt != nil && !input.BaseUpdatedAt.Equal(previous.UpdatedAt) {
+			return ErrChanged
+		}
 		return s.saveItem(ctx, actor, previous, input, s.updateRow)
 	})
 	if err != nil {
@@ -41,14 +43,16 @@ func (s *Service) UpdateItem(ctx context.Context, actor user.User, itemID uuid.U
 
 // LockItem returns the item with itemID, and locks it until the transaction that ctx carries ends.
 func (s *Service) LockItem(ctx context.Context, itemID uuid.UUID) (Item, error) {
+	if err := s.db.LockRow(ctx, "items", itemID); err != nil {
+		return Item{}, err
+	}
 	var lockedItem Item
-	err := s.db.Session(ctx).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
-		Select(Columns).Take(&lockedItem, "items.id = ?", itemID).Error
+	err := s.db.Session(ctx).Select(Columns).Take(&lockedItem, "items.id = ?", itemID).Error
 	if database.IsNotFound(err) {
 		return Item{}, ErrNotFound
 	}
 	if err != nil {
-		return Item{}, fmt.Errorf("lock item %s: %w", itemID, err)
+		return Item{}, fmt.Errorf("find item %s: %w", itemID, err)
 	}
 	return lockedItem, nil
 }

@@ -34,6 +34,8 @@ type Input struct {
 	FormID           *uuid.UUID
 	// NotifyAgain notifies the audience of an edit to a published item.
 	NotifyAgain bool
+	// BaseUpdatedAt, if set in an update, must equal the stored UpdatedAt.
+	BaseUpdatedAt *time.Time
 }
 
 // applyInput returns previous with its content replaced, leaving out the fields that do not apply.

@@ -42,8 +42,11 @@ const Columns = `items.*,
 	ARRAY(SELECT file_id FROM item_files WHERE item_id = items.id AND kind = 'attachment' ORDER BY position)
 		AS attachment_ids`
 
-// ErrNotFound is returned for an item that does not exist or is hidden from the actor.
-var ErrNotFound = apperror.NotFound("item_not_found", "item does not exist or is not visible")
+// Errors that clients can act on.
+var (
+	ErrNotFound = apperror.NotFound("item_not_found", "item does not exist or is not visible")
+	ErrChanged  = apperror.Conflict("item_changed", "item was updated after baseUpdatedAt")
+)
 
 // Item is a post.
 type Item struct {

@@ -84,3 +84,11 @@ func Find(ctx context.Context, db *database.DB, userID uuid.UUID) (User, error) 
 	}
 	return account, nil
 }
+
+// FindForUpdate is Find with a row lock that lasts until the transaction that ctx carries ends.
+func FindForUpdate(ctx context.Context, db *database.DB, userID uuid.UUID) (User, error) {
+	if err := db.LockRow(ctx, "users", userID); err != nil {
+		return User{}, err
+	}
+	return Find(ctx, db, userID)
+}

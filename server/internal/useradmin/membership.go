@@ -39,7 +39,7 @@ func (s *Service) RemoveGroupMember(ctx context.Context, actor user.User, member
 }
 
 func (s *Service) setMembership(ctx context.Context, actor user.User, membership user.Membership, isMember bool) error {
-	account, err := s.lockUser(ctx, membership.UserID)
+	account, err := user.FindForUpdate(ctx, s.DB, membership.UserID)
 	if err != nil {
 		return err
 	}

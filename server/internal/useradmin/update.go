@@ -42,7 +42,7 @@ func (s *Service) UpdateUser(ctx context.Context, actor user.User, userID uuid.U
 				return err
 			}
 		}
-		account, err := s.lockUser(ctx, userID)
+		account, err := user.FindForUpdate(ctx, s.DB, userID)
 		if err != nil {
 			return err
 		}
@@ -57,7 +57,7 @@ func (s *Service) UpdateUser(ctx context.Context, actor user.User, userID uuid.U
 // RevokeSessions signs the account with userID out on every device. It can sign in again.
 func (s *Service) RevokeSessions(ctx context.Context, actor user.User, userID uuid.UUID) error {
 	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-		if _, err := s.lockUser(ctx, userID); err != nil {
+		if _, err := user.FindForUpdate(ctx, s.DB, userID); err != nil {
 			return err
 		}
 		if err := s.Auth.RevokeUserSessions(ctx, userID); err != nil {
@@ -67,16 +67,7 @@ func (s *Service) RevokeSessions(ctx context.Context, actor user.User, userID uu
 	})
 }
 
-// lockUser reads the account in a second statement, because the locking statement would return
-// the groups as they were before it waited for the lock.
-func (s *Service) lockUser(ctx context.Context, userID uuid.UUID) (user.User, error) {
-	if err := s.DB.Session(ctx).Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", userID).Error; err != nil {
-		return user.User{}, fmt.Errorf("lock user %s: %w", userID, err)
-	}
-	return user.Find(ctx, s.DB, userID)
-}
-
-// applyChanges stores and announces changes to previous, which is the result of lockUser.
+// applyChanges stores and announces changes to previous, which is the result of user.FindForUpdate.
 func (s *Service) applyChanges(ctx context.Context, actor, previous user.User, changes Changes) error {
 	if _, err := s.Profiles.UpdateProfile(ctx, previous, changes.Profile); err != nil {
 		return err

@@ -463,11 +463,12 @@ paths:
             application/json:
               schema:
                 type: object
-                required: [items]
+                required: [items, nextCursor]
                 properties:
                   items:
                     type: array
                     items: {$ref: '#/components/schemas/AdminGroup'}
+                  nextCursor: {$ref: '#/components/schemas/NextCursor'}
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createGroup
@@ -2338,7 +2339,8 @@ components:
           nullable: true
           description: >-
             Required, and in the future, to schedule. When publishing, a past value
-            backdates the item. Ignored once the item has been published.
+            backdates the item and a future value schedules it. Ignored once the item
+            has been published.
         notify:
           type: boolean
           description: Notifies the audience once, when the item is first published.
@@ -2418,6 +2420,10 @@ components:
         memberCount: {type: integer, format: int64}
     FilePath:
       type: string
+      pattern: '^/files/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'
+    OptionalFilePath:
+      type: string
+      nullable: true
       pattern: '^/files/[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'
     FileVariant:
       type: string
@@ -2539,7 +2545,7 @@ components:
     ThreadVersion:
       type: integer
       format: int64
-      minimum: 1
+      minimum: 0
       description: Increases with each message, decision and change of state.
     ThreadReadInput:
       type: object
@@ -2555,7 +2561,7 @@ components:
       properties:
         subject: {$ref: '#/components/schemas/ThreadSubject'}
         text: {$ref: '#/components/schemas/MessageText'}
-        imagePath: {$ref: '#/components/schemas/FilePath'}
+        imagePath: {$ref: '#/components/schemas/OptionalFilePath'}
     TicketMessageInput:
       type: object
       description: text can be blank only with an imagePath.
@@ -2563,7 +2569,7 @@ components:
       properties:
         id: {$ref: '#/components/schemas/MessageId'}
         text: {$ref: '#/components/schemas/MessageText'}
-        imagePath: {$ref: '#/components/schemas/FilePath'}
+        imagePath: {$ref: '#/components/schemas/OptionalFilePath'}
     Ticket:
       type: object
       required: [id, userId, userName, subject, state, preview, version, isUnread, createdAt, updatedAt]
@@ -2623,7 +2629,8 @@ components:
       enum: [none, requested]
     AdminThreadInput:
       type: object
-      required: [subject, memberAdminIds, text]
+      description: Without text and approval, the thread has no first message.
+      required: [subject, memberAdminIds]
       properties:
         subject: {$ref: '#/components/schemas/ThreadSubject'}
         memberAdminIds:
@@ -2716,11 +2723,13 @@ components:
         helpText: {type: string, maxLength: 500}
         options:
           type: array
+          nullable: true
           description: For choice and multichoice.
           maxItems: 50
           items: {type: string, minLength: 1, maxLength: 120}
         maxLength:
           type: integer
+          nullable: true
           description: For text and longtext, in code points. The default is 2,000.
           minimum: 1
           maximum: 10000
@@ -2822,8 +2831,9 @@ components:
         reviewerIds:
           type: array
           description: >-
-            The admins for the policy chosen_admins. Without reviewPolicy, a new
-            form is reviewed by its creator alone and an existing form keeps its reviewers.
+            The admins for the policy chosen_admins, which this field implies if
+            reviewPolicy is omitted. Without either field, all admins review a new form
+            and an existing form keeps its reviewers.
           maxItems: 50
           uniqueItems: true
           items: {type: string, format: uuid}
@@ -2885,7 +2895,7 @@ components:
         - $ref: '#/components/schemas/DraftInput'
         - type: object
           properties:
-            signaturePath: {$ref: '#/components/schemas/FilePath'}
+            signaturePath: {$ref: '#/components/schemas/OptionalFilePath'}
             signedAt: {type: string, format: date-time}
             signatureMethod: {$ref: '#/components/schemas/SignatureMethod'}
             fieldSignatures:
@@ -2899,6 +2909,7 @@ components:
         status: {$ref: '#/components/schemas/SubmissionStatus'}
         adminComment:
           type: string
+          nullable: true
           description: Shown to the member. Required to return a submission, and without status.
           maxLength: 2000
         revisionNumber:
@@ -3058,14 +3069,16 @@ components:
           enum: [authorized, rejected, corrected]
         reason:
           type: string
+          nullable: true
           description: Required for rejected, with at least 5 characters after trimming.
           maxLength: 2000
         correctionText:
           type: string
+          nullable: true
           description: Required for corrected, which also takes a photo as correctionPath.
           maxLength: 2000
-        correctionPath: {$ref: '#/components/schemas/FilePath'}
-        signaturePath: {$ref: '#/components/schemas/FilePath'}
+        correctionPath: {$ref: '#/components/schemas/OptionalFilePath'}
+        signaturePath: {$ref: '#/components/schemas/OptionalFilePath'}
         signedAt: {type: string, format: date-time}
         signatureMethod: {$ref: '#/components/schemas/SignatureMethod'}
     SendDocumentInput:

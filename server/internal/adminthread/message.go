@@ -9,6 +9,7 @@ import (
 
 	"riverpost/server/internal/audit"
 	"riverpost/server/internal/database"
+	"riverpost/server/internal/notification"
 	"riverpost/server/internal/text"
 	"riverpost/server/internal/user"
 )
@@ -25,10 +26,11 @@ type MessageInput struct {
 type ThreadInput struct {
 	Subject        string
 	MemberAdminIDs []uuid.UUID
-	FirstMessage   MessageInput
+	// FirstMessage is the zero value for a thread without messages.
+	FirstMessage MessageInput
 }
 
-// CreateThread starts a thread, notifies its other members and returns its id.
+// CreateThread starts a thread and returns its id. Its first message notifies the other members.
 func (s *Service) CreateThread(ctx context.Context, actor user.User, input ThreadInput) (uuid.UUID, error) {
 	subject, err := text.RequireSingleLine("subject", input.Subject)
 	if err != nil {
@@ -44,6 +46,9 @@ func (s *Service) CreateThread(ctx context.Context, actor user.User, input Threa
 		}
 		if err := s.Audit.Record(ctx, actor, audit.Entry{Action: ActionCreated, TargetID: thread.ID}); err != nil {
 			return err
+		}
+		if input.FirstMessage == (MessageInput{}) {
+			return s.Notifier.Refresh(ctx, notification.ToUsers(input.MemberAdminIDs...), threadResources...)
 		}
 		_, err := s.AddMessage(ctx, actor, thread.ID, input.FirstMessage)
 		return err

@@ -4,6 +4,8 @@ import (
 	"net/http"
 	"testing"
 
+	"riverpost/server/internal/apitest"
+
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 )
@@ -36,4 +38,15 @@ func TestBlankMessageIsRejected(t *testing.T) {
 	f := newFixture(t)
 
 	f.sendMessage(f.approver, " \n").RequireFieldError("text", "required")
+}
+
+func TestThreadNeedsNoFirstMessage(t *testing.T) {
+	t.Parallel()
+	f := apitest.New(t)
+	otherAdmin := f.SignInAdmin()
+	input := apitest.Object{"subject": "Hall rental", "memberAdminIds": []uuid.UUID{otherAdmin.User.ID}}
+
+	f.SignInAdmin().Post("/admin/threads", input).RequireStatus(http.StatusCreated)
+
+	assert.Len(t, listThreads(otherAdmin), 1)
 }

@@ -31,7 +31,7 @@ func (h AdminThreadHandler) CreateAdminThread(
 	threadID, err := h.AdminThreads.CreateThread(ctx, getActor(ctx), adminthread.ThreadInput{
 		Subject:        body.Subject,
 		MemberAdminIDs: body.MemberAdminIDs,
-		FirstMessage:   adminthread.MessageInput{Text: body.Text, IsApprovalRequest: isApprovalRequest(body.Approval)},
+		FirstMessage:   adminthread.MessageInput{Text: getValue(body.Text), IsApprovalRequest: isApprovalRequest(body.Approval)},
 	})
 	if err != nil {
 		return nil, err

@@ -1,6 +1,8 @@
 package api
 
 import (
+	"cmp"
+
 	"riverpost/server/internal/audience"
 	"riverpost/server/internal/form"
 	"riverpost/server/internal/openapi"
@@ -19,9 +21,9 @@ func toFormInput(body openapi.FormInput) form.Input {
 		IsOpen:        body.Open,
 		BaseUpdatedAt: body.BaseUpdatedAt,
 	}
-	if body.ReviewPolicy != nil {
+	if body.ReviewPolicy != nil || body.ReviewerIDs != nil {
 		input.Reviewers = &form.ReviewerSelection{
-			Policy: form.ReviewPolicy(*body.ReviewPolicy), UserIDs: getValue(body.ReviewerIDs),
+			Policy: cmp.Or(form.ReviewPolicy(getValue(body.ReviewPolicy)), form.PolicyChosenAdmins), UserIDs: getValue(body.ReviewerIDs),
 		}
 	}
 	return input

@@ -27,7 +27,7 @@ type Input struct {
 	Audience audience.Selection
 	// IsOpen defaults to true for a new form, and to the current state otherwise.
 	IsOpen *bool
-	// Reviewers defaults to the creator alone for a new form, and to the current reviewers otherwise.
+	// Reviewers defaults to all admins for a new form, and to the current reviewers otherwise.
 	Reviewers *ReviewerSelection
 	// BaseUpdatedAt, if set, must equal the stored UpdatedAt.
 	BaseUpdatedAt *time.Time
@@ -35,7 +35,7 @@ type Input struct {
 
 // Create stores a new form at version 1.
 func (s *Service) Create(ctx context.Context, actor user.User, input Input) (AdminForm, error) {
-	reviewers := ReviewerSelection{Policy: PolicyChosenAdmins, UserIDs: []uuid.UUID{actor.ID}}
+	reviewers := ReviewerSelection{Policy: PolicyAllAdmins}
 	if input.Reviewers != nil {
 		reviewers = *input.Reviewers
 	}

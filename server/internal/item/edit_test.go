@@ -45,7 +45,6 @@ func TestInvalidInputIsRefused(t *testing.T) {
 		{"year 10000 in UTC", fields{"category": "event", "eventStart": "9999-12-31T23:00:00-08:00"}, "eventStart", "invalid"},
 		{"schedule without a time", fields{"status": "scheduled"}, "publishAt", "not_in_future"},
 		{"schedule in the past", scheduleAt(past), "publishAt", "not_in_future"},
-		{"publishing in the future", fields{"publishAt": future}, "publishAt", "invalid"},
 		{"expiry in the past", fields{"isEmergency": true, "expiresAt": past}, "expiresAt", "expires_before_publishing"},
 	}
 	for _, testCase := range testCases {

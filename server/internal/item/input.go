@@ -57,6 +57,9 @@ func applyInput(previous Item, input Input, now time.Time) Item {
 		FormID:        input.FormID,
 		UpdatedAt:     now,
 	}
+	if next.Status == StatusPublished && !previous.hasBeenPublished() && next.PublishAt.After(now) {
+		next.Status = StatusScheduled
+	}
 	if len(input.ImageIDs) > 0 {
 		next.CoverImageID = &input.ImageIDs[0]
 	}
@@ -91,6 +94,9 @@ func resolvePublishAt(previous Item, input Input, now time.Time) time.Time {
 	case previous.hasBeenPublished():
 		return previous.PublishAt
 	case input.Status == StatusDraft || input.PublishAt == nil:
+		return now
+	case previous.Status == StatusDraft && input.PublishAt.Equal(previous.PublishAt):
+		// The client returned the time of the draft's last save, which is not a request to backdate.
 		return now
 	default:
 		return *input.PublishAt

@@ -48,3 +48,23 @@ func TestScheduledItemSavedAsADraftIsNotPublished(t *testing.T) {
 
 	assert.Empty(t, listTitles(f.Visitor, "/feed"))
 }
+
+func TestPublishingWithAFuturePublishAtSchedulesTheItem(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	created := f.createItem(fields{"status": "published", "publishAt": f.Clock.Now().Add(time.Hour)})
+
+	assert.EqualValues(t, "scheduled", created.Status)
+}
+
+func TestDraftPublishedWithItsStoredPublishAtIsNotBackdated(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	draft := f.createItem(fields{"status": "draft"})
+	f.Clock.Advance(100 * time.Hour)
+
+	published := f.updateItem(draft, fields{"status": "published", "publishAt": draft.PublishAt})
+
+	assert.Equal(t, f.Clock.Now(), published.PublishAt)
+}

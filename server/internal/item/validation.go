@@ -43,12 +43,8 @@ func validateItem(previous, next Item) error {
 	if next.EventStart != nil && next.EventEnd != nil && !next.EventEnd.After(*next.EventStart) {
 		addError("eventEnd", "event_ends_before_start", "value must be after eventStart")
 	}
-	isInFuture := next.PublishAt.After(next.UpdatedAt)
-	if next.Status == StatusScheduled && !isInFuture {
+	if next.Status == StatusScheduled && !next.PublishAt.After(next.UpdatedAt) {
 		addError("publishAt", "not_in_future", "a scheduled item requires a publishAt in the future")
-	}
-	if next.Status == StatusPublished && !previous.hasBeenPublished() && isInFuture {
-		addError("publishAt", "invalid", `a publishAt in the future requires status "scheduled"`)
 	}
 	if next.Status != StatusDraft && next.ExpiresAt != nil && next.ExpiresAt.Before(next.PublishAt) {
 		addError("expiresAt", "expires_before_publishing", "value must not be before publishAt")

@@ -10,7 +10,6 @@ import (
 
 	"riverpost/server/internal/adminthread"
 	"riverpost/server/internal/apitest"
-	"riverpost/server/internal/notification"
 	"riverpost/server/internal/openapi"
 )
 
@@ -45,10 +44,11 @@ func TestDemotedMemberIsNotNotified(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.demoteAdmin(f.approver)
+	token := f.RegisterDevice(f.approver)
 
 	f.addMessage(f.requester, "Any news?")
 
-	assert.NotContains(t, f.ListInboxKinds(f.approver), notification.KindAdminMessage)
+	assert.Empty(t, f.ListPushes(token))
 }
 
 func TestNotificationLinksToThread(t *testing.T) {

@@ -16,6 +16,7 @@ func (a *Application) wirePeople() error {
 		DB:       a.DB,
 		Clock:    a.Clock,
 		Auth:     a.Auth,
+		Forms:    a.Forms,
 		Profiles: a.Profiles,
 		Notifier: a.Notifier,
 		Audit:    a.Audit,

@@ -30,7 +30,6 @@ func (s *Service) notifyRecipients(ctx context.Context, kind notification.Kind, 
 	return s.Notifier.Refresh(ctx, notification.ToAdmins(), adminResources...)
 }
 
-// notifyAdmins omits the recipient's name, because an Inbox entry outlasts its reader's admin role.
 func (s *Service) notifyAdmins(ctx context.Context, answered Request) error {
 	err := s.Notifier.Notify(ctx, notification.Message{
 		Recipients:    notification.ToAdmins().Except(answered.RecipientUserID),

@@ -124,3 +124,11 @@ func (s *Service) storeReviewers(ctx context.Context, formID uuid.UUID, selectio
 	}
 	return nil
 }
+
+// RemoveReviewer removes userID from the chosen reviewers of every form.
+func (s *Service) RemoveReviewer(ctx context.Context, userID uuid.UUID) error {
+	if err := s.db.Session(ctx).Exec("DELETE FROM form_reviewers WHERE user_id = ?", userID).Error; err != nil {
+		return fmt.Errorf("remove reviewer %s: %w", userID, err)
+	}
+	return nil
+}

@@ -22,6 +22,11 @@ import (
 // MaxUnreadCount limits Page.UnreadCount. The app shows it as "99+".
 const MaxUnreadCount = 100
 
+// memberEntryCondition hides what a former admin received in that role: the entries that link to
+// an admin screen or are about another user.
+const memberEntryCondition = `NOT starts_with(notifications.route, '/admin/')
+	AND COALESCE(notifications.subject_user_id, notification_logs.user_id) = notification_logs.user_id`
+
 // Entry is a notification in one user's Inbox.
 type Entry struct {
 	notification.Notification
@@ -58,7 +63,7 @@ func NewService(db *database.DB, clk clock.Clock, notifier *notification.Notifie
 }
 
 // ListEntries returns one page of the Inbox of actor, newest first.
-// It omits the entries about items that actor can no longer see.
+// It omits the entries about records that actor can no longer see.
 func (s *Service) ListEntries(ctx context.Context, actor user.User, cursor string) (Page, error) {
 	entries, err := entryOrder.FindPage(s.queryEntries(ctx, actor), cursor)
 	if err != nil {
@@ -73,11 +78,15 @@ func (s *Service) ListEntries(ctx context.Context, actor user.User, cursor strin
 }
 
 func (s *Service) queryEntries(ctx context.Context, actor user.User) *gorm.DB {
-	return s.db.Session(ctx).Table("notification_logs").
+	query := s.db.Session(ctx).Table("notification_logs").
 		Select("notifications.*, notification_logs.user_id, notification_logs.read_at").
 		Joins("JOIN notifications ON notifications.id = notification_logs.notification_id").
 		Where("notification_logs.user_id = ?", actor.ID).
 		Where(s.buildVisibleCondition(actor))
+	if actor.IsAdmin() {
+		return query
+	}
+	return query.Where(memberEntryCondition)
 }
 
 func (s *Service) queryUnreadEntries(ctx context.Context, actor user.User) *gorm.DB {

@@ -101,6 +101,20 @@ func TestEntryIsHiddenOnceTheUserCannotSeeTheItem(t *testing.T) {
 	assert.Zero(t, page.UnreadCount)
 }
 
+func TestDemotedAdminKeepsOnlyTheEntriesAboutThemselves(t *testing.T) {
+	t.Parallel()
+	f := notificationtest.New(t)
+	admin, otherAdmin := f.SignInAdmin(), f.SignInAdmin()
+	f.SignInMember().Post("/tickets", apitest.Object{"subject": "Dialysis form", "text": "Help"}).RequireStatus(http.StatusCreated)
+	thread := apitest.Object{"subject": "Staffing", "text": "Hello", "memberAdminIds": []uuid.UUID{admin.User.ID}}
+	otherAdmin.Post("/admin/threads", thread).RequireStatus(http.StatusCreated)
+	require.Len(t, f.GetInbox(admin).Items, 2)
+
+	otherAdmin.Patch("/admin/users/"+admin.User.ID.String(), apitest.Object{"role": "member"}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []notification.Kind{notification.KindAdminRevoked}, f.ListInboxKinds(admin))
+}
+
 func TestMarkReadChangesOnlyTheListedEntry(t *testing.T) {
 	t.Parallel()
 	f := notificationtest.New(t)

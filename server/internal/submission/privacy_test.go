@@ -118,6 +118,18 @@ func TestRemovedReviewerLosesAccess(t *testing.T) {
 	otherAdmin.Get(f.reviewPath).RequireStatus(http.StatusOK)
 }
 
+func TestDemotedReviewerDoesNotRegainAccessWhenPromotedAgain(t *testing.T) {
+	t.Parallel()
+	f, otherAdmin := newRestrictedFixture(t)
+	f.submitForm()
+
+	for _, role := range []string{"member", "admin"} {
+		otherAdmin.Patch("/admin/users/"+f.reviewer.User.ID.String(), apitest.Object{"role": role}).RequireStatus(http.StatusOK)
+	}
+
+	f.reviewer.Get(f.reviewPath).RequireStatus(http.StatusNotFound)
+}
+
 func TestSubmissionsStayPrivateWhenNoReviewerRemains(t *testing.T) {
 	t.Parallel()
 	f, otherAdmin := newRestrictedFixture(t)

@@ -8,8 +8,7 @@ import (
 )
 
 // notifyOtherSide notifies the admins of the owner's change, or the owner of an admin's, and
-// refreshes the screens of both. It omits the owner's name, because an Inbox entry outlasts its
-// reader's admin role.
+// refreshes the screens of both.
 func (s *Service) notifyOtherSide(ctx context.Context, actor user.User, changed Ticket, kind notification.Kind) error {
 	owner, admins := notification.ToUsers(changed.UserID), notification.ToAdmins()
 	if err := s.Notifier.Refresh(ctx, owner, notification.ResourceTickets); err != nil {

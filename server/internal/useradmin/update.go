@@ -29,15 +29,15 @@ func (c Changes) suspendsAccount() bool {
 	return c.IsSuspended != nil && *c.IsSuspended
 }
 
-func (c Changes) removesAdminAccess() bool {
-	return c.suspendsAccount() || (c.Role != nil && *c.Role != user.RoleAdmin)
+func (c Changes) removesAdminRole() bool {
+	return c.Role != nil && *c.Role != user.RoleAdmin
 }
 
 // UpdateUser applies changes to the account with userID. It returns user.ErrLastAdmin if that
 // would leave no active admin. Repeating a call records and announces nothing.
 func (s *Service) UpdateUser(ctx context.Context, actor user.User, userID uuid.UUID, changes Changes) (profile.Profile, error) {
 	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-		if changes.removesAdminAccess() {
+		if changes.suspendsAccount() || changes.removesAdminRole() {
 			if err := user.RequireAnotherAdmin(ctx, s.DB, userID); err != nil {
 				return err
 			}
@@ -74,6 +74,12 @@ func (s *Service) applyChanges(ctx context.Context, actor, previous user.User, c
 	}
 	if err := s.storeAccess(ctx, previous, changes); err != nil {
 		return err
+	}
+	// No screen lists a demoted reviewer, so a later promotion must not restore their access.
+	if changes.removesAdminRole() {
+		if err := s.Forms.RemoveReviewer(ctx, previous.ID); err != nil {
+			return err
+		}
 	}
 	if changes.GroupIDs != nil {
 		if err := s.replaceGroups(ctx, previous.ID, *changes.GroupIDs); err != nil {

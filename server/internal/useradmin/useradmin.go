@@ -7,6 +7,7 @@ import (
 	"riverpost/server/internal/auth"
 	"riverpost/server/internal/clock"
 	"riverpost/server/internal/database"
+	"riverpost/server/internal/form"
 	"riverpost/server/internal/notification"
 	"riverpost/server/internal/profile"
 )
@@ -33,6 +34,7 @@ type Service struct {
 	DB       *database.DB
 	Clock    clock.Clock
 	Auth     *auth.Service
+	Forms    *form.Service
 	Profiles *profile.Service
 	Notifier *notification.Notifier
 	Audit    *audit.Service

@@ -99,8 +99,12 @@ func detectType(content io.ReaderAt) (string, error) {
 	if err != nil {
 		return "", ErrStorageUnavailable.WithCause(err)
 	}
+	// Some generators write a byte order mark or blank lines before the header. PDF viewers accept that.
+	if bytes.HasPrefix(bytes.TrimLeft(prefix, "\uFEFF \t\r\n"), []byte("%PDF-")) {
+		return MIMEPDF, nil
+	}
 	mimeType := http.DetectContentType(prefix)
-	if !slices.Contains(AllTypes, mimeType) {
+	if !slices.Contains(ImageTypes, mimeType) {
 		return "", ErrUnsupportedType
 	}
 	return mimeType, nil

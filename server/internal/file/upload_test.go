@@ -47,6 +47,14 @@ func TestTypeComesFromContentNotName(t *testing.T) {
 	assert.Equal(t, file.MIMEPNG, storedFile.MIME)
 }
 
+func TestPDFWithAByteOrderMarkAndBlankLineBeforeItsHeaderIsAccepted(t *testing.T) {
+	t.Parallel()
+
+	storedFile := newFixture(t).uploadContent(append([]byte("\uFEFF\r\n"), filetest.CreatePDF(100)...))
+
+	assert.Equal(t, file.MIMEPDF, storedFile.MIME)
+}
+
 func TestOtherContentIsRefused(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

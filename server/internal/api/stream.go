@@ -19,9 +19,8 @@ import (
 // An operation that returns it adds its generated Visit method, which calls send.
 type streamResponse struct {
 	ContentType string
-	// FileName, if set, is sent in Content-Disposition, as an attachment unless IsInline.
+	// FileName, if set, is sent in Content-Disposition.
 	FileName string
-	IsInline bool
 	Headers  map[string]string
 	// Body is closed when it has been sent or the client has disconnected.
 	Body io.ReadCloser
@@ -32,11 +31,7 @@ type streamResponse struct {
 func (r streamResponse) send(c *fiber.Ctx) error {
 	c.Set(fiber.HeaderContentType, r.ContentType)
 	if r.FileName != "" {
-		disposition := "attachment"
-		if r.IsInline {
-			disposition = "inline"
-		}
-		c.Set(fiber.HeaderContentDisposition, mime.FormatMediaType(disposition, map[string]string{"filename": r.FileName}))
+		c.Set(fiber.HeaderContentDisposition, mime.FormatMediaType("attachment", map[string]string{"filename": r.FileName}))
 	}
 	for name, value := range r.Headers {
 		c.Set(name, value)

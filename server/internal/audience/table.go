@@ -33,21 +33,6 @@ func (t Table) BuildVisibleCondition(viewer Viewer) clause.Expr {
 	return gorm.Expr(condition, viewer.Audiences, viewer.GroupIDs)
 }
 
-// LoadSelection returns the Selection of the row with rowID.
-// The error satisfies database.IsNotFound if the row does not exist.
-func (t Table) LoadSelection(ctx context.Context, db *database.DB, rowID uuid.UUID) (Selection, error) {
-	var row struct {
-		Audience Audience
-		GroupIDs database.UUIDArray
-	}
-	columns := fmt.Sprintf("audience, ARRAY(SELECT group_id FROM %s WHERE %s = %s.id ORDER BY group_id) AS group_ids",
-		t.GroupTable, t.ForeignKey, t.Name)
-	if err := db.Session(ctx).Table(t.Name).Select(columns).Where("id = ?", rowID).Take(&row).Error; err != nil {
-		return Selection{}, fmt.Errorf("load audience of %s row %s: %w", t.Name, rowID, err)
-	}
-	return Selection{Audience: row.Audience, GroupIDs: row.GroupIDs}, nil
-}
-
 // ReplaceGroups stores the groups of selection for the row with rowID. Call it in the transaction
 // that writes the row's audience column. It returns an error for the field "groupIds" if the
 // audience is Groups and the list is empty or contains an unknown group.

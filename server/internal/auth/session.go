@@ -13,10 +13,6 @@ import (
 	"riverpost/server/internal/user"
 )
 
-// RevocationChannel is the PostgreSQL channel on which a trigger sends the id of every deleted
-// session, so that each replica can close that session's connections.
-const RevocationChannel = "session_revoked"
-
 const (
 	day = 24 * time.Hour
 	// sessionLifetime is how long a session lasts without use.

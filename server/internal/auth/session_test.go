@@ -54,24 +54,6 @@ func TestRevokeUserSessionsEndsOnlyThatUsersSessions(t *testing.T) {
 	assert.NoError(t, f.verifyToken(otherUser.Token))
 }
 
-func TestUserDeletionSendsTheSessionIDOnTheRevocationChannel(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t)
-	session, err := f.service.Authenticate(t.Context(), f.signIn(maryEmail).Token)
-	require.NoError(t, err)
-	listener, err := f.db.OpenConnection(t.Context())
-	require.NoError(t, err)
-	defer listener.Close(t.Context())
-	_, err = listener.Exec(t.Context(), "LISTEN "+auth.RevocationChannel)
-	require.NoError(t, err)
-
-	require.NoError(t, f.db.Session(t.Context()).Delete(&session.User).Error)
-
-	notification, err := listener.WaitForNotification(t.Context())
-	require.NoError(t, err)
-	assert.Equal(t, session.ID.String(), notification.Payload)
-}
-
 func TestTokenRequiresTheServersKeyAndAlgorithm(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

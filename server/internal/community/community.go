@@ -81,12 +81,3 @@ func (s *Service) GetLocation(ctx context.Context) (*time.Location, error) {
 	}
 	return time.LoadLocation(settings.TimeZone)
 }
-
-// GetToday returns the current date in the community's time zone, as YYYY-MM-DD.
-func (s *Service) GetToday(ctx context.Context) (string, error) {
-	location, err := s.GetLocation(ctx)
-	if err != nil {
-		return "", err
-	}
-	return s.clock.Now().In(location).Format(time.DateOnly), nil
-}

@@ -3,7 +3,6 @@ package file
 import (
 	"io"
 	"os"
-	"path/filepath"
 )
 
 // Variant selects one rendition of a file.
@@ -39,7 +38,7 @@ func (s *Service) OpenContent(storedFile File, variant Variant) (Content, error)
 		return Content{}, ErrStorageUnavailable.WithCause(err)
 	}
 	content.SizeBytes = info.Size()
-	if content.ReadCloser, err = os.Open(filepath.Clean(path)); err != nil {
+	if content.ReadCloser, err = os.Open(path); err != nil {
 		return Content{}, ErrStorageUnavailable.WithCause(err)
 	}
 	return content, nil

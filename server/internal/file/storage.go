@@ -101,11 +101,11 @@ func createFile(path string) (*os.File, error) {
 	if err := os.MkdirAll(filepath.Dir(path), directoryPermissions); err != nil {
 		return nil, err
 	}
-	return os.OpenFile(filepath.Clean(path), os.O_RDWR|os.O_CREATE|os.O_TRUNC, filePermissions)
+	return os.OpenFile(path, os.O_RDWR|os.O_CREATE|os.O_TRUNC, filePermissions)
 }
 
 func syncDirectory(path string) error {
-	directory, err := os.Open(filepath.Clean(path))
+	directory, err := os.Open(path)
 	if err != nil {
 		return err
 	}

@@ -86,16 +86,7 @@ func createSignInTables(tx *gorm.DB) error {
 		UserID    uuid.UUID `gorm:"type:uuid REFERENCES users ON DELETE CASCADE;not null;index"`
 		ExpiresAt time.Time `gorm:"not null;index"`
 	}
-	return createTables(tx, []any{&SignInCode{}, &Session{}},
-		// A trigger also covers the sessions that the deletion of a user removes by cascade.
-		`CREATE FUNCTION notify_session_revoked() RETURNS trigger LANGUAGE plpgsql AS $$
-			BEGIN
-				PERFORM pg_notify('session_revoked', OLD.id::text);
-				RETURN NULL;
-			END $$`,
-		`CREATE TRIGGER session_revoked AFTER DELETE ON sessions
-			FOR EACH ROW EXECUTE FUNCTION notify_session_revoked()`,
-	)
+	return createTables(tx, []any{&SignInCode{}, &Session{}})
 }
 
 func createIdempotencyTable(tx *gorm.DB) error {

@@ -27,15 +27,6 @@ type Detail struct {
 	History   []Event
 }
 
-// GetFileNames returns the names of d.Files by path.
-func (d Detail) GetFileNames() map[string]string {
-	names := make(map[string]string, len(d.Files))
-	for _, storedFile := range d.Files {
-		names[storedFile.Path()] = storedFile.FileName
-	}
-	return names
-}
-
 // GetSignature returns the signature block that signs d.Answers, or nil. A draft has none.
 func (d Detail) GetSignature() *signature.Signature {
 	if d.Draft.Exists() {

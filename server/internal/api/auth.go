@@ -36,7 +36,7 @@ func (h AuthHandler) VerifySignInCode(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.VerifySignInCode200JSONResponse{Token: result.Token, User: toUserResponse(me.User, me.Groups)}, nil
+	return openapi.VerifySignInCode200JSONResponse{Token: result.Token, User: toUserResponse(me)}, nil
 }
 
 // DeleteSession handles DELETE /auth/session.

@@ -2,8 +2,6 @@ package api
 
 import (
 	"net/url"
-	"strings"
-	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 
@@ -15,7 +13,7 @@ var errUnstorableString = apperror.Invalid("bad_request", "request contains a st
 
 // normalizeString returns value in NFC, or an error if PostgreSQL could not store it.
 func normalizeString(value string) (string, error) {
-	if !utf8.ValidString(value) || strings.ContainsRune(value, 0) {
+	if !text.IsStorable(value) {
 		return "", errUnstorableString
 	}
 	return text.Normalize(value), nil

@@ -30,7 +30,7 @@ func (h PrivacyHandler) RequestDeletion(
 		return nil, err
 	}
 	me, err := h.Profiles.GetProfile(ctx, account)
-	return openapi.RequestDeletion200JSONResponse(toUserResponse(me.User, me.Groups)), err
+	return openapi.RequestDeletion200JSONResponse(toUserResponse(me)), err
 }
 
 // WithdrawDeletionRequest handles DELETE /me/deletion-request.
@@ -42,7 +42,7 @@ func (h PrivacyHandler) WithdrawDeletionRequest(
 		return nil, err
 	}
 	me, err := h.Profiles.GetProfile(ctx, account)
-	return openapi.WithdrawDeletionRequest200JSONResponse(toUserResponse(me.User, me.Groups)), err
+	return openapi.WithdrawDeletionRequest200JSONResponse(toUserResponse(me)), err
 }
 
 // ListDeletionRequests handles GET /admin/deletion-requests.

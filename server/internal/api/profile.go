@@ -21,7 +21,7 @@ func (h ProfileHandler) GetMe(ctx context.Context, _ openapi.GetMeRequestObject)
 	if err != nil {
 		return nil, err
 	}
-	return openapi.GetMe200JSONResponse(toUserResponse(me.User, me.Groups)), nil
+	return openapi.GetMe200JSONResponse(toUserResponse(me)), nil
 }
 
 // UpdateMe handles PATCH /me.
@@ -33,11 +33,12 @@ func (h ProfileHandler) UpdateMe(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.UpdateMe200JSONResponse(toUserResponse(me.User, me.Groups)), nil
+	return openapi.UpdateMe200JSONResponse(toUserResponse(me)), nil
 }
 
 // toUserResponse includes the email address and phone number, so it is only for that user and admins.
-func toUserResponse(account user.User, groups []user.Group) openapi.User {
+func toUserResponse(source profile.Profile) openapi.User {
+	account, groups := source.User, source.Groups
 	return openapi.User{
 		ID:                  account.ID,
 		AuthID:              account.Email,

@@ -28,7 +28,7 @@ func (h UserHandler) ListUsers(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.ListUsers200JSONResponse{Items: mapSlice(page.Items, toProfileResponse), NextCursor: page.NextCursor}, nil
+	return openapi.ListUsers200JSONResponse{Items: mapSlice(page.Items, toUserResponse), NextCursor: page.NextCursor}, nil
 }
 
 // CreateUser handles POST /admin/users.
@@ -44,7 +44,7 @@ func (h UserHandler) CreateUser(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.CreateUser201JSONResponse(toProfileResponse(created)), nil
+	return openapi.CreateUser201JSONResponse(toUserResponse(created)), nil
 }
 
 // GetUser handles GET /admin/users/{id}.
@@ -53,7 +53,7 @@ func (h UserHandler) GetUser(ctx context.Context, request openapi.GetUserRequest
 	if err != nil {
 		return nil, err
 	}
-	return openapi.GetUser200JSONResponse(toProfileResponse(found)), nil
+	return openapi.GetUser200JSONResponse(toUserResponse(found)), nil
 }
 
 // UpdateUser handles PATCH /admin/users/{id}.
@@ -71,7 +71,7 @@ func (h UserHandler) UpdateUser(
 	if err != nil {
 		return nil, err
 	}
-	return openapi.UpdateUser200JSONResponse(toProfileResponse(updated)), nil
+	return openapi.UpdateUser200JSONResponse(toUserResponse(updated)), nil
 }
 
 // RevokeUserSessions handles DELETE /admin/users/{id}/sessions.
@@ -94,8 +94,4 @@ func (h UserHandler) RemoveGroupMember(
 ) (openapi.RemoveGroupMemberResponseObject, error) {
 	membership := user.Membership{UserID: request.UserID, GroupID: request.ID}
 	return openapi.RemoveGroupMember204Response{}, h.Users.RemoveGroupMember(ctx, getActor(ctx), membership)
-}
-
-func toProfileResponse(account profile.Profile) openapi.User {
-	return toUserResponse(account.User, account.Groups)
 }

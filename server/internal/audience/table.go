@@ -10,6 +10,7 @@ import (
 
 	"riverpost/server/internal/apperror"
 	"riverpost/server/internal/database"
+	"riverpost/server/internal/user"
 )
 
 // Table describes a table whose rows have an audience. The names must not come from a request.
@@ -52,7 +53,7 @@ func (t Table) ReplaceGroups(ctx context.Context, db *database.DB, rowID uuid.UU
 		t.GroupTable, t.ForeignKey)
 	err := db.Session(ctx).Exec(insertion, rowID, database.UUIDArray(selection.GroupIDs)).Error
 	if database.IsForeignKeyViolation(err) {
-		return apperror.InvalidField("groupIds", "invalid", "value contains the id of a group that does not exist")
+		return user.ErrUnknownGroupID
 	}
 	if err != nil {
 		return fmt.Errorf("insert into %s: %w", t.GroupTable, err)

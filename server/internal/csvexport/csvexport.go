@@ -15,6 +15,9 @@ import (
 // ContentType is the media type of the output.
 const ContentType = "text/csv; charset=utf-8"
 
+// TimeLayout is a time format that spreadsheets parse in any locale.
+const TimeLayout = "2006-01-02 15:04"
+
 const (
 	// byteOrderMark makes Excel decode the file as UTF-8 instead of the system's code page.
 	byteOrderMark = "\uFEFF"

@@ -2,21 +2,18 @@ package emergency
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"io"
 	"time"
 
 	"riverpost/server/internal/audit"
 	"riverpost/server/internal/csvexport"
+	"riverpost/server/internal/database"
 	"riverpost/server/internal/item"
 	"riverpost/server/internal/user"
 )
 
-const (
-	exportOrder      = "CASE check_ins.status WHEN 'need_help' THEN 0 WHEN 'safe' THEN 2 ELSE 1 END, users.search_text"
-	exportTimeLayout = "2006-01-02 15:04"
-)
+const exportOrder = "CASE check_ins.status WHEN 'need_help' THEN 0 WHEN 'safe' THEN 2 ELSE 1 END, users.search_text"
 
 var exportHeader = []string{"Name", "Email", "Phone", "Answer", "Note", "Answered at", "Recorded by staff"}
 
@@ -44,28 +41,15 @@ func (s *Service) ExportCSV(ctx context.Context, actor user.User, alert item.Ite
 	return writer.Flush()
 }
 
-func (s *Service) writeRespondents(ctx context.Context, alert item.Item, writer *csvexport.Writer) (err error) {
+func (s *Service) writeRespondents(ctx context.Context, alert item.Item, writer *csvexport.Writer) error {
 	location, err := s.Community.GetLocation(ctx)
 	if err != nil {
 		return err
 	}
 	query := s.queryRespondents(ctx, alert).Select(respondentColumns).Order(exportOrder)
-	rows, err := query.Rows()
-	if err != nil {
-		return err
-	}
-	defer func() { err = errors.Join(err, rows.Close()) }()
-
-	for rows.Next() {
-		var respondent Respondent
-		if err := query.ScanRows(rows, &respondent); err != nil {
-			return err
-		}
-		if err := writer.WriteRow(formatExportRow(respondent, location)); err != nil {
-			return err
-		}
-	}
-	return rows.Err()
+	return database.ForEachRow(query, func(respondent Respondent) error {
+		return writer.WriteRow(formatExportRow(respondent, location))
+	})
 }
 
 func formatExportRow(respondent Respondent, location *time.Location) []string {
@@ -74,7 +58,7 @@ func formatExportRow(respondent Respondent, location *time.Location) []string {
 		phone = *respondent.Phone
 	}
 	if respondent.Status != StatusNoAnswer {
-		answeredAt = respondent.AnsweredAt.In(location).Format(exportTimeLayout)
+		answeredAt = respondent.AnsweredAt.In(location).Format(csvexport.TimeLayout)
 	}
 	if respondent.IsRecordedByAdmin {
 		recordedByStaff = "Yes"

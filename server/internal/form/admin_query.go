@@ -18,7 +18,7 @@ const adminFormColumns = formColumns + `,
 	(SELECT jsonb_agg(jsonb_build_object('id', users.id, 'displayName', display_name, 'email', email)
 			ORDER BY users.search_text)
 		FROM form_reviewers JOIN users ON users.id = form_reviewers.user_id
-		WHERE form_reviewers.form_id = forms.id AND users.role = 'admin' AND users.suspended_at IS NULL) AS reviewers,
+		WHERE form_reviewers.form_id = forms.id AND ` + user.ActiveAdminCondition + `) AS reviewers,
 	? AS is_reviewer`
 
 // AdminForm is a Form as one admin sees it.

@@ -114,7 +114,7 @@ func (s *Service) storeReviewers(ctx context.Context, formID uuid.UUID, selectio
 	}
 
 	insertion := session.Exec(`INSERT INTO form_reviewers (form_id, user_id)
-		SELECT ?::uuid, id FROM users WHERE id = ANY(?) AND role = 'admin' AND suspended_at IS NULL`,
+		SELECT ?::uuid, id FROM users WHERE id = ANY(?) AND `+user.ActiveAdminCondition,
 		formID, database.UUIDArray(selection.UserIDs))
 	if insertion.Error != nil {
 		return fmt.Errorf("insert reviewers of form %s: %w", formID, insertion.Error)

@@ -3,13 +3,12 @@ package paging
 import (
 	"encoding/base64"
 	"strconv"
-	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 
 	"riverpost/server/internal/apperror"
+	"riverpost/server/internal/text"
 )
 
 // ErrInvalidCursor is returned for a cursor that EncodeCursor did not produce.
@@ -58,8 +57,7 @@ func DecodeCursor[K Key](encoded string) (Cursor[K], error) {
 	case *string:
 		*key = keyText
 	}
-	isStorable := utf8.ValidString(keyText) && !strings.ContainsRune(keyText, 0)
-	if err != nil || !isStorable || EncodeCursor(cursor) != encoded {
+	if err != nil || !text.IsStorable(keyText) || EncodeCursor(cursor) != encoded {
 		return Cursor[K]{}, ErrInvalidCursor
 	}
 	return cursor, nil

@@ -4,6 +4,7 @@ package profile
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"riverpost/server/internal/database"
 	"riverpost/server/internal/text"
@@ -35,12 +36,34 @@ func NewService(db *database.DB) *Service {
 
 // GetProfile returns the profile of account, which was loaded with user.Columns.
 func (s *Service) GetProfile(ctx context.Context, account user.User) (Profile, error) {
-	var groups []user.Group
-	err := s.db.Session(ctx).Where("id = ANY(?)", account.GroupIDs).Order("lower(name)").Find(&groups).Error
+	profiles, err := s.ListProfiles(ctx, []user.User{account})
 	if err != nil {
-		return Profile{}, fmt.Errorf("list groups of user %s: %w", account.ID, err)
+		return Profile{}, err
 	}
-	return Profile{User: account, Groups: groups}, nil
+	return profiles[0], nil
+}
+
+// ListProfiles is GetProfile for each of accounts, with one query.
+func (s *Service) ListProfiles(ctx context.Context, accounts []user.User) ([]Profile, error) {
+	var groupIDs database.UUIDArray
+	for _, account := range accounts {
+		groupIDs = append(groupIDs, account.GroupIDs...)
+	}
+	var groups []user.Group
+	if err := s.db.Session(ctx).Where("id = ANY(?)", groupIDs).Order("lower(name)").Find(&groups).Error; err != nil {
+		return nil, fmt.Errorf("list groups of %d users: %w", len(accounts), err)
+	}
+
+	profiles := make([]Profile, len(accounts))
+	for index, account := range accounts {
+		profiles[index].User = account
+		for _, group := range groups {
+			if slices.Contains(account.GroupIDs, group.ID) {
+				profiles[index].Groups = append(profiles[index].Groups, group)
+			}
+		}
+	}
+	return profiles, nil
 }
 
 // UpdateProfile applies changes to the account of actor.

@@ -2,7 +2,6 @@ package submission
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"io"
 	"maps"
@@ -12,6 +11,7 @@ import (
 
 	"riverpost/server/internal/audit"
 	"riverpost/server/internal/csvexport"
+	"riverpost/server/internal/database"
 	"riverpost/server/internal/form"
 	"riverpost/server/internal/user"
 )
@@ -73,28 +73,15 @@ func (s *Service) loadExportLayout(ctx context.Context, query *gorm.DB) (exportL
 	return newExportLayout(slices.Collect(maps.Values(versions)), location), nil
 }
 
-func writeRows(query *gorm.DB, layout exportLayout, output io.Writer) (err error) {
+func writeRows(query *gorm.DB, layout exportLayout, output io.Writer) error {
 	writer, err := csvexport.NewWriter(output, layout.header)
 	if err != nil {
 		return err
 	}
-	rows, err := query.Select(exportColumns).Joins(ownerJoin).Order("submissions.reference_number").Rows()
+	query = query.Select(exportColumns).Joins(ownerJoin).Order("submissions.reference_number")
+	err = database.ForEachRow(query, func(row exportRow) error { return writer.WriteRow(layout.formatRow(row)) })
 	if err != nil {
-		return fmt.Errorf("query submissions to export: %w", err)
-	}
-	defer func() { err = errors.Join(err, rows.Close()) }()
-
-	for rows.Next() {
-		var row exportRow
-		if err := query.ScanRows(rows, &row); err != nil {
-			return fmt.Errorf("scan submission to export: %w", err)
-		}
-		if err := writer.WriteRow(layout.formatRow(row)); err != nil {
-			return err
-		}
-	}
-	if err := rows.Err(); err != nil {
-		return fmt.Errorf("read submissions to export: %w", err)
+		return fmt.Errorf("export submissions: %w", err)
 	}
 	return writer.Flush()
 }

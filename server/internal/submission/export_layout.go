@@ -10,12 +10,11 @@ import (
 
 	"github.com/google/uuid"
 
+	"riverpost/server/internal/csvexport"
 	"riverpost/server/internal/file"
 	"riverpost/server/internal/form"
 	"riverpost/server/internal/signature"
 )
-
-const exportTimeLayout = "2006-01-02 15:04"
 
 var fixedHeadings = []string{
 	"Number", "Form", "Form version", "Submitted by", "Email", "Status", "Submitted", "Signed", "Comment",
@@ -109,12 +108,12 @@ func (l exportLayout) formatRow(row exportRow) []string {
 	version := l.versions[form.VersionKey{FormID: row.FormID, Number: row.FormVersion}]
 	signedAt := ""
 	if row.Signature != nil {
-		signedAt = row.Signature.SignedAt.In(l.location).Format(exportTimeLayout)
+		signedAt = row.Signature.SignedAt.In(l.location).Format(csvexport.TimeLayout)
 	}
 	cells := make([]string, len(l.header))
 	copy(cells, []string{
 		strconv.FormatInt(row.ReferenceNumber, 10), version.Title, strconv.Itoa(version.Number), row.UserName, row.Email,
-		row.Status.GetLabel(), row.SubmittedAt.In(l.location).Format(exportTimeLayout), signedAt, row.AdminComment,
+		row.Status.GetLabel(), row.SubmittedAt.In(l.location).Format(csvexport.TimeLayout), signedAt, row.AdminComment,
 	})
 
 	fileNames := make(map[string]string, len(row.FileNames))

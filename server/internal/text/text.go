@@ -28,6 +28,11 @@ func Normalize(value string) string {
 	return norm.NFC.String(value)
 }
 
+// IsStorable reports whether PostgreSQL accepts value as text: valid UTF-8 without NUL.
+func IsStorable(value string) bool {
+	return utf8.ValidString(value) && !strings.ContainsRune(value, 0)
+}
+
 // CountCharacters returns the number of code points in value after Normalize. The app counts alike.
 func CountCharacters(value string) int {
 	return utf8.RuneCountInString(Normalize(value))

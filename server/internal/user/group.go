@@ -3,8 +3,13 @@ package user
 import (
 	"time"
 
+	"riverpost/server/internal/apperror"
+
 	"github.com/google/uuid"
 )
+
+// ErrUnknownGroupID is returned for a request whose groupIds names a group that does not exist.
+var ErrUnknownGroupID = apperror.InvalidField("groupIds", "invalid", "value contains the id of a group that does not exist")
 
 // Group is a named set of users that content can be addressed to.
 type Group struct {

@@ -8,7 +8,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"riverpost/server/internal/apperror"
 	"riverpost/server/internal/database"
 	"riverpost/server/internal/group"
 	"riverpost/server/internal/user"
@@ -66,7 +65,7 @@ func (s *Service) replaceGroups(ctx context.Context, userID uuid.UUID, groupIDs 
 	err = s.DB.Session(ctx).Exec(`INSERT INTO user_groups (user_id, group_id)
 		SELECT ?::uuid, unnest(?::uuid[]) ON CONFLICT DO NOTHING`, userID, groupIDs).Error
 	if database.IsForeignKeyViolation(err) {
-		return apperror.InvalidField("groupIds", "invalid", "value contains the id of a group that does not exist")
+		return user.ErrUnknownGroupID
 	}
 	if err != nil {
 		return fmt.Errorf("insert memberships of user %s: %w", userID, err)

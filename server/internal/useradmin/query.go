@@ -3,12 +3,10 @@ package useradmin
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"riverpost/server/internal/database"
 	"riverpost/server/internal/paging"
 	"riverpost/server/internal/profile"
 	"riverpost/server/internal/search"
@@ -61,7 +59,7 @@ func (s *Service) ListUsers(ctx context.Context, filter Filter, cursor string) (
 	if err != nil {
 		return paging.Page[profile.Profile]{}, err
 	}
-	profiles, err := s.loadProfiles(ctx, page.Items)
+	profiles, err := s.Profiles.ListProfiles(ctx, page.Items)
 	return paging.Page[profile.Profile]{Items: profiles, NextCursor: page.NextCursor}, err
 }
 
@@ -85,29 +83,6 @@ func (s *Service) GetSummary(ctx context.Context) (Summary, error) {
 		return Summary{}, fmt.Errorf("count users and groups: %w", err)
 	}
 	return summary, nil
-}
-
-// loadProfiles reads the groups of all accounts with one query.
-func (s *Service) loadProfiles(ctx context.Context, accounts []user.User) ([]profile.Profile, error) {
-	var groupIDs database.UUIDArray
-	for _, account := range accounts {
-		groupIDs = append(groupIDs, account.GroupIDs...)
-	}
-	var groups []user.Group
-	if err := s.DB.Session(ctx).Where("id = ANY(?)", groupIDs).Order("lower(name)").Find(&groups).Error; err != nil {
-		return nil, fmt.Errorf("list groups of %d users: %w", len(accounts), err)
-	}
-
-	profiles := make([]profile.Profile, len(accounts))
-	for index, account := range accounts {
-		profiles[index].User = account
-		for _, group := range groups {
-			if slices.Contains(account.GroupIDs, group.ID) {
-				profiles[index].Groups = append(profiles[index].Groups, group)
-			}
-		}
-	}
-	return profiles, nil
 }
 
 func (f Filter) apply(query *gorm.DB) *gorm.DB {

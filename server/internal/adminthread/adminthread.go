@@ -56,7 +56,7 @@ type Thread struct {
 	WaitingApprovalCount int                `gorm:"->"`
 }
 
-// TableName returns the table of Thread.
+// TableName implements GORM's schema.Tabler.
 func (Thread) TableName() string { return "admin_threads" }
 
 // Message is one message of a thread, which can be an approval request.
@@ -79,7 +79,7 @@ type Message struct {
 	DeciderName *string `gorm:"->"`
 }
 
-// TableName returns the table of Message.
+// TableName implements GORM's schema.Tabler.
 func (Message) TableName() string { return "admin_messages" }
 
 // Service reads and writes threads. The actor of every method must be an admin.

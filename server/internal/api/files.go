@@ -15,7 +15,7 @@ type FileHandler struct {
 	Files *file.Service
 }
 
-// UploadFile implements POST /files.
+// UploadFile handles POST /files.
 func (h FileHandler) UploadFile(ctx context.Context, _ openapi.UploadFileRequestObject) (openapi.UploadFileResponseObject, error) {
 	part, err := openUpload(ctx)
 	if err != nil {
@@ -28,7 +28,7 @@ func (h FileHandler) UploadFile(ctx context.Context, _ openapi.UploadFileRequest
 	return openapi.UploadFile201JSONResponse(toFileResponse(storedFile)), nil
 }
 
-// GetFileMetadata implements GET /files/{id}/metadata.
+// GetFileMetadata handles GET /files/{id}/metadata.
 func (h FileHandler) GetFileMetadata(
 	ctx context.Context, request openapi.GetFileMetadataRequestObject,
 ) (openapi.GetFileMetadataResponseObject, error) {
@@ -39,7 +39,7 @@ func (h FileHandler) GetFileMetadata(
 	return openapi.GetFileMetadata200JSONResponse(toFileResponse(storedFile)), nil
 }
 
-// DownloadFile implements GET /files/{id}.
+// DownloadFile handles GET /files/{id}.
 func (h FileHandler) DownloadFile(
 	ctx context.Context, request openapi.DownloadFileRequestObject,
 ) (openapi.DownloadFileResponseObject, error) {

@@ -23,13 +23,13 @@ func logRequests(logger *slog.Logger) fiber.Handler {
 		attributes := []slog.Attr{
 			slog.String("method", c.Method()),
 			slog.String("route", c.Route().Path),
-			slog.Int64("duration_ms", time.Since(startedAt).Milliseconds()),
+			slog.Int64("durationMs", time.Since(startedAt).Milliseconds()),
 		}
 		level, status := slog.LevelDebug, c.Response().StatusCode()
 		if err != nil {
 			errorStatus, body := toErrorResponse(err)
 			level, status = slog.LevelInfo, errorStatus
-			attributes = append(attributes, slog.String("error_code", body.Code))
+			attributes = append(attributes, slog.String("errorCode", body.Code))
 		}
 		if status >= fiber.StatusInternalServerError {
 			level = slog.LevelError

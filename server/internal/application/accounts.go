@@ -22,15 +22,15 @@ type AccountServices struct {
 }
 
 func (a *Application) wireAccounts() error {
-	a.Audit = audit.NewService(a.DB)
+	a.Audit = &audit.Service{DB: a.DB}
 	a.Auth = auth.NewService(a.DB, a.Clock, a.Mailer, auth.Options{
 		Secret:              []byte(a.Config.JWTSecret),
 		BootstrapAdminEmail: a.Config.BootstrapAdminEmail,
 		Random:              rand.Reader,
 	})
-	a.Community = community.NewService(a.DB, a.Clock, a.Audit)
-	a.Idempotency = idempotency.NewService(a.DB, a.Clock)
-	a.Profiles = profile.NewService(a.DB)
+	a.Community = &community.Service{DB: a.DB, Clock: a.Clock, Audit: a.Audit}
+	a.Idempotency = &idempotency.Service{DB: a.DB, Clock: a.Clock}
+	a.Profiles = &profile.Service{DB: a.DB}
 
 	a.handlers.HealthHandler = api.HealthHandler{DB: a.DB}
 	a.handlers.AuthHandler = api.AuthHandler{Auth: a.Auth, Profiles: a.Profiles}

@@ -14,7 +14,7 @@ type FormServices struct {
 }
 
 func (a *Application) wireForms() error {
-	a.Forms = form.NewService(a.DB, a.Clock, a.Notifier, a.Audit)
+	a.Forms = &form.Service{DB: a.DB, Clock: a.Clock, Notifier: a.Notifier, Audit: a.Audit}
 	a.Submissions = &submission.Service{
 		DB:         a.DB,
 		Clock:      a.Clock,

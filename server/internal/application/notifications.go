@@ -32,8 +32,8 @@ type NotificationServices struct {
 func (a *Application) wireNotifications() error {
 	a.Notifier = notification.NewNotifier(a.DB)
 	a.Outbox = outbox.NewWorker(a.DB, a.Clock, a.Logger)
-	a.Inbox = inbox.NewService(a.DB, a.Clock, a.Notifier)
-	a.Devices = device.NewService(a.DB, a.Clock)
+	a.Inbox = &inbox.Service{DB: a.DB, Clock: a.Clock, Notifier: a.Notifier}
+	a.Devices = &device.Service{DB: a.DB, Clock: a.Clock}
 	hub := live.NewHub()
 	liveGateway := live.NewGateway(a.DB, a.Clock, a.Logger, a.Devices, hub)
 

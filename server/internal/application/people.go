@@ -23,6 +23,6 @@ func (a *Application) wirePeople() error {
 	}
 
 	a.handlers.UserHandler = api.UserHandler{Users: a.Users}
-	a.handlers.AuditHandler = api.AuditHandler{Events: auditquery.NewService(a.DB)}
+	a.handlers.AuditHandler = api.AuditHandler{Events: &auditquery.Service{DB: a.DB}}
 	return nil
 }

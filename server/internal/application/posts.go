@@ -18,14 +18,21 @@ type PostServices struct {
 }
 
 func (a *Application) wirePosts() error {
-	a.Items = item.NewService(a.DB, a.Clock, a.Files, a.Community, a.Notifier, a.Audit)
-	a.Groups = group.NewService(a.DB, a.Notifier, a.Audit)
+	a.Items = &item.Service{
+		DB:        a.DB,
+		Clock:     a.Clock,
+		Files:     a.Files,
+		Community: a.Community,
+		Notifier:  a.Notifier,
+		Audit:     a.Audit,
+	}
+	a.Groups = &group.Service{DB: a.DB, Notifier: a.Notifier, Audit: a.Audit}
 
 	a.handlers.FeedHandler = api.FeedHandler{Items: a.Items}
 	a.handlers.LikeHandler = api.LikeHandler{Items: a.Items}
 	a.handlers.AdminItemHandler = api.AdminItemHandler{Items: a.Items}
 	a.handlers.GroupHandler = api.GroupHandler{Groups: a.Groups}
 	a.Files.RegisterReaderCheck(a.Items.CanReadFile)
-	a.addJob("publish_due_items", scheduledPublishingInterval, a.Items.PublishDueItems)
+	a.addJob("publish due items", scheduledPublishingInterval, a.Items.PublishDueItems)
 	return nil
 }

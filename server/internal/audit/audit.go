@@ -42,17 +42,12 @@ type Event struct {
 	CreatedAt time.Time
 }
 
-// TableName returns the table of Event.
+// TableName implements GORM's schema.Tabler.
 func (Event) TableName() string { return "audit_events" }
 
 // Service writes the audit log.
 type Service struct {
-	db *database.DB
-}
-
-// NewService returns a Service that stores events in db.
-func NewService(db *database.DB) *Service {
-	return &Service{db: db}
+	DB *database.DB
 }
 
 // Record appends entry to the log. Call it in the transaction of the action, so that neither
@@ -74,7 +69,7 @@ func (s *Service) Record(ctx context.Context, actor user.User, entry Entry) erro
 		SubjectID: toNullableID(entry.SubjectID),
 		Details:   entry.Details,
 	}
-	if err := s.db.Session(ctx).Create(&event).Error; err != nil {
+	if err := s.DB.Session(ctx).Create(&event).Error; err != nil {
 		return fmt.Errorf("record audit event %s: %w", entry.Action, err)
 	}
 	return nil

@@ -25,9 +25,10 @@ func getEvent(t *testing.T, db *database.DB) audit.Event {
 func TestEventKeepsItsIDsAfterTheUsersAreDeleted(t *testing.T) {
 	t.Parallel()
 	db := testdb.New(t, clocktest.New())
+	service := audit.Service{DB: db}
 	admin, member := usertest.CreateAdmin(t, db), usertest.CreateMember(t, db)
 	entry := audit.Entry{Action: "submission_viewed", TargetID: uuid.New(), SubjectID: member.ID}
-	require.NoError(t, audit.NewService(db).Record(t.Context(), admin, entry))
+	require.NoError(t, service.Record(t.Context(), admin, entry))
 
 	require.NoError(t, db.Session(t.Context()).Exec("DELETE FROM users").Error)
 
@@ -40,8 +41,9 @@ func TestEventKeepsItsIDsAfterTheUsersAreDeleted(t *testing.T) {
 func TestActionOfTheServerHasNoActor(t *testing.T) {
 	t.Parallel()
 	db := testdb.New(t, clocktest.New())
+	service := audit.Service{DB: db}
 
-	require.NoError(t, audit.NewService(db).Record(t.Context(), user.User{}, audit.Entry{Action: "item_published"}))
+	require.NoError(t, service.Record(t.Context(), user.User{}, audit.Entry{Action: "item_published"}))
 
 	assert.Nil(t, getEvent(t, db).ActorID)
 }

@@ -76,18 +76,13 @@ type Filter struct {
 
 // Service reads the audit log.
 type Service struct {
-	db *database.DB
-}
-
-// NewService returns a Service on db.
-func NewService(db *database.DB) *Service {
-	return &Service{db: db}
+	DB *database.DB
 }
 
 // ListEvents returns a page of the events that match filter, newest first, with one query.
 func (s *Service) ListEvents(ctx context.Context, actor user.User, filter Filter, cursor string) (paging.Page[Event], error) {
 	isRestricted := buildRestrictedCondition(actor)
-	query := s.db.Session(ctx).Select(eventColumns, isRestricted)
+	query := s.DB.Session(ctx).Select(eventColumns, isRestricted)
 	if filter.UserID != nil {
 		query = query.Table(eventsByUserTable).Where("audit_events.user_id = ?", *filter.UserID).
 			Where("(audit_events.is_actor OR (audit_events.actor_id IS DISTINCT FROM audit_events.user_id AND NOT ?))", isRestricted)

@@ -5,7 +5,7 @@ import (
 	"context"
 	"fmt"
 	"time"
-	_ "time/tzdata" // The binary must not depend on the host's time zone files.
+	_ "time/tzdata" // The fallback for a host without time zone files.
 
 	"riverpost/server/internal/apperror"
 	"riverpost/server/internal/audit"
@@ -36,26 +36,21 @@ type Settings struct {
 	SetUpAt *time.Time
 }
 
-// TableName returns the table of Settings.
+// TableName implements GORM's schema.Tabler.
 func (Settings) TableName() string { return "community" }
 
 // Service reads and changes the settings.
 type Service struct {
-	db              *database.DB
-	clock           clock.Clock
-	audit           *audit.Service
+	DB              *database.DB
+	Clock           clock.Clock
+	Audit           *audit.Service
 	changeListeners []ChangeListener
-}
-
-// NewService returns a Service that records changes in auditLog.
-func NewService(db *database.DB, clk clock.Clock, auditLog *audit.Service) *Service {
-	return &Service{db: db, clock: clk, audit: auditLog}
 }
 
 // GetSettings returns the current settings.
 func (s *Service) GetSettings(ctx context.Context) (Settings, error) {
 	var settings Settings
-	if err := s.db.Session(ctx).Take(&settings).Error; err != nil {
+	if err := s.DB.Session(ctx).Take(&settings).Error; err != nil {
 		return Settings{}, fmt.Errorf("load community settings: %w", err)
 	}
 	return settings, nil

@@ -35,8 +35,8 @@ func (s *Service) AddChangeListener(listener ChangeListener) {
 // TimeZone and MembershipPolicy.
 func (s *Service) UpdateSettings(ctx context.Context, actor user.User, changes Changes) (Settings, error) {
 	var settings Settings
-	err := s.db.RunInTransaction(ctx, func(ctx context.Context) (err error) {
-		if err := s.db.Lock(ctx, "community"); err != nil {
+	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) (err error) {
+		if err := s.DB.Lock(ctx, "community"); err != nil {
 			return err
 		}
 		if settings, err = s.GetSettings(ctx); err != nil {
@@ -46,7 +46,7 @@ func (s *Service) UpdateSettings(ctx context.Context, actor user.User, changes C
 			if err := changes.requireSetUpFields(); err != nil {
 				return err
 			}
-			settings.SetUpAt = new(s.clock.Now())
+			settings.SetUpAt = new(s.Clock.Now())
 		}
 		if err := changes.applyTo(&settings); err != nil {
 			return err
@@ -57,7 +57,7 @@ func (s *Service) UpdateSettings(ctx context.Context, actor user.User, changes C
 }
 
 func (s *Service) saveSettings(ctx context.Context, actor user.User, settings Settings) error {
-	if err := s.db.Session(ctx).Select("*").Updates(&settings).Error; err != nil {
+	if err := s.DB.Session(ctx).Select("*").Updates(&settings).Error; err != nil {
 		return fmt.Errorf("update community settings: %w", err)
 	}
 	for _, listener := range s.changeListeners {
@@ -66,7 +66,7 @@ func (s *Service) saveSettings(ctx context.Context, actor user.User, settings Se
 		}
 	}
 	details := audit.Details{"membershipPolicy": settings.MembershipPolicy}
-	return s.audit.Record(ctx, actor, audit.Entry{Action: ActionUpdated, Details: details})
+	return s.Audit.Record(ctx, actor, audit.Entry{Action: ActionUpdated, Details: details})
 }
 
 func (c Changes) requireSetUpFields() error {

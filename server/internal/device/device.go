@@ -45,13 +45,8 @@ func (Device) TableName() string { return "device_tokens" }
 
 // Service registers devices and resolves recipients to tokens.
 type Service struct {
-	db    *database.DB
-	clock clock.Clock
-}
-
-// NewService returns a Service that uses db.
-func NewService(db *database.DB, clk clock.Clock) *Service {
-	return &Service{db: db, clock: clk}
+	DB    *database.DB
+	Clock clock.Clock
 }
 
 var updateOnConflict = clause.OnConflict{
@@ -72,13 +67,13 @@ func (s *Service) Register(ctx context.Context, registration Device) (Device, er
 	if registration.Token == "" {
 		registration.Token = rand.Text()
 	}
-	err := s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		const otherSessionCondition = "token = ? AND session_id IS DISTINCT FROM ?"
-		revocation := s.db.Session(ctx).Delete(&Device{}, otherSessionCondition, registration.Token, registration.SessionID)
+		revocation := s.DB.Session(ctx).Delete(&Device{}, otherSessionCondition, registration.Token, registration.SessionID)
 		if revocation.Error != nil {
 			return revocation.Error
 		}
-		return s.db.Session(ctx).Clauses(updateOnConflict).Create(&registration).Error
+		return s.DB.Session(ctx).Clauses(updateOnConflict).Create(&registration).Error
 	})
 	if database.IsForeignKeyViolation(err) {
 		return Device{}, apperror.Unauthorized("unauthenticated", "session was revoked during the request")
@@ -91,7 +86,7 @@ func (s *Service) Register(ctx context.Context, registration Device) (Device, er
 
 // Unregister deletes token if it exists. Knowing the token is the authorization.
 func (s *Service) Unregister(ctx context.Context, token string) error {
-	if err := s.db.Session(ctx).Delete(&Device{}, "token = ?", token).Error; err != nil {
+	if err := s.DB.Session(ctx).Delete(&Device{}, "token = ?", token).Error; err != nil {
 		return fmt.Errorf("unregister device: %w", err)
 	}
 	return nil
@@ -99,7 +94,7 @@ func (s *Service) Unregister(ctx context.Context, token string) error {
 
 // RemoveIdleDevices deletes the tokens that were last registered more than MaxIdleTime ago.
 func (s *Service) RemoveIdleDevices(ctx context.Context) error {
-	if err := s.db.Session(ctx).Delete(&Device{}, "updated_at < ?", s.clock.Now().Add(-MaxIdleTime)).Error; err != nil {
+	if err := s.DB.Session(ctx).Delete(&Device{}, "updated_at < ?", s.Clock.Now().Add(-MaxIdleTime)).Error; err != nil {
 		return fmt.Errorf("remove idle devices: %w", err)
 	}
 	return nil

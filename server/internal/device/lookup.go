@@ -18,7 +18,7 @@ const RevocationChannel = "device_revoked"
 // belongs to a visitor or to a valid session of an account that is not suspended.
 func (s *Service) Authenticate(ctx context.Context, token string) (Device, error) {
 	var found Device
-	err := s.queryDevices(ctx, notification.ToEveryone()).
+	err := s.selectDevices(ctx, notification.ToEveryone()).
 		Select("device_tokens.*, sessions.user_id").
 		Take(&found, "device_tokens.token = ?", token).Error
 	if database.IsNotFound(err) {
@@ -32,26 +32,26 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Device, error
 
 // ListTokens returns the tokens of every device of recipients, with one query.
 func (s *Service) ListTokens(ctx context.Context, recipients notification.Recipients) ([]string, error) {
-	return selectTokens(s.queryDevices(ctx, recipients))
+	return selectTokens(s.selectDevices(ctx, recipients))
 }
 
 // ListPushTokens is like ListTokens, but omits the devices that have switched kind off.
 func (s *Service) ListPushTokens(
 	ctx context.Context, recipients notification.Recipients, kind notification.Kind,
 ) ([]string, error) {
-	query := s.queryDevices(ctx, recipients)
+	query := s.selectDevices(ctx, recipients)
 	if slices.Contains(notification.TopicKinds, kind) {
 		query = query.Where("? = ANY(device_tokens.topics)", kind)
 	}
 	return selectTokens(query)
 }
 
-func (s *Service) queryDevices(ctx context.Context, recipients notification.Recipients) *gorm.DB {
-	condition := gorm.Expr("(sessions.expires_at > ? AND ?)", s.clock.Now(), recipients.BuildUserCondition())
+func (s *Service) selectDevices(ctx context.Context, recipients notification.Recipients) *gorm.DB {
+	condition := gorm.Expr("(sessions.expires_at > ? AND ?)", s.Clock.Now(), recipients.BuildUserCondition())
 	if recipients.IncludesVisitors() {
 		condition = gorm.Expr("(device_tokens.session_id IS NULL OR ?)", condition)
 	}
-	return s.db.Session(ctx).Model(&Device{}).
+	return s.DB.Session(ctx).Model(&Device{}).
 		Joins("LEFT JOIN sessions ON sessions.id = device_tokens.session_id").
 		Joins("LEFT JOIN users ON users.id = sessions.user_id").
 		Where(condition)

@@ -47,7 +47,7 @@ type Service struct {
 // FindAlert returns the published emergency with itemID whatever its audience, or item.ErrNotFound.
 func (s *Service) FindAlert(ctx context.Context, itemID uuid.UUID) (item.Item, error) {
 	var alert item.Item
-	err := s.queryAlerts(ctx).Select(item.Columns).Take(&alert, "items.id = ?", itemID).Error
+	err := s.selectAlerts(ctx).Select(item.Columns).Take(&alert, "items.id = ?", itemID).Error
 	if database.IsNotFound(err) {
 		return item.Item{}, item.ErrNotFound
 	}
@@ -65,7 +65,7 @@ func (s *Service) lockAlert(ctx context.Context, itemID uuid.UUID) (item.Item, e
 	return s.FindAlert(ctx, itemID)
 }
 
-func (s *Service) queryAlerts(ctx context.Context) *gorm.DB {
+func (s *Service) selectAlerts(ctx context.Context) *gorm.DB {
 	return s.DB.Session(ctx).Table("items").Where(alertCondition)
 }
 

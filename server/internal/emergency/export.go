@@ -24,7 +24,7 @@ var statusLabels = map[Status]string{StatusSafe: "Safe", StatusNeedHelp: "Needs 
 // the first byte, so an interrupted download is recorded too.
 func (s *Service) ExportCSV(ctx context.Context, actor user.User, alert item.Item, output io.Writer) error {
 	var rowCount int64
-	if err := s.queryRespondents(ctx, alert).Count(&rowCount).Error; err != nil {
+	if err := s.selectRespondents(ctx, alert).Count(&rowCount).Error; err != nil {
 		return fmt.Errorf("count respondents to export: %w", err)
 	}
 	entry := audit.Entry{Action: ActionCheckInsExported, TargetID: alert.ID, Details: audit.Details{"rowCount": rowCount}}
@@ -46,7 +46,7 @@ func (s *Service) writeRespondents(ctx context.Context, alert item.Item, writer 
 	if err != nil {
 		return err
 	}
-	query := s.queryRespondents(ctx, alert).Select(respondentColumns).Order(exportOrder)
+	query := s.selectRespondents(ctx, alert).Select(respondentColumns).Order(exportOrder)
 	return database.ForEachRow(query, func(respondent Respondent) error {
 		return writer.WriteRow(formatExportRow(respondent, location))
 	})

@@ -58,13 +58,13 @@ type Detail struct {
 
 // ListAlerts returns the alerts of every audience, latest expiry first, so the active ones lead.
 func (s *Service) ListAlerts(ctx context.Context, cursor string) (paging.Page[Summary], error) {
-	return alertOrder.FindPage(s.queryAlerts(ctx).Select(summaryColumns), cursor)
+	return alertOrder.FindPage(s.selectAlerts(ctx).Select(summaryColumns), cursor)
 }
 
 // GetSummary returns the active alerts for the Admin home, newest first.
 func (s *Service) GetSummary(ctx context.Context) ([]Summary, error) {
 	var summaries []Summary
-	err := s.queryAlerts(ctx).Select(summaryColumns).Where("items.expires_at > ?", s.Clock.Now()).
+	err := s.selectAlerts(ctx).Select(summaryColumns).Where("items.expires_at > ?", s.Clock.Now()).
 		Order("items.publish_at DESC, items.id DESC").Find(&summaries).Error
 	if err != nil {
 		return nil, fmt.Errorf("list active alerts: %w", err)

@@ -58,7 +58,7 @@ func (s *Service) ListRespondents(
 	if err != nil {
 		return paging.Page[Respondent]{}, err
 	}
-	query := s.queryRespondents(ctx, alert).Select(respondentColumns)
+	query := s.selectRespondents(ctx, alert).Select(respondentColumns)
 	query = search.Filter(query, "users.search_text LIKE ?", filter.Query)
 	switch filter.Status {
 	case StatusNeedHelp:
@@ -73,7 +73,7 @@ func (s *Service) ListRespondents(
 
 func (s *Service) requireRespondent(ctx context.Context, alert item.Item, userID uuid.UUID) error {
 	var matchCount int64
-	if err := s.queryRespondents(ctx, alert).Where("users.id = ?", userID).Count(&matchCount).Error; err != nil {
+	if err := s.selectRespondents(ctx, alert).Where("users.id = ?", userID).Count(&matchCount).Error; err != nil {
 		return fmt.Errorf("find respondent %s: %w", userID, err)
 	}
 	if matchCount == 0 {
@@ -82,7 +82,7 @@ func (s *Service) requireRespondent(ctx context.Context, alert item.Item, userID
 	return nil
 }
 
-func (s *Service) queryRespondents(ctx context.Context, alert item.Item) *gorm.DB {
+func (s *Service) selectRespondents(ctx context.Context, alert item.Item) *gorm.DB {
 	return s.DB.Session(ctx).Table("users").
 		Joins("LEFT JOIN check_ins ON check_ins.user_id = users.id AND check_ins.item_id = ?", alert.ID).
 		Where("(check_ins.user_id IS NOT NULL OR ?)", alert.GetAudience().BuildUserCondition())

@@ -67,7 +67,7 @@ func (s *Service) GetForAdmin(ctx context.Context, actor user.User, formID uuid.
 // GetSummary counts the open forms.
 func (s *Service) GetSummary(ctx context.Context) (Summary, error) {
 	var summary Summary
-	if err := s.db.Session(ctx).Table("forms").Where("is_open").Count(&summary.OpenCount).Error; err != nil {
+	if err := s.DB.Session(ctx).Table("forms").Where("is_open").Count(&summary.OpenCount).Error; err != nil {
 		return Summary{}, fmt.Errorf("count open forms: %w", err)
 	}
 	return summary, nil

@@ -43,8 +43,8 @@ func (s *Service) Create(ctx context.Context, actor user.User, input Input) (Adm
 		ID: cmp.Or(input.ID, uuid.New()), Audience: input.Audience.Audience, IsOpen: true, ReviewPolicy: reviewers.Policy,
 	}
 
-	err := s.db.RunInTransaction(ctx, func(ctx context.Context) error {
-		insertion := s.db.Session(ctx).Omit("Title", "Description", "Fields", "RequiresSignature").Create(&blankForm)
+	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
+		insertion := s.DB.Session(ctx).Omit("Title", "Description", "Fields", "RequiresSignature").Create(&blankForm)
 		if database.IsUniqueViolation(insertion.Error) {
 			return ErrAlreadyExists
 		}
@@ -67,8 +67,8 @@ func (s *Service) Create(ctx context.Context, actor user.User, input Input) (Adm
 
 // Update replaces a form's settings, and adds a version if its Content differs.
 func (s *Service) Update(ctx context.Context, actor user.User, formID uuid.UUID, input Input) (AdminForm, error) {
-	err := s.db.RunInTransaction(ctx, func(ctx context.Context) error {
-		if err := s.db.Lock(ctx, "form:"+formID.String()); err != nil {
+	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
+		if err := s.DB.Lock(ctx, "form:"+formID.String()); err != nil {
 			return err
 		}
 		current, err := s.GetForAdmin(ctx, actor, formID)
@@ -101,27 +101,27 @@ func (s *Service) applyInput(ctx context.Context, current Form, input Input) err
 	changes := map[string]any{
 		"audience":    input.Audience.Audience,
 		"search_text": text.Fold(content.Title),
-		"updated_at":  s.clock.Now(),
+		"updated_at":  s.Clock.Now(),
 	}
 	if input.IsOpen != nil {
 		changes["is_open"] = *input.IsOpen
 	}
 	if !reflect.DeepEqual(content, current.Content) {
 		version := Version{VersionKey: VersionKey{FormID: current.ID, Number: current.Version + 1}, Content: content}
-		if err := s.db.Session(ctx).Create(&version).Error; err != nil {
+		if err := s.DB.Session(ctx).Create(&version).Error; err != nil {
 			return fmt.Errorf("insert version %d of form %s: %w", version.Number, current.ID, err)
 		}
 		changes["version"] = version.Number
 	}
-	if err := s.db.Session(ctx).Table("forms").Where("id = ?", current.ID).Updates(changes).Error; err != nil {
+	if err := s.DB.Session(ctx).Table("forms").Where("id = ?", current.ID).Updates(changes).Error; err != nil {
 		return fmt.Errorf("update form %s: %w", current.ID, err)
 	}
-	return audienceTable.ReplaceGroups(ctx, s.db, current.ID, input.Audience)
+	return audienceTable.ReplaceGroups(ctx, s.DB, current.ID, input.Audience)
 }
 
 func normalizeContent(content Content) (Content, error) {
 	var err error
-	if content.Title, err = text.RequireNonBlank("title", content.Title); err != nil {
+	if content.Title, err = text.RequireSingleLine("title", content.Title); err != nil {
 		return Content{}, err
 	}
 	if content.Fields, err = normalizeFields(content.Fields); err != nil {
@@ -135,16 +135,16 @@ func normalizeContent(content Content) (Content, error) {
 func (s *Service) recordChange(
 	ctx context.Context, actor user.User, action audit.Action, formID uuid.UUID, audiences ...audience.Selection,
 ) error {
-	if err := s.audit.Record(ctx, actor, audit.Entry{Action: action, TargetID: formID}); err != nil {
+	if err := s.Audit.Record(ctx, actor, audit.Entry{Action: action, TargetID: formID}); err != nil {
 		return err
 	}
 	for _, selection := range slices.CompactFunc(audiences, isSameAudience) {
 		recipients := notification.ToAudience(selection)
-		if err := s.notifier.Refresh(ctx, recipients, notification.ResourceForms, notification.ResourceSubmissions); err != nil {
+		if err := s.Notifier.Refresh(ctx, recipients, notification.ResourceForms, notification.ResourceSubmissions); err != nil {
 			return err
 		}
 	}
-	return s.notifier.Refresh(ctx, notification.ToAdmins(),
+	return s.Notifier.Refresh(ctx, notification.ToAdmins(),
 		notification.ResourceAdminForms, notification.ResourceAdminSubmissions, notification.ResourceAdminSummary)
 }
 

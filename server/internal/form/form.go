@@ -48,13 +48,8 @@ type Form struct {
 
 // Service reads and edits forms.
 type Service struct {
-	db       *database.DB
-	clock    clock.Clock
-	notifier *notification.Notifier
-	audit    *audit.Service
-}
-
-// NewService returns a Service.
-func NewService(db *database.DB, clk clock.Clock, notifier *notification.Notifier, auditLog *audit.Service) *Service {
-	return &Service{db: db, clock: clk, notifier: notifier, audit: auditLog}
+	DB       *database.DB
+	Clock    clock.Clock
+	Notifier *notification.Notifier
+	Audit    *audit.Service
 }

@@ -94,7 +94,7 @@ func getHiddenState(actor user.User) AvailabilityState {
 }
 
 func (s *Service) selectForms(ctx context.Context) *gorm.DB {
-	return s.db.Session(ctx).Table("forms").Select(formColumns).
+	return s.DB.Session(ctx).Table("forms").Select(formColumns).
 		Joins("JOIN form_versions ON form_versions.form_id = forms.id AND form_versions.number = forms.version")
 }
 

@@ -95,11 +95,11 @@ func (s *Service) changeReviewers(ctx context.Context, actor user.User, current 
 	if selection.Policy == PolicyChosenAdmins {
 		details["reviewerIds"] = selection.UserIDs
 	}
-	return s.audit.Record(ctx, actor, audit.Entry{Action: ActionReviewersChanged, TargetID: current.ID, Details: details})
+	return s.Audit.Record(ctx, actor, audit.Entry{Action: ActionReviewersChanged, TargetID: current.ID, Details: details})
 }
 
 func (s *Service) storeReviewers(ctx context.Context, formID uuid.UUID, selection ReviewerSelection) error {
-	session := s.db.Session(ctx)
+	session := s.DB.Session(ctx)
 	if err := session.Exec("UPDATE forms SET review_policy = ? WHERE id = ?", selection.Policy, formID).Error; err != nil {
 		return fmt.Errorf("set review policy of form %s: %w", formID, err)
 	}
@@ -127,7 +127,7 @@ func (s *Service) storeReviewers(ctx context.Context, formID uuid.UUID, selectio
 
 // RemoveReviewer removes userID from the chosen reviewers of every form.
 func (s *Service) RemoveReviewer(ctx context.Context, userID uuid.UUID) error {
-	if err := s.db.Session(ctx).Exec("DELETE FROM form_reviewers WHERE user_id = ?", userID).Error; err != nil {
+	if err := s.DB.Session(ctx).Exec("DELETE FROM form_reviewers WHERE user_id = ?", userID).Error; err != nil {
 		return fmt.Errorf("remove reviewer %s: %w", userID, err)
 	}
 	return nil

@@ -56,7 +56,7 @@ func (s *Service) GetVersions(ctx context.Context, keys []VersionKey) (map[Versi
 		tuples[index] = []any{key.FormID, key.Number}
 	}
 	var versions []Version
-	if err := s.db.Session(ctx).Where("(form_id, number) IN ?", tuples).Find(&versions).Error; err != nil {
+	if err := s.DB.Session(ctx).Where("(form_id, number) IN ?", tuples).Find(&versions).Error; err != nil {
 		return nil, fmt.Errorf("load %d form versions: %w", len(keys), err)
 	}
 	for _, version := range versions {

@@ -45,13 +45,8 @@ type idempotencyKey struct {
 
 // Service stores the responses of writes by key.
 type Service struct {
-	db    *database.DB
-	clock clock.Clock
-}
-
-// NewService returns a Service on db.
-func NewService(db *database.DB, clk clock.Clock) *Service {
-	return &Service{db: db, clock: clk}
+	DB    *database.DB
+	Clock clock.Clock
 }
 
 // RunOnce returns the stored response to request, or else calls write and stores its response.
@@ -60,9 +55,9 @@ func (s *Service) RunOnce(
 	ctx context.Context, request Request, write func(ctx context.Context) (Response, error),
 ) (Response, error) {
 	row := idempotencyKey{UserID: request.UserID, Key: request.Key, RequestHash: request.Hash}
-	err := s.db.RunInTransaction(ctx, func(ctx context.Context) (err error) {
+	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) (err error) {
 		// This insert blocks until a concurrent request with the same key commits or rolls back.
-		insertion := s.db.Session(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
+		insertion := s.DB.Session(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&row)
 		if insertion.Error != nil {
 			return fmt.Errorf("insert idempotency key: %w", insertion.Error)
 		}
@@ -73,19 +68,19 @@ func (s *Service) RunOnce(
 		if row.Response, err = write(ctx); err != nil {
 			return err
 		}
-		return s.db.Session(ctx).Select("response_status", "response_body").Updates(&row).Error
+		return s.DB.Session(ctx).Select("response_status", "response_body").Updates(&row).Error
 	})
 	return row.Response, err
 }
 
 // DeleteExpired deletes the keys that are older than the retention period.
 func (s *Service) DeleteExpired(ctx context.Context) error {
-	return s.db.Session(ctx).Delete(&idempotencyKey{}, "created_at <= ?", s.clock.Now().Add(-retention)).Error
+	return s.DB.Session(ctx).Delete(&idempotencyKey{}, "created_at <= ?", s.Clock.Now().Add(-retention)).Error
 }
 
 func (s *Service) loadResponse(ctx context.Context, request Request) (Response, error) {
 	var stored idempotencyKey
-	if err := s.db.Session(ctx).Take(&stored, "user_id = ? AND key = ?", request.UserID, request.Key).Error; err != nil {
+	if err := s.DB.Session(ctx).Take(&stored, "user_id = ? AND key = ?", request.UserID, request.Key).Error; err != nil {
 		return Response{}, fmt.Errorf("load idempotency key: %w", err)
 	}
 	if !bytes.Equal(stored.RequestHash, request.Hash) {

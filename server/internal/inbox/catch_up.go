@@ -22,13 +22,13 @@ const (
 // newest first. The app discards those it has shown. There is no cursor, because a cursor would
 // skip a notification that commits after a newer one.
 func (s *Service) ListRecentNotifications(ctx context.Context, recipient device.Device) ([]notification.Notification, error) {
-	query, err := s.queryDeviceNotifications(ctx, recipient)
+	query, err := s.selectDeviceNotifications(ctx, recipient)
 	if err != nil {
 		return nil, err
 	}
 	var notifications []notification.Notification
 	err = query.
-		Where("notifications.created_at >= ?", s.clock.Now().Add(-CatchUpWindow)).
+		Where("notifications.created_at >= ?", s.Clock.Now().Add(-CatchUpWindow)).
 		Where("notifications.created_at >= ?", recipient.CreatedAt).
 		Where("notifications.kind NOT IN ? OR (notifications.kind = ANY(?) AND notifications.created_at >= ?)",
 			notification.TopicKinds, recipient.Topics, recipient.TopicAddedAt).
@@ -41,14 +41,14 @@ func (s *Service) ListRecentNotifications(ctx context.Context, recipient device.
 	return notifications, nil
 }
 
-func (s *Service) queryDeviceNotifications(ctx context.Context, recipient device.Device) (*gorm.DB, error) {
+func (s *Service) selectDeviceNotifications(ctx context.Context, recipient device.Device) (*gorm.DB, error) {
 	if recipient.UserID == nil {
 		var visitor user.User
-		return s.db.Session(ctx).Where("notifications.includes_visitors").Where(s.buildVisibleCondition(visitor)), nil
+		return s.DB.Session(ctx).Where("notifications.includes_visitors").Where(s.buildVisibleCondition(visitor)), nil
 	}
-	owner, err := user.Find(ctx, s.db, *recipient.UserID)
+	owner, err := user.Find(ctx, s.DB, *recipient.UserID)
 	if err != nil {
 		return nil, err
 	}
-	return s.queryUnreadEntries(ctx, owner), nil
+	return s.selectUnreadEntries(ctx, owner), nil
 }

@@ -52,33 +52,28 @@ var entryOrder = paging.Order[Entry, time.Time]{
 
 // Service reads and writes Inboxes.
 type Service struct {
-	db       *database.DB
-	clock    clock.Clock
-	notifier *notification.Notifier
-}
-
-// NewService returns a Service that uses db.
-func NewService(db *database.DB, clk clock.Clock, notifier *notification.Notifier) *Service {
-	return &Service{db: db, clock: clk, notifier: notifier}
+	DB       *database.DB
+	Clock    clock.Clock
+	Notifier *notification.Notifier
 }
 
 // ListEntries returns one page of the Inbox of actor, newest first.
 // It omits the entries about records that actor can no longer see.
 func (s *Service) ListEntries(ctx context.Context, actor user.User, cursor string) (Page, error) {
-	entries, err := entryOrder.FindPage(s.queryEntries(ctx, actor), cursor)
+	entries, err := entryOrder.FindPage(s.selectEntries(ctx, actor), cursor)
 	if err != nil {
 		return Page{}, err
 	}
 	var unreadCount int64
-	unreadEntries := s.queryUnreadEntries(ctx, actor).Limit(MaxUnreadCount)
-	if err := s.db.Session(ctx).Table("(?) AS entries", unreadEntries).Count(&unreadCount).Error; err != nil {
+	unreadEntries := s.selectUnreadEntries(ctx, actor).Limit(MaxUnreadCount)
+	if err := s.DB.Session(ctx).Table("(?) AS entries", unreadEntries).Count(&unreadCount).Error; err != nil {
 		return Page{}, fmt.Errorf("count unread entries: %w", err)
 	}
 	return Page{Page: entries, UnreadCount: int(unreadCount)}, nil
 }
 
-func (s *Service) queryEntries(ctx context.Context, actor user.User) *gorm.DB {
-	query := s.db.Session(ctx).Table("notification_logs").
+func (s *Service) selectEntries(ctx context.Context, actor user.User) *gorm.DB {
+	query := s.DB.Session(ctx).Table("notification_logs").
 		Select("notifications.*, notification_logs.user_id, notification_logs.read_at").
 		Joins("JOIN notifications ON notifications.id = notification_logs.notification_id").
 		Where("notification_logs.user_id = ?", actor.ID).
@@ -89,13 +84,13 @@ func (s *Service) queryEntries(ctx context.Context, actor user.User) *gorm.DB {
 	return query.Where(memberEntryCondition)
 }
 
-func (s *Service) queryUnreadEntries(ctx context.Context, actor user.User) *gorm.DB {
-	return s.queryEntries(ctx, actor).Where("notification_logs.read_at IS NULL")
+func (s *Service) selectUnreadEntries(ctx context.Context, actor user.User) *gorm.DB {
+	return s.selectEntries(ctx, actor).Where("notification_logs.read_at IS NULL")
 }
 
 // buildVisibleCondition uses a scalar subquery because PostgreSQL may plan an EXISTS under OR
 // as a hash of all visible items.
 func (s *Service) buildVisibleCondition(actor user.User) clause.Expr {
 	return gorm.Expr("(notifications.item_id IS NULL OR (SELECT ? FROM items WHERE items.id = notifications.item_id))",
-		item.BuildVisibleCondition(audience.NewViewer(actor), s.clock.Now()))
+		item.BuildVisibleCondition(audience.NewViewer(actor), s.Clock.Now()))
 }

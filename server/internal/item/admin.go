@@ -33,7 +33,7 @@ type Counts struct {
 
 // ListItems returns items of every audience, latest publishAt first.
 func (s *Service) ListItems(ctx context.Context, filter ListFilter) (paging.Page[Item], error) {
-	query := s.db.Session(ctx).Select(Columns)
+	query := s.DB.Session(ctx).Select(Columns)
 	if filter.Status != "" {
 		query = query.Where("items.status = ?", filter.Status)
 	}
@@ -44,7 +44,7 @@ func (s *Service) ListItems(ctx context.Context, filter ListFilter) (paging.Page
 // GetSummary counts the items that are not yet published.
 func (s *Service) GetSummary(ctx context.Context) (Counts, error) {
 	var counts Counts
-	err := s.db.Session(ctx).Raw(`SELECT
+	err := s.DB.Session(ctx).Raw(`SELECT
 		(SELECT count(*) FROM items WHERE status = 'draft') AS draft_count,
 		(SELECT count(*) FROM items WHERE status = 'scheduled') AS scheduled_count`).Scan(&counts).Error
 	if err != nil {
@@ -56,7 +56,7 @@ func (s *Service) GetSummary(ctx context.Context) (Counts, error) {
 // CountRecipients returns the number of accounts that an item addressed to selection notifies.
 func (s *Service) CountRecipients(ctx context.Context, selection audience.Selection) (int64, error) {
 	var recipientCount int64
-	err := s.db.Session(ctx).Model(&user.User{}).Where(selection.BuildUserCondition()).Count(&recipientCount).Error
+	err := s.DB.Session(ctx).Model(&user.User{}).Where(selection.BuildUserCondition()).Count(&recipientCount).Error
 	if err != nil {
 		return 0, fmt.Errorf("count recipients of audience %q: %w", selection.Audience, err)
 	}

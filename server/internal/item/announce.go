@@ -37,25 +37,25 @@ func (s *Service) announceChange(ctx context.Context, actor user.User, itemChang
 }
 
 func (s *Service) announceToAdmins(ctx context.Context, actor user.User, entry audit.Entry) error {
-	if err := s.audit.Record(ctx, actor, entry); err != nil {
+	if err := s.Audit.Record(ctx, actor, entry); err != nil {
 		return err
 	}
-	return s.notifier.Refresh(ctx, notification.ToAdmins(), AdminResources...)
+	return s.Notifier.Refresh(ctx, notification.ToAdmins(), AdminResources...)
 }
 
 func (s *Service) refreshReaders(ctx context.Context, itemChange change) error {
 	if itemChange.changesReaders() {
-		return s.notifier.Refresh(ctx, notification.ToEveryone(), visibilityResources...)
+		return s.Notifier.Refresh(ctx, notification.ToEveryone(), visibilityResources...)
 	}
 	// A notification refreshes its recipients by itself.
 	if itemChange.next.Status == StatusPublished && !itemChange.shouldNotify() {
-		return s.notifier.Refresh(ctx, notification.ToAudience(itemChange.next.GetAudience()), ContentResources...)
+		return s.Notifier.Refresh(ctx, notification.ToAudience(itemChange.next.GetAudience()), ContentResources...)
 	}
 	return nil
 }
 
 func (s *Service) notifyAudience(ctx context.Context, publishedItem Item) error {
-	err := s.notifier.Notify(ctx, notification.Message{
+	err := s.Notifier.Notify(ctx, notification.Message{
 		Recipients: notification.ToAudience(publishedItem.GetAudience()),
 		Kind:       notification.GetItemKind(string(publishedItem.Category), publishedItem.IsEmergency),
 		Title:      publishedItem.Title,

@@ -22,7 +22,7 @@ func (s *Service) RestoreItem(ctx context.Context, actor user.User, itemID uuid.
 
 // DeleteItem deletes an item that has never been published.
 func (s *Service) DeleteItem(ctx context.Context, actor user.User, itemID uuid.UUID) error {
-	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		deletedItem, err := s.LockItem(ctx, itemID)
 		if err != nil {
 			return err
@@ -30,7 +30,7 @@ func (s *Service) DeleteItem(ctx context.Context, actor user.User, itemID uuid.U
 		if deletedItem.hasBeenPublished() {
 			return newStatusError(deletedItem.Status, "deleted")
 		}
-		if err := s.db.Session(ctx).Delete(&deletedItem).Error; err != nil {
+		if err := s.DB.Session(ctx).Delete(&deletedItem).Error; err != nil {
 			return fmt.Errorf("delete item %s: %w", itemID, err)
 		}
 		return s.announceToAdmins(ctx, actor, audit.Entry{Action: ActionDeleted, TargetID: itemID})
@@ -38,7 +38,7 @@ func (s *Service) DeleteItem(ctx context.Context, actor user.User, itemID uuid.U
 }
 
 func (s *Service) changeStatus(ctx context.Context, actor user.User, itemID uuid.UUID, from, to Status) error {
-	return s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+	return s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		previous, err := s.LockItem(ctx, itemID)
 		if err != nil {
 			return err

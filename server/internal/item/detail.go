@@ -22,13 +22,13 @@ type Detail struct {
 
 // GetVisibleItem returns the item with itemID, or ErrNotFound if actor cannot see it.
 func (s *Service) GetVisibleItem(ctx context.Context, actor user.User, itemID uuid.UUID) (Detail, error) {
-	query := s.queryVisibleItems(ctx, actor).Where("items.id = ?", itemID)
+	query := s.selectVisibleItems(ctx, actor).Where("items.id = ?", itemID)
 	return s.findDetail(ctx, actor, query)
 }
 
 // ListVisibleItems returns those items with itemIDs that actor can see, newest first.
 func (s *Service) ListVisibleItems(ctx context.Context, actor user.User, itemIDs []uuid.UUID) ([]Detail, error) {
-	query := s.queryVisibleItems(ctx, actor).
+	query := s.selectVisibleItems(ctx, actor).
 		Where("items.id = ANY(?)", database.UUIDArray(itemIDs)).
 		Order("items.publish_at DESC, items.id DESC")
 	return s.findDetails(ctx, actor, query)
@@ -36,19 +36,19 @@ func (s *Service) ListVisibleItems(ctx context.Context, actor user.User, itemIDs
 
 // GetItem returns the item with itemID whatever its status and audience. The actor is an admin.
 func (s *Service) GetItem(ctx context.Context, actor user.User, itemID uuid.UUID) (Detail, error) {
-	return s.findDetail(ctx, actor, s.db.Session(ctx).Table("items").Where("items.id = ?", itemID))
+	return s.findDetail(ctx, actor, s.DB.Session(ctx).Table("items").Where("items.id = ?", itemID))
 }
 
 // CanReadFile is the file.ReaderCheck of items. An admin can edit every item, and so reads its files.
 func (s *Service) CanReadFile(ctx context.Context, actor user.User, fileID uuid.UUID) (bool, error) {
-	items := s.queryVisibleItems(ctx, actor)
+	items := s.selectVisibleItems(ctx, actor)
 	if actor.IsAdmin() {
-		items = s.db.Session(ctx).Table("items")
+		items = s.DB.Session(ctx).Table("items")
 	}
 	items = items.Where("items.id IN (SELECT item_id FROM item_files WHERE file_id = ?)", fileID)
 
 	var isReadable bool
-	if err := s.db.Session(ctx).Raw("SELECT EXISTS (?)", items).Scan(&isReadable).Error; err != nil {
+	if err := s.DB.Session(ctx).Raw("SELECT EXISTS (?)", items).Scan(&isReadable).Error; err != nil {
 		return false, fmt.Errorf("find items that refer to file %s: %w", fileID, err)
 	}
 	return isReadable, nil
@@ -84,7 +84,7 @@ func (s *Service) loadAttachments(ctx context.Context, details []Detail) error {
 	if len(attachmentIDs) == 0 {
 		return nil
 	}
-	filesByID, err := s.files.GetFiles(ctx, attachmentIDs)
+	filesByID, err := s.Files.GetFiles(ctx, attachmentIDs)
 	if err != nil {
 		return err
 	}

@@ -13,7 +13,7 @@ import (
 
 // CreateItem stores a new item with itemID, written by actor.
 func (s *Service) CreateItem(ctx context.Context, actor user.User, itemID uuid.UUID, input Input) (Detail, error) {
-	err := s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		emptyDraft := Item{ID: itemID, AuthorID: &actor.ID, Status: StatusDraft}
 		return s.saveItem(ctx, actor, emptyDraft, input, s.insertRow)
 	})
@@ -25,7 +25,7 @@ func (s *Service) CreateItem(ctx context.Context, actor user.User, itemID uuid.U
 
 // UpdateItem replaces the content, audience and status of the item with itemID.
 func (s *Service) UpdateItem(ctx context.Context, actor user.User, itemID uuid.UUID, input Input) (Detail, error) {
-	err := s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		previous, err := s.LockItem(ctx, itemID)
 		if err != nil {
 			return err
@@ -43,11 +43,11 @@ func (s *Service) UpdateItem(ctx context.Context, actor user.User, itemID uuid.U
 
 // LockItem returns the item with itemID, and locks it until the transaction that ctx carries ends.
 func (s *Service) LockItem(ctx context.Context, itemID uuid.UUID) (Item, error) {
-	if err := s.db.LockRow(ctx, "items", itemID); err != nil {
+	if err := s.DB.LockRow(ctx, "items", itemID); err != nil {
 		return Item{}, err
 	}
 	var lockedItem Item
-	err := s.db.Session(ctx).Select(Columns).Take(&lockedItem, "items.id = ?", itemID).Error
+	err := s.DB.Session(ctx).Select(Columns).Take(&lockedItem, "items.id = ?", itemID).Error
 	if database.IsNotFound(err) {
 		return Item{}, ErrNotFound
 	}
@@ -60,12 +60,12 @@ func (s *Service) LockItem(ctx context.Context, itemID uuid.UUID) (Item, error) 
 func (s *Service) saveItem(
 	ctx context.Context, actor user.User, previous Item, input Input, writeRow func(context.Context, Item) error,
 ) error {
-	next := applyInput(previous, input, s.clock.Now())
+	next := applyInput(previous, input, s.Clock.Now())
 	if err := validateItem(previous, next); err != nil {
 		return err
 	}
 	if next.Status != StatusDraft {
-		if err := s.community.RequireSetUp(ctx); err != nil {
+		if err := s.Community.RequireSetUp(ctx); err != nil {
 			return err
 		}
 	}
@@ -76,7 +76,7 @@ func (s *Service) saveItem(
 	if err := writeRow(ctx, next); err != nil {
 		return translateWriteError(err, next.ID)
 	}
-	if err := AudienceTable.ReplaceGroups(ctx, s.db, next.ID, next.GetAudience()); err != nil {
+	if err := AudienceTable.ReplaceGroups(ctx, s.DB, next.ID, next.GetAudience()); err != nil {
 		return err
 	}
 	if err := s.replaceFiles(ctx, next); err != nil {
@@ -86,11 +86,11 @@ func (s *Service) saveItem(
 }
 
 func (s *Service) insertRow(ctx context.Context, row Item) error {
-	return s.db.Session(ctx).Create(&row).Error
+	return s.DB.Session(ctx).Create(&row).Error
 }
 
 func (s *Service) updateRow(ctx context.Context, row Item) error {
-	return s.db.Session(ctx).Select("*").Updates(&row).Error
+	return s.DB.Session(ctx).Select("*").Updates(&row).Error
 }
 
 func translateWriteError(err error, itemID uuid.UUID) error {

@@ -36,7 +36,7 @@ type EmergencyUpdate struct {
 // It does not check visibility.
 func (s *Service) ListEmergencyUpdates(ctx context.Context, itemIDs ...uuid.UUID) ([]EmergencyUpdate, error) {
 	var updates []EmergencyUpdate
-	err := s.db.Session(ctx).Order("created_at DESC, id DESC").
+	err := s.DB.Session(ctx).Order("created_at DESC, id DESC").
 		Find(&updates, "item_id = ANY(?)", database.UUIDArray(itemIDs)).Error
 	if err != nil {
 		return nil, fmt.Errorf("list emergency updates: %w", err)

@@ -42,14 +42,14 @@ func (s *Service) GetFeed(ctx context.Context, actor user.User, filter FeedFilte
 		return Feed{Page: page}, err
 	}
 
-	now := s.clock.Now()
+	now := s.Clock.Now()
 	upperBound, err := decodeUpperBound(filter.Cursor, now)
 	if err != nil {
 		return Feed{}, err
 	}
 	summaries := make([]Summary, 0, paging.PageSize+1)
 	query := buildFeedQuery(actor, filter.Category, upperBound, now)
-	if err := s.db.Session(ctx).Raw("?", query).Find(&summaries).Error; err != nil {
+	if err := s.DB.Session(ctx).Raw("?", query).Find(&summaries).Error; err != nil {
 		return Feed{}, fmt.Errorf("query feed: %w", err)
 	}
 
@@ -64,7 +64,7 @@ func (s *Service) GetFeed(ctx context.Context, actor user.User, filter FeedFilte
 }
 
 func (s *Service) searchFeed(ctx context.Context, actor user.User, filter FeedFilter) (paging.Page[Summary], error) {
-	query := s.queryVisibleItems(ctx, actor).Select(summaryColumns+", "+likedColumn, actor.ID)
+	query := s.selectVisibleItems(ctx, actor).Select(summaryColumns+", "+likedColumn, actor.ID)
 	query = search.Filter(query, "items.search_text LIKE ?", filter.Query)
 	if filter.Category != "" {
 		query = query.Where("items.category = ?", filter.Category)
@@ -72,8 +72,8 @@ func (s *Service) searchFeed(ctx context.Context, actor user.User, filter FeedFi
 	return searchOrder.FindPage(query, filter.Cursor)
 }
 
-func (s *Service) queryVisibleItems(ctx context.Context, actor user.User) *gorm.DB {
-	return s.db.Session(ctx).Table("items").Where(BuildVisibleCondition(audience.NewViewer(actor), s.clock.Now()))
+func (s *Service) selectVisibleItems(ctx context.Context, actor user.User) *gorm.DB {
+	return s.DB.Session(ctx).Table("items").Where(BuildVisibleCondition(audience.NewViewer(actor), s.Clock.Now()))
 }
 
 // decodeUpperBound returns the position that a page starts below, which is never after now.

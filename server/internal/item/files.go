@@ -21,19 +21,19 @@ func (s *Service) validateFiles(ctx context.Context, actor user.User, previous, 
 	images := file.References{
 		Field: "imagePaths", FileIDs: next.ImageIDs, ExistingIDs: previous.ImageIDs, AllowedTypes: file.ImageTypes,
 	}
-	if _, err := s.files.ValidateReferences(ctx, actor.ID, images); err != nil {
+	if _, err := s.Files.ValidateReferences(ctx, actor.ID, images); err != nil {
 		return err
 	}
 	attachments := file.References{
 		Field: "attachmentIds", FileIDs: next.AttachmentIDs, ExistingIDs: previous.AttachmentIDs,
 		AllowedTypes: file.DocumentTypes,
 	}
-	_, err := s.files.ValidateReferences(ctx, actor.ID, attachments)
+	_, err := s.Files.ValidateReferences(ctx, actor.ID, attachments)
 	return err
 }
 
 func (s *Service) replaceFiles(ctx context.Context, owner Item) error {
-	if err := s.db.Session(ctx).Delete(&itemFile{}, "item_id = ?", owner.ID).Error; err != nil {
+	if err := s.DB.Session(ctx).Delete(&itemFile{}, "item_id = ?", owner.ID).Error; err != nil {
 		return fmt.Errorf("delete files of item %s: %w", owner.ID, err)
 	}
 	var rows []itemFile
@@ -46,7 +46,7 @@ func (s *Service) replaceFiles(ctx context.Context, owner Item) error {
 	if len(rows) == 0 {
 		return nil
 	}
-	if err := s.db.Session(ctx).Create(rows).Error; err != nil {
+	if err := s.DB.Session(ctx).Create(rows).Error; err != nil {
 		return fmt.Errorf("insert files of item %s: %w", owner.ID, err)
 	}
 	return nil

@@ -39,7 +39,7 @@ func (s *Service) LikeItem(ctx context.Context, actor user.User, itemID uuid.UUI
 		return err
 	}
 	like := Like{UserID: actor.ID, ItemID: itemID}
-	if err := s.db.Session(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&like).Error; err != nil {
+	if err := s.DB.Session(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&like).Error; err != nil {
 		return fmt.Errorf("insert like of item %s: %w", itemID, err)
 	}
 	return nil
@@ -47,7 +47,7 @@ func (s *Service) LikeItem(ctx context.Context, actor user.User, itemID uuid.UUI
 
 // UnlikeItem removes actor's like from the item with itemID, if there is one.
 func (s *Service) UnlikeItem(ctx context.Context, actor user.User, itemID uuid.UUID) error {
-	if err := s.db.Session(ctx).Delete(&Like{}, "user_id = ? AND item_id = ?", actor.ID, itemID).Error; err != nil {
+	if err := s.DB.Session(ctx).Delete(&Like{}, "user_id = ? AND item_id = ?", actor.ID, itemID).Error; err != nil {
 		return fmt.Errorf("delete like of item %s: %w", itemID, err)
 	}
 	return nil
@@ -55,7 +55,7 @@ func (s *Service) UnlikeItem(ctx context.Context, actor user.User, itemID uuid.U
 
 // ListLikedItems returns the items that actor likes and can still see, newest like first.
 func (s *Service) ListLikedItems(ctx context.Context, actor user.User, cursor string) (paging.Page[LikedItem], error) {
-	query := s.queryVisibleItems(ctx, actor).
+	query := s.selectVisibleItems(ctx, actor).
 		Select(summaryColumns+", TRUE AS liked, likes.created_at AS liked_at").
 		Joins("JOIN likes ON likes.item_id = items.id").
 		Where("likes.user_id = ?", actor.ID)

@@ -14,14 +14,14 @@ import (
 // Replicas may call it at the same time: each item is published, and notifies, once.
 func (s *Service) PublishDueItems(ctx context.Context) error {
 	var itemIDs []uuid.UUID
-	err := s.db.Session(ctx).Model(&Item{}).
-		Where("status = 'scheduled' AND publish_at <= ?", s.clock.Now()).
+	err := s.DB.Session(ctx).Model(&Item{}).
+		Where("status = 'scheduled' AND publish_at <= ?", s.Clock.Now()).
 		Order("publish_at").Pluck("id", &itemIDs).Error
 	if err != nil {
 		return fmt.Errorf("list due items: %w", err)
 	}
 	for _, itemID := range itemIDs {
-		err = errors.Join(err, s.db.RunInTransaction(ctx, func(ctx context.Context) error {
+		err = errors.Join(err, s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 			return s.publishIfDue(ctx, itemID)
 		}))
 	}
@@ -38,7 +38,7 @@ func (s *Service) publishIfDue(ctx context.Context, itemID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	if previous.Status != StatusScheduled || previous.PublishAt.After(s.clock.Now()) {
+	if previous.Status != StatusScheduled || previous.PublishAt.After(s.Clock.Now()) {
 		return nil
 	}
 

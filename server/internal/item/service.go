@@ -16,23 +16,13 @@ type NotifyHook func(ctx context.Context, notifiedItem Item) error
 
 // Service reads and writes items.
 type Service struct {
-	db          *database.DB
-	clock       clock.Clock
-	files       *file.Service
-	community   *community.Service
-	notifier    *notification.Notifier
-	audit       *audit.Service
+	DB          *database.DB
+	Clock       clock.Clock
+	Files       *file.Service
+	Community   *community.Service
+	Notifier    *notification.Notifier
+	Audit       *audit.Service
 	notifyHooks []NotifyHook
-}
-
-// NewService returns a Service.
-func NewService(
-	db *database.DB, clk clock.Clock, files *file.Service, communityService *community.Service,
-	notifier *notification.Notifier, auditService *audit.Service,
-) *Service {
-	return &Service{
-		db: db, clock: clk, files: files, community: communityService, notifier: notifier, audit: auditService,
-	}
 }
 
 // RegisterNotifyHook adds hook. Call it before the server starts.

@@ -26,12 +26,7 @@ type Changes struct {
 
 // Service reads and changes profiles.
 type Service struct {
-	db *database.DB
-}
-
-// NewService returns a Service on db.
-func NewService(db *database.DB) *Service {
-	return &Service{db: db}
+	DB *database.DB
 }
 
 // GetProfile returns the profile of account, which was loaded with user.Columns.
@@ -50,7 +45,7 @@ func (s *Service) ListProfiles(ctx context.Context, accounts []user.User) ([]Pro
 		groupIDs = append(groupIDs, account.GroupIDs...)
 	}
 	var groups []user.Group
-	if err := s.db.Session(ctx).Where("id = ANY(?)", groupIDs).Order("lower(name)").Find(&groups).Error; err != nil {
+	if err := s.DB.Session(ctx).Where("id = ANY(?)", groupIDs).Order("lower(name)").Find(&groups).Error; err != nil {
 		return nil, fmt.Errorf("list groups of %d users: %w", len(accounts), err)
 	}
 
@@ -85,7 +80,7 @@ func (s *Service) UpdateProfile(ctx context.Context, actor user.User, changes Ch
 	}
 
 	if len(changedFields) > 0 {
-		if err := s.db.Session(ctx).Select(changedFields).Updates(&actor).Error; err != nil {
+		if err := s.DB.Session(ctx).Select(changedFields).Updates(&actor).Error; err != nil {
 			return Profile{}, fmt.Errorf("update profile of user %s: %w", actor.ID, err)
 		}
 	}

@@ -79,7 +79,7 @@ type Message struct {
 	AuthorName *string `gorm:"->"`
 }
 
-// TableName returns the table of Message.
+// TableName implements GORM's schema.Tabler.
 func (Message) TableName() string { return "ticket_messages" }
 
 // Service opens, answers, closes and lists tickets.

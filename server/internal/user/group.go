@@ -25,5 +25,5 @@ type Membership struct {
 	GroupID uuid.UUID `gorm:"primaryKey"`
 }
 
-// TableName returns the table of Membership.
+// TableName implements GORM's schema.Tabler.
 func (Membership) TableName() string { return "user_groups" }

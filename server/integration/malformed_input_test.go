@@ -25,7 +25,7 @@ func assertNoServerError(t *testing.T, listMutations mutationLister) {
 
 	s.RunJobs()
 	s.DrainOutbox()
-	assert.Empty(t, s.listValues("SELECT lane FROM outbox_jobs"), "lanes with a failed job")
+	assert.Empty(t, s.listValues("SELECT queue FROM outbox_jobs"), "queues with a failed job")
 	s.requireEveryReadSucceeds()
 }
 

@@ -58,7 +58,7 @@ func (s *Service) storeDecision(ctx context.Context, decider user.User, request 
 	if update.RowsAffected == 0 {
 		return ErrNotRequested
 	}
-	return s.Audit.Record(ctx, decider, audit.Entry{
+	return s.Audit.RecordEvent(ctx, decider, audit.Entry{
 		Action:   ActionApprovalDecided,
 		TargetID: request.ThreadID,
 		Details:  audit.Details{"messageId": request.ID, "approval": decision.Approval},

@@ -44,7 +44,7 @@ func (s *Service) CreateThread(ctx context.Context, actor user.User, input Threa
 		if err := s.insertMembers(ctx, actor, thread.ID, input.MemberAdminIDs); err != nil {
 			return err
 		}
-		if err := s.Audit.Record(ctx, actor, audit.Entry{Action: ActionCreated, TargetID: thread.ID}); err != nil {
+		if err := s.Audit.RecordEvent(ctx, actor, audit.Entry{Action: ActionCreated, TargetID: thread.ID}); err != nil {
 			return err
 		}
 		if input.FirstMessage == (MessageInput{}) {
@@ -96,7 +96,7 @@ func (s *Service) insertMessage(ctx context.Context, author user.User, message M
 	if message.Approval != ApprovalRequested {
 		return nil
 	}
-	return s.Audit.Record(ctx, author, audit.Entry{
+	return s.Audit.RecordEvent(ctx, author, audit.Entry{
 		Action: ActionApprovalRequested, TargetID: message.ThreadID, Details: audit.Details{"messageId": message.ID},
 	})
 }

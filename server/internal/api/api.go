@@ -24,7 +24,7 @@ const (
 	readTimeout  = 30 * time.Second
 	writeTimeout = time.Minute
 	idleTimeout  = 2 * time.Minute
-	// handlerTimeout equals the app's request timeout, after which nobody waits for the response.
+	// handlerTimeout equals the app's request timeout, after which the client has aborted the request.
 	handlerTimeout = 15 * time.Second
 	// transferTimeout replaces readTimeout and handlerTimeout for an upload or a download.
 	transferTimeout = 10 * time.Minute

@@ -35,7 +35,7 @@ func TestEmailedCodeYieldsATokenForTheNewAccount(t *testing.T) {
 	assert.Equal(t, "chief@example.org", me.Email)
 }
 
-func TestWrongSignInCodeIsUnauthorized(t *testing.T) {
+func TestIncorrectSignInCodeIsUnauthorized(t *testing.T) {
 	t.Parallel()
 	f := apitest.New(t)
 	sendCodeRequest(f, "mary@example.org").RequireStatus(http.StatusNoContent)
@@ -45,18 +45,18 @@ func TestWrongSignInCodeIsUnauthorized(t *testing.T) {
 	response.RequireError(http.StatusUnauthorized, "invalid_code")
 }
 
-func TestCodeRequestAnswersAlikeForKnownAndUnknownAddresses(t *testing.T) {
+func TestCodeRequestResponseIsIdenticalForKnownAndUnknownAddresses(t *testing.T) {
 	t.Parallel()
 	f := apitest.New(t)
 
 	known := sendCodeRequest(f, f.SignInMember().User.Email)
-	unknown := sendCodeRequest(f, "stranger@example.org")
+	unknown := sendCodeRequest(f, "unknown@example.org")
 
 	assert.Equal(t, known.Status, unknown.Status)
 	assert.Equal(t, known.Body, unknown.Body)
 }
 
-func TestCodeRequestFailsWhileMailIsDown(t *testing.T) {
+func TestCodeRequestFailsDuringAMailOutage(t *testing.T) {
 	t.Parallel()
 	f := apitest.New(t)
 	f.Mailer.SetError(errors.New("connection refused"))
@@ -68,7 +68,7 @@ func TestBootstrapAdminEmailSettingRestrictsTheFirstSignIn(t *testing.T) {
 	t.Parallel()
 	f := apitest.NewEmpty(t, func(options *application.Options) { options.Config.BootstrapAdminEmail = "chief@example.org" })
 
-	f.SignInByEmail("stranger@example.org").RequireError(http.StatusForbidden, "bootstrap_restricted")
+	f.SignInByEmail("unknown@example.org").RequireError(http.StatusForbidden, "bootstrap_restricted")
 }
 
 func TestReplicasShareTheCodeLimitPerAddress(t *testing.T) {

@@ -28,7 +28,7 @@ func (h DeviceHandler) RegisterDevice(
 	if session := getSession(ctx); !session.User.IsVisitor() {
 		registration.SessionID, registration.UserID = &session.ID, &session.User.ID
 	}
-	registered, err := h.Devices.Register(ctx, registration)
+	registered, err := h.Devices.RegisterDevice(ctx, registration)
 	if err != nil {
 		return nil, err
 	}
@@ -45,7 +45,7 @@ func (h DeviceHandler) RegisterDevice(
 func (h DeviceHandler) UnregisterDevice(
 	ctx context.Context, request openapi.UnregisterDeviceRequestObject,
 ) (openapi.UnregisterDeviceResponseObject, error) {
-	if err := h.Devices.Unregister(ctx, request.Body.Token); err != nil {
+	if err := h.Devices.UnregisterDevice(ctx, request.Body.Token); err != nil {
 		return nil, err
 	}
 	return openapi.UnregisterDevice204Response{}, nil

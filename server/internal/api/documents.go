@@ -41,7 +41,7 @@ func (h DocumentHandler) GetDocumentRequest(
 func (h DocumentHandler) RespondToDocumentRequest(
 	ctx context.Context, request openapi.RespondToDocumentRequestRequestObject,
 ) (openapi.RespondToDocumentRequestResponseObject, error) {
-	answered, err := h.Documents.Respond(ctx, getActor(ctx), request.ID, toDocumentResponseInput(*request.Body))
+	answered, err := h.Documents.RespondToRequest(ctx, getActor(ctx), request.ID, toDocumentResponseInput(*request.Body))
 	if err != nil {
 		return nil, err
 	}
@@ -52,7 +52,7 @@ func (h DocumentHandler) RespondToDocumentRequest(
 func (h DocumentHandler) SendDocument(
 	ctx context.Context, request openapi.SendDocumentRequestObject,
 ) (openapi.SendDocumentResponseObject, error) {
-	sent, err := h.Documents.Send(ctx, getActor(ctx), toSendDocumentInput(*request.Body))
+	sent, err := h.Documents.SendDocument(ctx, getActor(ctx), toSendDocumentInput(*request.Body))
 	if err != nil {
 		return nil, err
 	}

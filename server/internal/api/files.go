@@ -21,7 +21,7 @@ func (h FileHandler) UploadFile(ctx context.Context, _ openapi.UploadFileRequest
 	if err != nil {
 		return nil, err
 	}
-	storedFile, err := h.Files.Upload(ctx, getActor(ctx).ID, decodeFileName(part.FileName()), part)
+	storedFile, err := h.Files.UploadFile(ctx, getActor(ctx).ID, decodeFileName(part.FileName()), part)
 	if err != nil {
 		return nil, err
 	}

@@ -79,7 +79,7 @@ func (h FormHandler) GetAdminForm(
 func (h FormHandler) CreateForm(
 	ctx context.Context, request openapi.CreateFormRequestObject,
 ) (openapi.CreateFormResponseObject, error) {
-	createdForm, err := h.Forms.Create(ctx, getActor(ctx), toFormInput(*request.Body))
+	createdForm, err := h.Forms.CreateForm(ctx, getActor(ctx), toFormInput(*request.Body))
 	if err != nil {
 		return nil, err
 	}
@@ -90,7 +90,7 @@ func (h FormHandler) CreateForm(
 func (h FormHandler) UpdateForm(
 	ctx context.Context, request openapi.UpdateFormRequestObject,
 ) (openapi.UpdateFormResponseObject, error) {
-	updatedForm, err := h.Forms.Update(ctx, getActor(ctx), request.ID, toFormInput(*request.Body))
+	updatedForm, err := h.Forms.UpdateForm(ctx, getActor(ctx), request.ID, toFormInput(*request.Body))
 	if err != nil {
 		return nil, err
 	}

@@ -60,7 +60,7 @@ func setDeadline(timeout time.Duration) fiber.Handler {
 }
 
 // setResponseHeaders lets the phone's HTTP cache store and revalidate published content, and keeps
-// personal records out of it, because that cache outlives a sign-out.
+// personal records out of it, because that cache persists after sign-out.
 func setResponseHeaders(op operation) fiber.Handler {
 	cacheControl := "no-store"
 	if op.method == fiber.MethodGet && op.access == accessOptionalToken {

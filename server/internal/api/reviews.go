@@ -46,7 +46,7 @@ func (h ReviewHandler) GetSubmissionForReview(
 func (h ReviewHandler) ReviewSubmission(
 	ctx context.Context, request openapi.ReviewSubmissionRequestObject,
 ) (openapi.ReviewSubmissionResponseObject, error) {
-	detail, err := h.Submissions.Review(ctx, getActor(ctx), request.ID, submission.ReviewInput{
+	detail, err := h.Submissions.ReviewSubmission(ctx, getActor(ctx), request.ID, submission.ReviewInput{
 		Status:         (*submission.Status)(request.Body.Status),
 		Comment:        getValue(request.Body.AdminComment),
 		RevisionNumber: request.Body.RevisionNumber,

@@ -24,7 +24,7 @@ func (h RosterHandler) ImportRoster(
 	if getValue(request.Params.DryRun) {
 		report, err = h.Roster.PreviewImport(ctx, part)
 	} else {
-		report, err = h.Roster.Import(ctx, getActor(ctx), part)
+		report, err = h.Roster.ImportRoster(ctx, getActor(ctx), part)
 	}
 	if err != nil {
 		return nil, err

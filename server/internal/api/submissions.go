@@ -61,7 +61,7 @@ func (h SubmissionHandler) DeleteDraft(
 func (h SubmissionHandler) SubmitForm(
 	ctx context.Context, request openapi.SubmitFormRequestObject,
 ) (openapi.SubmitFormResponseObject, error) {
-	detail, err := h.Submissions.Submit(ctx, getActor(ctx), request.ID, toSubmitInput(*request.Body))
+	detail, err := h.Submissions.SubmitForm(ctx, getActor(ctx), request.ID, toSubmitInput(*request.Body))
 	if err != nil {
 		return nil, err
 	}

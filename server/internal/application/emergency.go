@@ -26,8 +26,8 @@ func (a *Application) wireEmergency() error {
 		Community: a.Community,
 	}
 	a.Items.RegisterNotifyHook(a.Emergencies.EmailAlert)
-	emergency.MailingLane.Register(a.Outbox, a.Emergencies.SplitMailing)
-	emergency.EmailBatchLane.Register(a.Outbox, a.Emergencies.SendEmailBatch)
+	emergency.MailingQueue.Register(a.Outbox, a.Emergencies.SplitMailing)
+	emergency.EmailBatchQueue.Register(a.Outbox, a.Emergencies.SendEmailBatch)
 	a.addJob("send expiry reminders", expiryReminderInterval, a.Emergencies.SendExpiryReminders)
 
 	a.handlers.EmergencyHandler = api.EmergencyHandler{Emergencies: a.Emergencies}

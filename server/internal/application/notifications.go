@@ -62,24 +62,24 @@ func (a *Application) wireOutbox(liveGateway *live.Gateway) {
 	}
 	dispatcher := push.NewDispatcher(a.DB, a.Devices, pushGateway)
 
-	notification.EmergencyPushLane.Register(a.Outbox, dispatcher.SendPush)
-	notification.PushLane.Register(a.Outbox, dispatcher.SendPush)
-	notification.InboxLane.Register(a.Outbox, a.Inbox.AddEntries)
-	notification.RefreshLane.Register(a.Outbox, liveGateway.SendRefresh)
+	notification.EmergencyPushQueue.Register(a.Outbox, dispatcher.SendPush)
+	notification.PushQueue.Register(a.Outbox, dispatcher.SendPush)
+	notification.InboxQueue.Register(a.Outbox, a.Inbox.AddEntries)
+	notification.RefreshQueue.Register(a.Outbox, liveGateway.SendRefresh)
 
 	a.addWorker(a.Outbox.Run)
 	a.addJob("poll outbox", outbox.PollInterval, func(context.Context) error {
-		a.Outbox.WakeLanes()
+		a.Outbox.WakeQueues()
 		return nil
 	})
 }
 
 func (a *Application) wireListener(hub *live.Hub, liveGateway *live.Gateway) {
 	listener := pubsub.NewListener(a.DB, a.Logger)
-	listener.Subscribe(outbox.Channel, func(_ context.Context, lane string) { a.Outbox.WakeLane(lane) })
+	listener.Subscribe(outbox.Channel, func(_ context.Context, queue string) { a.Outbox.WakeQueue(queue) })
 	listener.Subscribe(device.RevocationChannel, func(_ context.Context, token string) { hub.Disconnect(token) })
 	listener.Subscribe(live.BroadcastChannel, liveGateway.ReceiveBroadcast)
-	listener.OnConnect(a.Outbox.WakeLanes)
+	listener.OnConnect(a.Outbox.WakeQueues)
 	// Broadcasts and revocations may have been missed. A client that reconnects is authenticated
 	// again and catches up.
 	listener.OnConnect(hub.DisconnectAll)

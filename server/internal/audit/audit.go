@@ -20,7 +20,7 @@ type Action string
 // Details holds the ids, counts and enumeration values that describe an event.
 type Details map[string]any
 
-// Entry describes an action for Record.
+// Entry describes an action for RecordEvent.
 type Entry struct {
 	Action Action
 	// TargetID is the record that was acted on, if any.
@@ -50,9 +50,9 @@ type Service struct {
 	DB *database.DB
 }
 
-// Record appends entry to the log. Call it in the transaction of the action, so that neither
+// RecordEvent appends entry to the log. Call it in the transaction of the action, so that neither
 // commits alone. For an action of the server itself, actor is the zero User.
-func (s *Service) Record(ctx context.Context, actor user.User, entry Entry) error {
+func (s *Service) RecordEvent(ctx context.Context, actor user.User, entry Entry) error {
 	// Version 7 ids increase, so events with the same CreatedAt keep their order.
 	id, err := uuid.NewV7()
 	if err != nil {

@@ -28,7 +28,7 @@ func TestEventKeepsItsIDsAfterTheUsersAreDeleted(t *testing.T) {
 	service := audit.Service{DB: db}
 	admin, member := usertest.CreateAdmin(t, db), usertest.CreateMember(t, db)
 	entry := audit.Entry{Action: "submission_viewed", TargetID: uuid.New(), SubjectID: member.ID}
-	require.NoError(t, service.Record(t.Context(), admin, entry))
+	require.NoError(t, service.RecordEvent(t.Context(), admin, entry))
 
 	require.NoError(t, db.Session(t.Context()).Exec("DELETE FROM users").Error)
 
@@ -43,7 +43,7 @@ func TestActionOfTheServerHasNoActor(t *testing.T) {
 	db := testdb.New(t, clocktest.New())
 	service := audit.Service{DB: db}
 
-	require.NoError(t, service.Record(t.Context(), user.User{}, audit.Entry{Action: "item_published"}))
+	require.NoError(t, service.RecordEvent(t.Context(), user.User{}, audit.Entry{Action: "item_published"}))
 
 	assert.Nil(t, getEvent(t, db).ActorID)
 }

@@ -44,7 +44,7 @@ func TestEventsWithOneTimestampArePagedNewestFirst(t *testing.T) {
 	admin := f.SignInAdmin()
 	for rowCount := range paging.PageSize + 1 {
 		entry := audit.Entry{Action: "submissions_exported", Details: audit.Details{"rowCount": rowCount}}
-		require.NoError(t, f.App.Audit.Record(t.Context(), admin.User, entry))
+		require.NoError(t, f.App.Audit.RecordEvent(t.Context(), admin.User, entry))
 	}
 
 	firstPage := getPage(admin, "")

@@ -21,7 +21,7 @@ const (
 )
 
 // codeLimits bounds the codes sent to one address since its last sign-in. Together with
-// maxFailedAttempts, it allows 100 guesses per day at a space of 1,000,000 codes.
+// maxFailedAttempts, it allows 100 attempts per day against 1,000,000 codes.
 var codeLimits = []struct {
 	maxCount int
 	window   time.Duration
@@ -87,7 +87,7 @@ func (s *Service) storeCode(ctx context.Context, email, code string) (int64, err
 }
 
 // deleteUnsentCode keeps a mail outage from consuming the limits and from replacing a delivered
-// code. A code that was guessed at stays, so that every guess counts.
+// code. A code with a failed attempt is kept, so that every attempt counts.
 func (s *Service) deleteUnsentCode(ctx context.Context, codeID int64) error {
 	return s.db.Session(ctx).Delete(&signInCode{}, "id = ? AND failed_attempt_count = 0", codeID).Error
 }

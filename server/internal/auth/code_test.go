@@ -71,42 +71,42 @@ func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 	assert.ErrorIs(t, f.verifyCode("joe@example.org", joeCode), auth.ErrInvalidCode)
 }
 
-func TestCodeIsValidAfterFourWrongGuesses(t *testing.T) {
+func TestCodeIsValidAfterFourFailedAttempts(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	code := f.sendCode(maryEmail)
 
-	f.submitWrongCodes(maryEmail, 4)
+	f.submitIncorrectCodes(maryEmail, 4)
 
 	assert.NoError(t, f.verifyCode(maryEmail, code))
 }
 
-func TestAttemptAfterFiveWrongGuessesIsRateLimited(t *testing.T) {
+func TestAttemptAfterFiveFailedAttemptsIsRateLimited(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	code := f.sendCode(maryEmail)
 
-	f.submitWrongCodes(maryEmail, 5)
+	f.submitIncorrectCodes(maryEmail, 5)
 
 	assert.Equal(t, time.Minute, getRetryAfter(t, f.verifyCode(maryEmail, code)))
 }
 
-func TestFiveWrongGuessesInvalidateTheCode(t *testing.T) {
+func TestFiveFailedAttemptsInvalidateTheCode(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	code := f.sendCode(maryEmail)
 
-	f.submitWrongCodes(maryEmail, 5)
+	f.submitIncorrectCodes(maryEmail, 5)
 	f.clock.Advance(time.Minute)
 
 	assert.ErrorIs(t, f.verifyCode(maryEmail, code), auth.ErrInvalidCode)
 }
 
-func TestNewCodeIsValidAfterFiveWrongGuesses(t *testing.T) {
+func TestNewCodeIsValidAfterFiveFailedAttempts(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	f.sendCode(maryEmail)
-	f.submitWrongCodes(maryEmail, 5)
+	f.submitIncorrectCodes(maryEmail, 5)
 
 	assert.NoError(t, f.verifyCode(maryEmail, f.sendCode(maryEmail)))
 }

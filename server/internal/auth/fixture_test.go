@@ -60,7 +60,7 @@ func (f fixture) signIn(email string) auth.SignInResult {
 	return result
 }
 
-func (f fixture) submitWrongCodes(email string, attemptCount int) {
+func (f fixture) submitIncorrectCodes(email string, attemptCount int) {
 	f.t.Helper()
 	for range attemptCount {
 		require.ErrorIs(f.t, f.verifyCode(email, "wrong"), auth.ErrInvalidCode)

@@ -18,7 +18,7 @@ const (
 
 // The errors of SignIn.
 var (
-	ErrInvalidCode      = apperror.Unauthorized("invalid_code", "code is wrong, expired or already used")
+	ErrInvalidCode      = apperror.Unauthorized("invalid_code", "code is incorrect, expired or already used")
 	ErrAccountSuspended = apperror.Forbidden("account_suspended", "account is suspended")
 )
 
@@ -40,7 +40,7 @@ func (s *Service) SignIn(ctx context.Context, email, code string) (SignInResult,
 	var result SignInResult
 	var isCodeValid bool
 	err = s.db.RunInTransaction(ctx, func(ctx context.Context) (err error) {
-		// A wrong code is not an error here, because the count of failed attempts must commit.
+		// An incorrect code is not an error here, because the count of failed attempts must commit.
 		if isCodeValid, err = s.consumeCode(ctx, email, code); err != nil || !isCodeValid {
 			return err
 		}

@@ -66,7 +66,7 @@ func (s *Service) saveSettings(ctx context.Context, actor user.User, settings Se
 		}
 	}
 	details := audit.Details{"membershipPolicy": settings.MembershipPolicy}
-	return s.Audit.Record(ctx, actor, audit.Entry{Action: ActionUpdated, Details: details})
+	return s.Audit.RecordEvent(ctx, actor, audit.Entry{Action: ActionUpdated, Details: details})
 }
 
 func (c Changes) requireSetUpFields() error {

@@ -100,5 +100,5 @@ func (c *collector) recordAuditEvent(ctx context.Context) error {
 	if c.export.IsOwnCopy {
 		return nil
 	}
-	return c.Audit.Record(ctx, c.actor, audit.Entry{Action: ActionExported, SubjectID: c.subject.ID})
+	return c.Audit.RecordEvent(ctx, c.actor, audit.Entry{Action: ActionExported, SubjectID: c.subject.ID})
 }

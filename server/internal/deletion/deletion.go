@@ -65,7 +65,7 @@ func (s *Service) DeleteUser(ctx context.Context, actor user.User, userID uuid.U
 			return err
 		}
 		entry := audit.Entry{Action: ActionUserDeleted, SubjectID: userID, Details: audit.Details{"wasRequested": wasRequested}}
-		if err := s.Audit.Record(ctx, actor, entry); err != nil {
+		if err := s.Audit.RecordEvent(ctx, actor, entry); err != nil {
 			return err
 		}
 		return s.Notifier.Refresh(ctx, notification.ToAdmins(), adminResources...)

@@ -61,9 +61,9 @@ var updateOnConflict = clause.OnConflict{
 	),
 }
 
-// Register stores the Token, SessionID, Platform and Topics of registration, and issues a token
+// RegisterDevice stores the Token, SessionID, Platform and Topics of registration, and issues a token
 // if Token is empty. It revokes a registration of the same token by another session.
-func (s *Service) Register(ctx context.Context, registration Device) (Device, error) {
+func (s *Service) RegisterDevice(ctx context.Context, registration Device) (Device, error) {
 	if registration.Token == "" {
 		registration.Token = rand.Text()
 	}
@@ -84,8 +84,8 @@ func (s *Service) Register(ctx context.Context, registration Device) (Device, er
 	return registration, nil
 }
 
-// Unregister deletes token if it exists. Knowing the token is the authorization.
-func (s *Service) Unregister(ctx context.Context, token string) error {
+// UnregisterDevice deletes token if it exists. Knowing the token is the authorization.
+func (s *Service) UnregisterDevice(ctx context.Context, token string) error {
 	if err := s.DB.Session(ctx).Delete(&Device{}, "token = ?", token).Error; err != nil {
 		return fmt.Errorf("unregister device: %w", err)
 	}

@@ -61,7 +61,7 @@ func TestRegisteringAgainKeepsTheSocketOpen(t *testing.T) {
 	assert.Equal(t, []string{"Support replied"}, socket.ReadEvents().PushTitles)
 }
 
-func TestTokenTakenOverByAnotherAccountGetsNothingForTheFirst(t *testing.T) {
+func TestTokenRegisteredByAnotherAccountGetsNothingForTheFirst(t *testing.T) {
 	t.Parallel()
 	f := notificationtest.New(t)
 	firstMember := f.SignInMember()

@@ -63,7 +63,7 @@ func (s *Service) GetAnswered(ctx context.Context, actor user.User, id uuid.UUID
 		return request, err
 	}
 	entry := audit.Entry{Action: ActionResponseViewed, TargetID: id, SubjectID: request.RecipientUserID}
-	if err := s.Audit.Record(ctx, actor, entry); err != nil {
+	if err := s.Audit.RecordEvent(ctx, actor, entry); err != nil {
 		return Request{}, err
 	}
 	return request, nil

@@ -34,7 +34,7 @@ func (f *fixture) countSendStatements(recipientCount int) (statementCount int) {
 		require.NoError(f.t, register("count_statement", countStatement))
 	}
 
-	sent, err := service.Send(f.t.Context(), f.admin.User, document.SendInput{
+	sent, err := service.SendDocument(f.t.Context(), f.admin.User, document.SendInput{
 		Title: "Election code", AttachmentID: f.sent.Attachment.ID, Recipients: document.RecipientSelection{GroupIDs: []uuid.UUID{group.ID}},
 	})
 	require.NoError(f.t, err)

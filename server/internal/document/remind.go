@@ -33,7 +33,7 @@ func (s *Service) SendReminder(ctx context.Context, actor user.User, id uuid.UUI
 			return err
 		}
 		entry := audit.Entry{Action: ActionReminderSent, TargetID: id, Details: audit.Details{"recipientCount": len(recipientIDs)}}
-		if err := s.Audit.Record(ctx, actor, entry); err != nil {
+		if err := s.Audit.RecordEvent(ctx, actor, entry); err != nil {
 			return err
 		}
 		return s.notifyRecipients(ctx, notification.KindDocumentReminder, sent, recipientIDs)

@@ -29,9 +29,9 @@ type ResponseInput struct {
 	Signature signature.Input
 }
 
-// Respond stores input as the response to actor's request with id, and notifies the admins.
+// RespondToRequest stores input as the response to actor's request with id, and notifies the admins.
 // An overdue request accepts a response too.
-func (s *Service) Respond(ctx context.Context, actor user.User, id uuid.UUID, input ResponseInput) (Request, error) {
+func (s *Service) RespondToRequest(ctx context.Context, actor user.User, id uuid.UUID, input ResponseInput) (Request, error) {
 	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		request, err := s.GetOwn(ctx, actor, id)
 		if err != nil {

@@ -34,9 +34,9 @@ type SendInput struct {
 	Recipients         RecipientSelection
 }
 
-// Send creates a document and one request per distinct recipient, and notifies the recipients. The
+// SendDocument creates a document and one request per distinct recipient, and notifies the recipients. The
 // number of statements does not depend on the number of recipients.
-func (s *Service) Send(ctx context.Context, actor user.User, input SendInput) (Progress, error) {
+func (s *Service) SendDocument(ctx context.Context, actor user.User, input SendInput) (Progress, error) {
 	title, err := text.RequireSingleLine("title", input.Title)
 	if err != nil {
 		return Progress{}, err
@@ -64,7 +64,7 @@ func (s *Service) Send(ctx context.Context, actor user.User, input SendInput) (P
 			return err
 		}
 		entry := audit.Entry{Action: ActionSent, TargetID: sent.ID, Details: audit.Details{"recipientCount": len(recipientIDs)}}
-		if err := s.Audit.Record(ctx, actor, entry); err != nil {
+		if err := s.Audit.RecordEvent(ctx, actor, entry); err != nil {
 			return err
 		}
 		return s.notifyRecipients(ctx, notification.KindDocumentRequested, sent, recipientIDs)

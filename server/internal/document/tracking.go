@@ -32,7 +32,7 @@ func (s *Service) ListByDocument(
 	query := s.DB.Session(ctx).Model(&Request{}).Preload("Document").Preload("Recipient").
 		Omit("reason", "correction_text", "correction_file_id", "signature", "signature_file_id").
 		Joins("JOIN users ON users.id = document_requests.recipient_user_id").
-		Where("document_requests.document_id = ?", documentID).Scopes(filter.apply)
+		Where("document_requests.document_id = ?", documentID).Scopes(filter.addConditions)
 	page, err := recipientOrder.FindPage(query, cursor)
 	if err != nil {
 		return paging.Page[Request]{}, err
@@ -40,7 +40,7 @@ func (s *Service) ListByDocument(
 	return page, s.markOverdue(ctx, page.Items)
 }
 
-func (f TrackingFilter) apply(query *gorm.DB) *gorm.DB {
+func (f TrackingFilter) addConditions(query *gorm.DB) *gorm.DB {
 	if f.State != "" {
 		query = query.Where("document_requests.state = ?", f.State)
 	}

@@ -47,7 +47,7 @@ func (s *Service) notifyAudience(ctx context.Context, alert item.Item, update it
 		Recipients: notification.ToAudience(alert.GetAudience()),
 		Kind:       kind,
 		Title:      alert.Title,
-		Body:       kind.Headline() + ": " + text.CollapseSpaces(description),
+		Body:       kind.GetHeadline() + ": " + text.CollapseSpaces(description),
 		Route:      alert.GetRoute(),
 		ItemID:     &alert.ID,
 		Resources:  item.ContentResources,

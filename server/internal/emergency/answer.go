@@ -56,7 +56,7 @@ func (s *Service) RecordCheckIn(
 		if err := s.saveCheckIn(ctx, actor, alert, checkIn); err != nil {
 			return err
 		}
-		return s.Audit.Record(ctx, actor, audit.Entry{Action: ActionCheckInRecorded, TargetID: itemID, SubjectID: userID})
+		return s.Audit.RecordEvent(ctx, actor, audit.Entry{Action: ActionCheckInRecorded, TargetID: itemID, SubjectID: userID})
 	})
 }
 

@@ -17,10 +17,10 @@ import (
 	"riverpost/server/internal/user"
 )
 
-// Email has its own lanes, so a mail outage delays no push and no Inbox entry.
+// Email has its own queues, so a mail outage delays no push and no Inbox entry.
 const (
-	MailingLane    outbox.Lane[MailingJob]    = "mailing"
-	EmailBatchLane outbox.Lane[EmailBatchJob] = "email_batch"
+	MailingQueue    outbox.Queue[MailingJob]    = "mailing"
+	EmailBatchQueue outbox.Queue[EmailBatchJob] = "email_batch"
 )
 
 // EmailBatchSize is the number of messages per SMTP connection, and the most that a crash resends.
@@ -40,7 +40,7 @@ type EmailBatchJob struct {
 	UserIDs   database.UUIDArray `json:"userIds"`
 }
 
-// SplitMailing is the outbox handler of MailingLane.
+// SplitMailing is the outbox handler of MailingQueue.
 func (s *Service) SplitMailing(ctx context.Context, job MailingJob) error {
 	_, recipientQuery, err := s.loadMailing(ctx, job.MailingID)
 	if err != nil {
@@ -54,10 +54,10 @@ func (s *Service) SplitMailing(ctx context.Context, job MailingJob) error {
 	for batchUserIDs := range slices.Chunk(userIDs, EmailBatchSize) {
 		batches = append(batches, EmailBatchJob{MailingID: job.MailingID, UserIDs: batchUserIDs})
 	}
-	return EmailBatchLane.Enqueue(ctx, s.DB, batches...)
+	return EmailBatchQueue.Enqueue(ctx, s.DB, batches...)
 }
 
-// SendEmailBatch is the outbox handler of EmailBatchLane. If every message fails temporarily, it
+// SendEmailBatch is the outbox handler of EmailBatchQueue. If every message fails temporarily, it
 // returns the error, and the outbox retries with backoff. If only some do, they become a new job,
 // so the other recipients get no second copy.
 func (s *Service) SendEmailBatch(ctx context.Context, job EmailBatchJob) error {
@@ -85,7 +85,7 @@ func (s *Service) SendEmailBatch(ctx context.Context, job EmailBatchJob) error {
 	case len(recipients):
 		return fmt.Errorf("send mailing %s to %d recipients: %w", job.MailingID, len(recipients), results[0])
 	default:
-		return EmailBatchLane.Enqueue(ctx, s.DB, retry)
+		return EmailBatchQueue.Enqueue(ctx, s.DB, retry)
 	}
 }
 

@@ -18,7 +18,7 @@ import (
 	"riverpost/server/internal/outbox"
 )
 
-var errMailServerDown = errors.New("connection refused")
+var errMailUnavailable = errors.New("connection refused")
 
 type sendBatchFunc func(ctx context.Context, recorder mail.Mailer, messages []mail.Message) []error
 
@@ -39,7 +39,7 @@ func interceptBatches(sendBatch sendBatchFunc) apitest.Option {
 }
 
 func (f fixture) createAlertDuringMailOutage() openapi.AdminItem {
-	f.Mailer.SetError(errMailServerDown)
+	f.Mailer.SetError(errMailUnavailable)
 	alert := f.createAlert(withNotify)
 	f.DrainOutbox()
 	return alert
@@ -141,7 +141,7 @@ func TestInterruptedBatchResendsOnlyItsFailedMessages(t *testing.T) {
 	var isInterrupted atomic.Bool
 	f := newFixture(t, interceptBatches(func(ctx context.Context, recorder mail.Mailer, messages []mail.Message) []error {
 		if isInterrupted.CompareAndSwap(false, true) {
-			return []error{recorder.Send(ctx, messages[0]), errMailServerDown}
+			return []error{recorder.Send(ctx, messages[0]), errMailUnavailable}
 		}
 		return recorder.SendBatch(ctx, messages)
 	}))

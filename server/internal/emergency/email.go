@@ -23,7 +23,7 @@ type email struct {
 }
 
 func (e email) formatSubject() string {
-	return e.Kind.Headline() + ": " + e.Alert.Title
+	return e.Kind.GetHeadline() + ": " + e.Alert.Title
 }
 
 // formatBody states sentAt, because delivery can be hours late.

@@ -41,7 +41,7 @@ func TestShortAlertIsRemindedWhenAQuarterRemains(t *testing.T) {
 	assert.Equal(t, []int{0, 1}, reminderCounts)
 }
 
-func TestExtensionBringsAnotherExpiryReminder(t *testing.T) {
+func TestExtensionCausesAnotherExpiryReminder(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()
@@ -53,7 +53,7 @@ func TestExtensionBringsAnotherExpiryReminder(t *testing.T) {
 	assert.Equal(t, []int{1, 2}, f.countRemindersAt(f.Clock.Now(), extendedTo.Add(-time.Hour)))
 }
 
-func TestEndedAlertBringsNoExpiryReminder(t *testing.T) {
+func TestEndedAlertCausesNoExpiryReminder(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	alert := f.createAlert()

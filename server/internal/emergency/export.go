@@ -28,7 +28,7 @@ func (s *Service) ExportCSV(ctx context.Context, actor user.User, alert item.Ite
 		return fmt.Errorf("count respondents to export: %w", err)
 	}
 	entry := audit.Entry{Action: ActionCheckInsExported, TargetID: alert.ID, Details: audit.Details{"rowCount": rowCount}}
-	if err := s.Audit.Record(ctx, actor, entry); err != nil {
+	if err := s.Audit.RecordEvent(ctx, actor, entry); err != nil {
 		return err
 	}
 	writer, err := csvexport.NewWriter(output, exportHeader)

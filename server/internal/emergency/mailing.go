@@ -61,7 +61,7 @@ func (s *Service) enqueueMailing(ctx context.Context, recipients recipientSet, c
 	if err := s.DB.Session(ctx).Create(&created).Error; err != nil {
 		return fmt.Errorf("insert mailing of alert %s: %w", created.ItemID, err)
 	}
-	return MailingLane.Enqueue(ctx, s.DB, MailingJob{MailingID: created.ID})
+	return MailingQueue.Enqueue(ctx, s.DB, MailingJob{MailingID: created.ID})
 }
 
 // cancelMailings stops the unsent emails of the alert with itemID.

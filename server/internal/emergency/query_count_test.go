@@ -55,7 +55,7 @@ func TestPublishingEnqueuesOneEmailJobForAnyAudienceSize(t *testing.T) {
 
 	require.NoError(t, err)
 	var emailJobs []outbox.Job
-	query := app.DB.Session(t.Context()).Where("lane IN (?, ?)", emergency.MailingLane, emergency.EmailBatchLane)
+	query := app.DB.Session(t.Context()).Where("queue IN (?, ?)", emergency.MailingQueue, emergency.EmailBatchQueue)
 	require.NoError(t, query.Find(&emailJobs).Error)
 	assert.Len(t, emailJobs, 1)
 }

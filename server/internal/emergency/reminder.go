@@ -47,7 +47,7 @@ func (s *Service) SendCheckInReminder(ctx context.Context, actor user.User, item
 		if err := s.remindUsers(ctx, alert, userIDs); err != nil {
 			return err
 		}
-		return s.Audit.Record(ctx, actor, audit.Entry{
+		return s.Audit.RecordEvent(ctx, actor, audit.Entry{
 			Action: ActionCheckInReminded, TargetID: itemID, Details: audit.Details{"recipientCount": len(userIDs)},
 		})
 	})

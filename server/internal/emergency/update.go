@@ -51,7 +51,7 @@ func (s *Service) PostUpdate(ctx context.Context, actor user.User, itemID uuid.U
 		if err := s.storeUpdate(ctx, alert, update); err != nil {
 			return err
 		}
-		if err := s.Audit.Record(ctx, actor, audit.Entry{Action: updateActions[update.Kind], TargetID: itemID}); err != nil {
+		if err := s.Audit.RecordEvent(ctx, actor, audit.Entry{Action: updateActions[update.Kind], TargetID: itemID}); err != nil {
 			return err
 		}
 		return s.announceUpdate(ctx, alert, update, input.Notify)

@@ -40,7 +40,7 @@ func newFixture(t *testing.T) fixture {
 }
 
 func (f fixture) tryUpload(content []byte) (file.File, error) {
-	return f.service.Upload(f.t.Context(), f.uploader.ID, "upload", bytes.NewReader(content))
+	return f.service.UploadFile(f.t.Context(), f.uploader.ID, "upload", bytes.NewReader(content))
 }
 
 func (f fixture) uploadContent(content []byte) file.File {

@@ -42,9 +42,9 @@ func newImageProcessor() imageProcessor {
 	return imageProcessor{pixelBudget: semaphore.NewWeighted(decodePixelBudget)}
 }
 
-// process checks the dimensions of content, waits for its share of the pixel
+// processImage checks the dimensions of content, waits for its share of the pixel
 // budget and transcodes it.
-func (p imageProcessor) process(ctx context.Context, mimeType string, content *io.SectionReader) (encodedImage, error) {
+func (p imageProcessor) processImage(ctx context.Context, mimeType string, content *io.SectionReader) (encodedImage, error) {
 	config, _, err := image.DecodeConfig(readFromStart(content))
 	if err != nil || config.Width == 0 || config.Height == 0 {
 		return encodedImage{}, ErrInvalidImage

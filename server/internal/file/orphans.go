@@ -90,7 +90,7 @@ func (s *Service) resolvePending(ctx context.Context, ids []uuid.UUID) error {
 		if _, hasRow := filesByID[id]; hasRow {
 			err = s.storage.removePending(id)
 		} else {
-			err = s.storage.discard(id)
+			err = s.storage.discardContent(id)
 		}
 		if err != nil {
 			return ErrStorageUnavailable.WithCause(err)

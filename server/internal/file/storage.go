@@ -24,7 +24,7 @@ const (
 //
 // A pending file exists while content is being uploaded or deleted. After a
 // crash it identifies the content that may have no row. No other content is
-// ever presumed stray, so connecting the wrong database removes nothing.
+// ever treated as orphaned, so connecting the wrong database removes nothing.
 type storage struct {
 	directory string
 }
@@ -87,8 +87,8 @@ func (s storage) writeContent(id uuid.UUID, variant Variant, content io.Reader) 
 		syncDirectory(filepath.Dir(path)), syncDirectory(s.directory))
 }
 
-// discard removes the content of id, and then its pending file.
-func (s storage) discard(id uuid.UUID) error {
+// discardContent removes the content of id, and then its pending file.
+func (s storage) discardContent(id uuid.UUID) error {
 	for _, variant := range []Variant{VariantOriginal, VariantThumbnail} {
 		if err := removeIfExists(s.getContentPath(id, variant)); err != nil {
 			return err

@@ -19,13 +19,13 @@ import (
 // sniffBytes is the length of the prefix that http.DetectContentType examines.
 const sniffBytes = 512
 
-// Upload stores content and returns its row. The content is synced to disk
+// UploadFile stores content and returns its row. The content is synced to disk
 // before the row is inserted, and is never held in memory while it arrives.
-func (s *Service) Upload(ctx context.Context, uploaderID uuid.UUID, fileName string, content io.Reader) (File, error) {
+func (s *Service) UploadFile(ctx context.Context, uploaderID uuid.UUID, fileName string, content io.Reader) (File, error) {
 	id := uuid.New()
 	storedFile, err := s.storeContent(ctx, id, content)
 	if err != nil {
-		return File{}, errors.Join(err, s.storage.discard(id))
+		return File{}, errors.Join(err, s.storage.discardContent(id))
 	}
 
 	storedFile.UploaderID = &uploaderID
@@ -61,7 +61,7 @@ func (s *Service) storeContent(ctx context.Context, id uuid.UUID, content io.Rea
 		return s.storeOriginal(id, mimeType, received)
 	}
 
-	encoded, err := s.images.process(ctx, mimeType, received)
+	encoded, err := s.images.processImage(ctx, mimeType, received)
 	if err != nil {
 		return File{}, err
 	}

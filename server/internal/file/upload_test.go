@@ -41,7 +41,7 @@ func TestTypeComesFromContentNotName(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	storedFile, err := f.service.Upload(t.Context(), f.uploader.ID, "scan.pdf", bytes.NewReader(filetest.CreatePNG(t, 8, 8)))
+	storedFile, err := f.service.UploadFile(t.Context(), f.uploader.ID, "scan.pdf", bytes.NewReader(filetest.CreatePNG(t, 8, 8)))
 
 	require.NoError(t, err)
 	assert.Equal(t, file.MIMEPNG, storedFile.MIME)
@@ -82,7 +82,7 @@ func TestInterruptedUploadStoresNothing(t *testing.T) {
 	f := newFixture(t)
 	content := io.MultiReader(bytes.NewReader(filetest.CreatePDF(100)), iotest.ErrReader(io.ErrUnexpectedEOF))
 
-	_, err := f.service.Upload(t.Context(), f.uploader.ID, "letter.pdf", content)
+	_, err := f.service.UploadFile(t.Context(), f.uploader.ID, "letter.pdf", content)
 
 	require.ErrorIs(t, err, io.ErrUnexpectedEOF)
 	assert.Empty(t, f.listStoredPaths())

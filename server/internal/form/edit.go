@@ -33,40 +33,40 @@ type Input struct {
 	BaseUpdatedAt *time.Time
 }
 
-// Create stores a new form at version 1.
-func (s *Service) Create(ctx context.Context, actor user.User, input Input) (AdminForm, error) {
+// CreateForm stores a new form at version 1.
+func (s *Service) CreateForm(ctx context.Context, actor user.User, input Input) (AdminForm, error) {
 	reviewers := ReviewerSelection{Policy: PolicyAllAdmins}
 	if input.Reviewers != nil {
 		reviewers = *input.Reviewers
 	}
-	blankForm := Form{
+	newForm := Form{
 		ID: cmp.Or(input.ID, uuid.New()), Audience: input.Audience.Audience, IsOpen: true, ReviewPolicy: reviewers.Policy,
 	}
 
 	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
-		insertion := s.DB.Session(ctx).Omit("Title", "Description", "Fields", "RequiresSignature").Create(&blankForm)
+		insertion := s.DB.Session(ctx).Omit("Title", "Description", "Fields", "RequiresSignature").Create(&newForm)
 		if database.IsUniqueViolation(insertion.Error) {
 			return ErrAlreadyExists
 		}
 		if insertion.Error != nil {
 			return fmt.Errorf("insert form: %w", insertion.Error)
 		}
-		if err := s.storeReviewers(ctx, blankForm.ID, reviewers); err != nil {
+		if err := s.storeReviewers(ctx, newForm.ID, reviewers); err != nil {
 			return err
 		}
-		if err := s.applyInput(ctx, blankForm, input); err != nil {
+		if err := s.applyInput(ctx, newForm, input); err != nil {
 			return err
 		}
-		return s.recordChange(ctx, actor, ActionCreated, blankForm.ID, input.Audience)
+		return s.recordChange(ctx, actor, ActionCreated, newForm.ID, input.Audience)
 	})
 	if err != nil {
 		return AdminForm{}, err
 	}
-	return s.GetForAdmin(ctx, actor, blankForm.ID)
+	return s.GetForAdmin(ctx, actor, newForm.ID)
 }
 
-// Update replaces a form's settings, and adds a version if its Content differs.
-func (s *Service) Update(ctx context.Context, actor user.User, formID uuid.UUID, input Input) (AdminForm, error) {
+// UpdateForm replaces a form's settings, and adds a version if its Content differs.
+func (s *Service) UpdateForm(ctx context.Context, actor user.User, formID uuid.UUID, input Input) (AdminForm, error) {
 	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		if err := s.DB.Lock(ctx, "form:"+formID.String()); err != nil {
 			return err
@@ -135,7 +135,7 @@ func normalizeContent(content Content) (Content, error) {
 func (s *Service) recordChange(
 	ctx context.Context, actor user.User, action audit.Action, formID uuid.UUID, audiences ...audience.Selection,
 ) error {
-	if err := s.Audit.Record(ctx, actor, audit.Entry{Action: action, TargetID: formID}); err != nil {
+	if err := s.Audit.RecordEvent(ctx, actor, audit.Entry{Action: action, TargetID: formID}); err != nil {
 		return err
 	}
 	for _, selection := range slices.CompactFunc(audiences, isSameAudience) {

@@ -41,8 +41,8 @@ func (s *Service) ListOpen(ctx context.Context, actor user.User, cursor string) 
 	return newTitleOrder(Form.getCursor).FindPage(s.selectVisible(ctx, actor).Where("forms.is_open"), cursor)
 }
 
-// Get returns a form without an access check.
-func (s *Service) Get(ctx context.Context, formID uuid.UUID) (Form, error) {
+// GetForm returns a form without an access check.
+func (s *Service) GetForm(ctx context.Context, formID uuid.UUID) (Form, error) {
 	return takeForm[Form](s.selectForms(ctx), formID)
 }
 

@@ -95,7 +95,7 @@ func (s *Service) changeReviewers(ctx context.Context, actor user.User, current 
 	if selection.Policy == PolicyChosenAdmins {
 		details["reviewerIds"] = selection.UserIDs
 	}
-	return s.Audit.Record(ctx, actor, audit.Entry{Action: ActionReviewersChanged, TargetID: current.ID, Details: details})
+	return s.Audit.RecordEvent(ctx, actor, audit.Entry{Action: ActionReviewersChanged, TargetID: current.ID, Details: details})
 }
 
 func (s *Service) storeReviewers(ctx context.Context, formID uuid.UUID, selection ReviewerSelection) error {

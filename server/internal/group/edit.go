@@ -71,7 +71,7 @@ func (s *Service) applyWrite(
 		case result.RowsAffected == 0:
 			return ErrNotFound
 		}
-		if err := s.Audit.Record(ctx, actor, entry); err != nil {
+		if err := s.Audit.RecordEvent(ctx, actor, entry); err != nil {
 			return err
 		}
 		return s.Notifier.Refresh(ctx, notification.ToAdmins(),

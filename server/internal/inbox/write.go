@@ -18,7 +18,7 @@ const insertEntriesStatement = `
 	FROM notifications, users
 	WHERE notifications.id = ? AND ?`
 
-// AddEntries is the outbox handler of notification.InboxLane. It writes the entry of every
+// AddEntries is the outbox handler of notification.InboxQueue. It writes the entry of every
 // recipient with one statement.
 func (s *Service) AddEntries(ctx context.Context, job notification.DeliveryJob) error {
 	insertion := s.DB.Session(ctx).Exec(insertEntriesStatement, job.NotificationID, job.Recipients.BuildUserCondition())

@@ -37,7 +37,7 @@ func (s *Service) announceChange(ctx context.Context, actor user.User, itemChang
 }
 
 func (s *Service) announceToAdmins(ctx context.Context, actor user.User, entry audit.Entry) error {
-	if err := s.Audit.Record(ctx, actor, entry); err != nil {
+	if err := s.Audit.RecordEvent(ctx, actor, entry); err != nil {
 		return err
 	}
 	return s.Notifier.Refresh(ctx, notification.ToAdmins(), AdminResources...)

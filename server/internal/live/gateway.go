@@ -53,7 +53,7 @@ func (g *Gateway) Send(ctx context.Context, tokens []string, payload push.Payloa
 	return g.broadcastFrame(ctx, tokens, Frame{Type: "push", Push: &payload})
 }
 
-// SendRefresh is the outbox handler of notification.RefreshLane.
+// SendRefresh is the outbox handler of notification.RefreshQueue.
 func (g *Gateway) SendRefresh(ctx context.Context, job notification.RefreshJob) error {
 	tokens, err := g.devices.ListTokens(ctx, job.Recipients)
 	if err != nil || len(tokens) == 0 {

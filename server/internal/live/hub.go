@@ -11,7 +11,7 @@ import (
 // HeartbeatInterval is shorter than the idle timeout of common proxies and mobile networks.
 const HeartbeatInterval = 25 * time.Second
 
-// MaxConnectionsPerToken leaves room for a phone's previous connections, which
+// MaxConnectionsPerToken allows for a phone's previous connections, which
 // stay open on the server for a while after the phone changes networks.
 const MaxConnectionsPerToken = 3
 

@@ -20,14 +20,14 @@ func migrateNotifications(tx *gorm.DB) error {
 func createOutboxTable(tx *gorm.DB) error {
 	type OutboxJob struct {
 		ID           int64
-		Lane         string    `gorm:"not null"`
+		Queue        string    `gorm:"not null"`
 		Payload      string    `gorm:"type:jsonb;not null"`
 		FailureCount int       `gorm:"not null"`
 		AvailableAt  time.Time `gorm:"not null"`
 		CreatedAt    time.Time `gorm:"not null"`
 	}
 	return createTables(tx, []any{&OutboxJob{}},
-		`CREATE INDEX idx_outbox_jobs_order ON outbox_jobs (lane, available_at, id)`,
+		`CREATE INDEX idx_outbox_jobs_order ON outbox_jobs (queue, available_at, id)`,
 	)
 }
 

@@ -101,8 +101,8 @@ func GetItemKind(category string, isEmergency bool) Kind {
 	return Kind(category)
 }
 
-// Headline returns the fixed text of the kind, or "" for an unknown kind.
-func (k Kind) Headline() string {
+// GetHeadline returns the fixed text of the kind, or "" for an unknown kind.
+func (k Kind) GetHeadline() string {
 	return headlines[k]
 }
 
@@ -111,7 +111,7 @@ func (k Kind) IsPersonal() bool {
 	return !slices.Contains(TopicKinds, k) && !slices.Contains(alertKinds, k)
 }
 
-// IsEmergency reports whether the push uses the emergency lane and the phone's emergency channel.
+// IsEmergency reports whether the push uses the emergency queue and the phone's emergency channel.
 func (k Kind) IsEmergency() bool {
 	return k == KindHelpRequested || slices.Contains(alertKinds, k)
 }

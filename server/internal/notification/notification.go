@@ -47,7 +47,7 @@ type Notification struct {
 }
 
 func newNotification(message Message) (Notification, error) {
-	headline := message.Kind.Headline()
+	headline := message.Kind.GetHeadline()
 	if headline == "" {
 		return Notification{}, fmt.Errorf("notification kind %q is unknown", message.Kind)
 	}

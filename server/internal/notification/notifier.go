@@ -11,12 +11,12 @@ import (
 )
 
 // The Inbox and the push of one notification are separate jobs, so neither waits for the other.
-// Emergencies have their own push lane, so they never wait behind a large mailing.
+// Emergencies have their own push queue, so they never wait behind a large mailing.
 const (
-	InboxLane         outbox.Lane[DeliveryJob] = "inbox"
-	PushLane          outbox.Lane[DeliveryJob] = "push"
-	EmergencyPushLane outbox.Lane[DeliveryJob] = "emergency_push"
-	RefreshLane       outbox.Lane[RefreshJob]  = "refresh"
+	InboxQueue         outbox.Queue[DeliveryJob] = "inbox"
+	PushQueue          outbox.Queue[DeliveryJob] = "push"
+	EmergencyPushQueue outbox.Queue[DeliveryJob] = "emergency_push"
+	RefreshQueue       outbox.Queue[RefreshJob]  = "refresh"
 )
 
 const insertBatchSize = 5000
@@ -48,7 +48,7 @@ func NewNotifier(db *database.DB) *Notifier {
 // Notify gives the recipients of each message an Inbox entry and a push.
 func (n *Notifier) Notify(ctx context.Context, messages ...Message) error {
 	notifications := make([]Notification, len(messages))
-	jobsByLane := map[outbox.Lane[DeliveryJob]][]DeliveryJob{}
+	jobsByQueue := map[outbox.Queue[DeliveryJob]][]DeliveryJob{}
 	for index, message := range messages {
 		created, err := newNotification(message)
 		if err != nil {
@@ -56,17 +56,17 @@ func (n *Notifier) Notify(ctx context.Context, messages ...Message) error {
 		}
 		notifications[index] = created
 		job := DeliveryJob{NotificationID: created.ID, Recipients: message.Recipients, Resources: message.Resources}
-		pushLane := getPushLane(message.Kind)
-		jobsByLane[pushLane] = append(jobsByLane[pushLane], job)
-		jobsByLane[InboxLane] = append(jobsByLane[InboxLane], job)
+		pushQueue := getPushQueue(message.Kind)
+		jobsByQueue[pushQueue] = append(jobsByQueue[pushQueue], job)
+		jobsByQueue[InboxQueue] = append(jobsByQueue[InboxQueue], job)
 	}
 
 	return n.db.RunInTransaction(ctx, func(ctx context.Context) error {
 		if err := n.db.Session(ctx).CreateInBatches(notifications, insertBatchSize).Error; err != nil {
 			return fmt.Errorf("insert notifications: %w", err)
 		}
-		for lane, jobs := range jobsByLane {
-			if err := lane.Enqueue(ctx, n.db, jobs...); err != nil {
+		for queue, jobs := range jobsByQueue {
+			if err := queue.Enqueue(ctx, n.db, jobs...); err != nil {
 				return err
 			}
 		}
@@ -76,12 +76,12 @@ func (n *Notifier) Notify(ctx context.Context, messages ...Message) error {
 
 // Refresh makes the connected devices of recipients reload resources. Nothing is shown to the user.
 func (n *Notifier) Refresh(ctx context.Context, recipients Recipients, resources ...Resource) error {
-	return RefreshLane.Enqueue(ctx, n.db, RefreshJob{Recipients: recipients, Resources: resources})
+	return RefreshQueue.Enqueue(ctx, n.db, RefreshJob{Recipients: recipients, Resources: resources})
 }
 
-func getPushLane(kind Kind) outbox.Lane[DeliveryJob] {
+func getPushQueue(kind Kind) outbox.Queue[DeliveryJob] {
 	if kind.IsEmergency() {
-		return EmergencyPushLane
+		return EmergencyPushQueue
 	}
-	return PushLane
+	return PushQueue
 }

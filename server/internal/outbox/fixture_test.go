@@ -20,8 +20,8 @@ import (
 )
 
 const (
-	firstLane  outbox.Lane[string] = "first"
-	secondLane outbox.Lane[string] = "second"
+	firstQueue  outbox.Queue[string] = "first"
+	secondQueue outbox.Queue[string] = "second"
 
 	waitTimeout  = 20 * time.Second
 	pollInterval = 5 * time.Millisecond
@@ -29,7 +29,7 @@ const (
 
 var errHandler = errors.New("simulated handler failure")
 
-type handlers map[outbox.Lane[string]]func(ctx context.Context, payload string) error
+type handlers map[outbox.Queue[string]]func(ctx context.Context, payload string) error
 
 // fixture observes jobs through the groups that its handlers create, one per payload.
 type fixture struct {
@@ -43,10 +43,10 @@ func newFixture(t *testing.T) fixture {
 	return fixture{t: t, db: testdb.New(t, clk), clock: clk}
 }
 
-func (f fixture) startWorker(laneHandlers handlers) (worker *outbox.Worker, stop func()) {
+func (f fixture) startWorker(queueHandlers handlers) (worker *outbox.Worker, stop func()) {
 	worker = outbox.NewWorker(f.db, f.clock, slog.New(slog.DiscardHandler))
-	for lane, handle := range laneHandlers {
-		lane.Register(worker, handle)
+	for queue, handle := range queueHandlers {
+		queue.Register(worker, handle)
 	}
 	ctx, cancel := context.WithCancel(f.t.Context())
 	var group sync.WaitGroup
@@ -59,8 +59,8 @@ func (f fixture) startWorker(laneHandlers handlers) (worker *outbox.Worker, stop
 	return worker, stop
 }
 
-func (f fixture) enqueue(lane outbox.Lane[string], payloads ...string) {
-	require.NoError(f.t, lane.Enqueue(f.t.Context(), f.db, payloads...))
+func (f fixture) enqueueJobs(queue outbox.Queue[string], payloads ...string) {
+	require.NoError(f.t, queue.Enqueue(f.t.Context(), f.db, payloads...))
 }
 
 func (f fixture) createGroup(ctx context.Context, name string) error {

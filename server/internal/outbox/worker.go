@@ -13,7 +13,7 @@ import (
 )
 
 const (
-	// PollInterval is how often to call WakeLanes, which finds the retries that are due and the
+	// PollInterval is how often to call WakeQueues, which finds the retries that are due and the
 	// jobs of a replica that stopped.
 	PollInterval = 2 * time.Second
 	// MaxRetryDelay limits the backoff, which starts at one second and doubles.
@@ -27,84 +27,84 @@ const (
 // The deletion takes effect only if the handler succeeds and the transaction commits.
 const claimStatement = `
 	DELETE FROM outbox_jobs WHERE id = (
-		SELECT id FROM outbox_jobs WHERE lane = ? AND available_at <= ?
+		SELECT id FROM outbox_jobs WHERE queue = ? AND available_at <= ?
 		ORDER BY available_at, id LIMIT 1 FOR UPDATE SKIP LOCKED
 	) RETURNING *`
 
-// Worker runs the jobs of each registered lane on one goroutine per lane.
+// Worker runs the jobs of each registered queue on one goroutine per queue.
 type Worker struct {
 	db     *database.DB
 	clock  clock.Clock
 	logger *slog.Logger
-	lanes  map[string]laneRunner
+	queues map[string]queueRunner
 }
 
-type laneRunner struct {
+type queueRunner struct {
 	name        string
 	handle      func(ctx context.Context, job Job) error
 	wakeSignals chan struct{}
 }
 
-// NewWorker returns a Worker without lanes.
+// NewWorker returns a Worker without queues.
 func NewWorker(db *database.DB, clk clock.Clock, logger *slog.Logger) *Worker {
-	return &Worker{db: db, clock: clk, logger: logger, lanes: map[string]laneRunner{}}
+	return &Worker{db: db, clock: clk, logger: logger, queues: map[string]queueRunner{}}
 }
 
 // Run processes jobs until ctx ends. A job that is in progress then stays in the table.
 func (w *Worker) Run(ctx context.Context) {
 	var group sync.WaitGroup
-	for _, lane := range w.lanes {
-		group.Go(func() { w.runLane(ctx, lane) })
+	for _, queue := range w.queues {
+		group.Go(func() { w.runQueue(ctx, queue) })
 	}
 	group.Wait()
 }
 
-// WakeLane makes the lane called name look for available jobs. It does not block.
-func (w *Worker) WakeLane(name string) {
+// WakeQueue makes the queue called name look for available jobs. It does not block.
+func (w *Worker) WakeQueue(name string) {
 	select {
-	case w.lanes[name].wakeSignals <- struct{}{}:
+	case w.queues[name].wakeSignals <- struct{}{}:
 	default:
 	}
 }
 
-// WakeLanes calls WakeLane for every lane.
-func (w *Worker) WakeLanes() {
-	for name := range w.lanes {
-		w.WakeLane(name)
+// WakeQueues calls WakeQueue for every queue.
+func (w *Worker) WakeQueues() {
+	for name := range w.queues {
+		w.WakeQueue(name)
 	}
 }
 
-func (w *Worker) addLane(name string, handle func(ctx context.Context, job Job) error) {
-	w.lanes[name] = laneRunner{name: name, handle: handle, wakeSignals: make(chan struct{}, 1)}
+func (w *Worker) addQueue(name string, handle func(ctx context.Context, job Job) error) {
+	w.queues[name] = queueRunner{name: name, handle: handle, wakeSignals: make(chan struct{}, 1)}
 }
 
-func (w *Worker) runLane(ctx context.Context, lane laneRunner) {
+func (w *Worker) runQueue(ctx context.Context, queue queueRunner) {
 	for ctx.Err() == nil {
-		hasClaimedJob, err := w.runNextJob(ctx, lane)
+		hasClaimedJob, err := w.runNextJob(ctx, queue)
 		if err != nil && ctx.Err() == nil {
-			w.logger.ErrorContext(ctx, "outbox query failed", "lane", lane.name, "error", err)
+			w.logger.ErrorContext(ctx, "outbox query failed", "queue", queue.name, "error", err)
 		}
 		if err != nil || !hasClaimedJob {
 			select {
 			case <-ctx.Done():
-			case <-lane.wakeSignals:
+			case <-queue.wakeSignals:
 			}
 		}
 	}
 }
 
-func (w *Worker) runNextJob(ctx context.Context, lane laneRunner) (hasClaimedJob bool, err error) {
+func (w *Worker) runNextJob(ctx context.Context, queue queueRunner) (hasClaimedJob bool, err error) {
 	jobCtx, cancel := context.WithTimeout(ctx, jobTimeout)
 	defer cancel()
 
 	var job Job
 	err = w.db.RunInTransaction(jobCtx, func(ctx context.Context) error {
-		claim := w.db.Session(ctx).Raw(claimStatement, lane.name, w.clock.Now()).Scan(&job)
+		claim := w.db.Session(ctx).Raw(claimStatement, queue.name, w.clock.Now()).Scan(&job)
 		if claim.Error != nil || claim.RowsAffected == 0 {
 			return claim.Error
 		}
 		hasClaimedJob = true
-		return lane.callHandler(ctx, job)
+		return queue.callHandler(ctx, job)
 	})
 	if err != nil && hasClaimedJob && ctx.Err() == nil {
 		return true, w.recordFailure(ctx, job, err)
@@ -114,7 +114,7 @@ func (w *Worker) runNextJob(ctx context.Context, lane laneRunner) (hasClaimedJob
 
 func (w *Worker) recordFailure(ctx context.Context, job Job, cause error) error {
 	now := w.clock.Now()
-	logger := w.logger.With("lane", job.Lane, "jobId", job.ID, "failureCount", job.FailureCount+1, "error", cause)
+	logger := w.logger.With("queue", job.Queue, "jobId", job.ID, "failureCount", job.FailureCount+1, "error", cause)
 	if now.Sub(job.CreatedAt) >= MaxJobAge {
 		logger.ErrorContext(ctx, "outbox job discarded")
 		return w.db.Session(ctx).Delete(&job).Error
@@ -125,7 +125,7 @@ func (w *Worker) recordFailure(ctx context.Context, job Job, cause error) error 
 }
 
 // callHandler converts a panic to an error. Otherwise one job would crash every replica in turn.
-func (r laneRunner) callHandler(ctx context.Context, job Job) (err error) {
+func (r queueRunner) callHandler(ctx context.Context, job Job) (err error) {
 	defer func() {
 		if recovered := recover(); recovered != nil {
 			err = fmt.Errorf("handler panicked: %v\n%s", recovered, debug.Stack())

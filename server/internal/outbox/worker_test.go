@@ -16,7 +16,7 @@ func TestRolledBackTransactionLeavesNoJob(t *testing.T) {
 	f := newFixture(t)
 
 	err := f.db.RunInTransaction(t.Context(), func(ctx context.Context) error {
-		require.NoError(t, firstLane.Enqueue(ctx, f.db, "Elders"))
+		require.NoError(t, firstQueue.Enqueue(ctx, f.db, "Elders"))
 		return errHandler
 	})
 
@@ -31,15 +31,15 @@ func TestTwoWorkersRunEachJobOnce(t *testing.T) {
 	for index := range names {
 		names[index] = uuid.NewString()
 	}
-	f.enqueue(firstLane, names...)
+	f.enqueueJobs(firstQueue, names...)
 	calls := make(chan string, 2*len(names))
 	recordCall := func(ctx context.Context, name string) error {
 		calls <- name
 		return f.createGroup(ctx, name)
 	}
 
-	f.startWorker(handlers{firstLane: recordCall})
-	f.startWorker(handlers{firstLane: recordCall})
+	f.startWorker(handlers{firstQueue: recordCall})
+	f.startWorker(handlers{firstQueue: recordCall})
 
 	f.waitForGroups(names...)
 	assert.Len(t, calls, len(names))
@@ -49,9 +49,9 @@ func TestTwoWorkersRunEachJobOnce(t *testing.T) {
 func TestFailedJobRollsBackItsWrites(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.enqueue(firstLane, "Elders")
+	f.enqueueJobs(firstQueue, "Elders")
 
-	f.startWorker(handlers{firstLane: f.createGroupAndFail})
+	f.startWorker(handlers{firstQueue: f.createGroupAndFail})
 
 	f.waitForFailureCount(1)
 	f.waitForGroups()
@@ -60,15 +60,15 @@ func TestFailedJobRollsBackItsWrites(t *testing.T) {
 func TestRetryDelayDoublesUpToTheMaximum(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.enqueue(firstLane, "Elders")
-	worker, _ := f.startWorker(handlers{firstLane: f.createGroupAndFail})
+	f.enqueueJobs(firstQueue, "Elders")
+	worker, _ := f.startWorker(handlers{firstQueue: f.createGroupAndFail})
 
 	var delaySeconds []float64
 	for failureCount := 1; failureCount <= 11; failureCount++ {
 		delay := f.waitForFailureCount(failureCount).AvailableAt.Sub(f.clock.Now())
 		delaySeconds = append(delaySeconds, delay.Seconds())
 		f.clock.Advance(delay)
-		worker.WakeLanes()
+		worker.WakeQueues()
 	}
 
 	assert.Equal(t, []float64{1, 2, 4, 8, 16, 32, 64, 128, 256, 300, 300}, delaySeconds)
@@ -77,10 +77,10 @@ func TestRetryDelayDoublesUpToTheMaximum(t *testing.T) {
 func TestFailingJobIsDiscardedAtTheMaximumAge(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.enqueue(firstLane, "Elders")
+	f.enqueueJobs(firstQueue, "Elders")
 	f.clock.Advance(outbox.MaxJobAge)
 
-	f.startWorker(handlers{firstLane: f.createGroupAndFail})
+	f.startWorker(handlers{firstQueue: f.createGroupAndFail})
 
 	assert.Eventually(t, func() bool { return f.countJobs() == 0 }, waitTimeout, pollInterval)
 }
@@ -88,9 +88,9 @@ func TestFailingJobIsDiscardedAtTheMaximumAge(t *testing.T) {
 func TestPanickingJobDoesNotBlockLaterJobs(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.enqueue(firstLane, "Elders", "Youth")
+	f.enqueueJobs(firstQueue, "Elders", "Youth")
 
-	f.startWorker(handlers{firstLane: func(ctx context.Context, name string) error {
+	f.startWorker(handlers{firstQueue: func(ctx context.Context, name string) error {
 		if name == "Elders" {
 			panic(errHandler)
 		}
@@ -100,16 +100,16 @@ func TestPanickingJobDoesNotBlockLaterJobs(t *testing.T) {
 	f.waitForGroups("Youth")
 }
 
-func TestBlockedLaneDoesNotDelayAnotherLane(t *testing.T) {
+func TestBlockedQueueDoesNotDelayAnotherQueue(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.enqueue(firstLane, "Elders")
+	f.enqueueJobs(firstQueue, "Elders")
 	started := make(chan struct{})
-	worker, _ := f.startWorker(handlers{firstLane: newBlockingHandler(started), secondLane: f.createGroup})
+	worker, _ := f.startWorker(handlers{firstQueue: newBlockingHandler(started), secondQueue: f.createGroup})
 	<-started
 
-	f.enqueue(secondLane, "Youth")
-	worker.WakeLanes()
+	f.enqueueJobs(secondQueue, "Youth")
+	worker.WakeQueues()
 
 	f.waitForGroups("Youth")
 }
@@ -117,16 +117,16 @@ func TestBlockedLaneDoesNotDelayAnotherLane(t *testing.T) {
 func TestJobOfAStoppedWorkerRunsOnAnotherWorker(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.enqueue(firstLane, "Elders")
+	f.enqueueJobs(firstQueue, "Elders")
 	started := make(chan struct{})
-	_, stopFirstWorker := f.startWorker(handlers{firstLane: newBlockingHandler(started)})
+	_, stopFirstWorker := f.startWorker(handlers{firstQueue: newBlockingHandler(started)})
 	<-started
-	secondWorker, _ := f.startWorker(handlers{firstLane: f.createGroup})
+	secondWorker, _ := f.startWorker(handlers{firstQueue: f.createGroup})
 
 	stopFirstWorker()
 
 	require.Eventually(t, func() bool {
-		secondWorker.WakeLanes()
+		secondWorker.WakeQueues()
 		return f.countJobs() == 0
 	}, waitTimeout, pollInterval)
 	f.waitForGroups("Elders")

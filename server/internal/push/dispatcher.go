@@ -10,7 +10,7 @@ import (
 	"riverpost/server/internal/notification"
 )
 
-// Dispatcher is the outbox handler of the push lanes.
+// Dispatcher is the outbox handler of the push queues.
 type Dispatcher struct {
 	db      *database.DB
 	devices *device.Service

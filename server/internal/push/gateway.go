@@ -35,7 +35,7 @@ type Payload struct {
 func NewPayload(source notification.Notification) Payload {
 	title, body := source.Title, source.Body
 	if source.Kind.IsPersonal() {
-		title, body = source.Kind.Headline(), personalBody
+		title, body = source.Kind.GetHeadline(), personalBody
 	}
 	return Payload{
 		ID:          source.ID,

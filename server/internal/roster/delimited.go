@@ -35,7 +35,7 @@ func readDelimitedText(content []byte) (table, error) {
 }
 
 // decodeText accepts UTF-8, and UTF-16 with a byte-order mark. Other encodings cannot be told
-// apart reliably, and a wrong guess would corrupt names.
+// apart reliably, and a misdetection would corrupt names.
 func decodeText(content []byte) (string, error) {
 	decoded, _, err := transform.Bytes(unicode.BOMOverride(unicode.UTF8.NewDecoder()), content)
 	if err == nil && !bytes.ContainsAny(decoded, "\x00\uFFFD") {

@@ -50,7 +50,7 @@ func TestTextVariationGivesEntriesOfCleanFile(t *testing.T) {
 		"heading case":           replaceHeader("EMAIL,Name,PHONE,Groups"),
 		"heading punctuation":    replaceHeader("E-mail*,Name:,Phone #,Group(s)"),
 		"heading synonyms":       replaceHeader("Email address,Full name,Cell phone (optional),Group"),
-		"stray spaces":           strings.NewReplacer(", ", ",  ", ",", " , ", "\n", " \n ").Replace(cleanCSV),
+		"extra spaces":           strings.NewReplacer(", ", ",  ", ",", " , ", "\n", " \n ").Replace(cleanCSV),
 		"non-breaking spaces":    strings.NewReplacer(" ", "\u00A0", ".org", ".org\u00A0\u200B").Replace(cleanCSV),
 		"short row":              strings.Replace(cleanCSV, ",,\n", "\n", 1),
 		"trailing delimiters":    strings.Replace(cleanCSV, ",,\n", ",,,,,\n", 1),

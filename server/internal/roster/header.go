@@ -20,9 +20,9 @@ const (
 	fieldGroups
 )
 
-// headingNoisePattern matches what headings are compared without: remarks in parentheses, and
+// ignoredHeadingTextPattern matches what headings are compared without: remarks in parentheses, and
 // everything but letters.
-var headingNoisePattern = regexp.MustCompile(`\(.*\)|\PL`)
+var ignoredHeadingTextPattern = regexp.MustCompile(`\(.*\)|\PL`)
 
 // headingPatterns match whole headings, so that "Emergency contact phone" is not a member's phone.
 var headingPatterns = map[field]*regexp.Regexp{
@@ -71,7 +71,7 @@ func parseHeader(rowIndex int, cells []string) header {
 }
 
 func matchHeading(cell string) (matched field, isKnown bool) {
-	heading := headingNoisePattern.ReplaceAllString(text.Fold(cell), "")
+	heading := ignoredHeadingTextPattern.ReplaceAllString(text.Fold(cell), "")
 	for candidate, pattern := range headingPatterns {
 		if pattern.MatchString(heading) {
 			return candidate, true

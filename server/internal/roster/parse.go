@@ -60,7 +60,7 @@ func readTable(content []byte) (table, error) {
 }
 
 // resolveRepeatedEmails merges the rows that list one person repeatedly. It skips every row of an
-// address that different people share, because choosing one of them would be a guess.
+// address that different people share, because the owner of the address is ambiguous.
 func (r *Roster) resolveRepeatedEmails() {
 	entriesByEmail := make(map[string][]Entry, len(r.Entries))
 	for _, entry := range r.Entries {

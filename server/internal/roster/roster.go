@@ -1,6 +1,6 @@
 // Package roster creates and updates accounts from a spreadsheet of the community's members.
 //
-// Parse converts a file to entries, a plan compares those with the database, and Import writes the
+// Parse converts a file to entries, a plan compares those with the database, and ImportRoster writes the
 // plan. An import only adds: it never changes a role, clears a value or removes anything.
 package roster
 
@@ -30,7 +30,7 @@ type Service struct {
 	Audit    *audit.Service
 }
 
-// PreviewImport returns the report that Import would return, and changes nothing.
+// PreviewImport returns the report that ImportRoster would return, and changes nothing.
 func (s *Service) PreviewImport(ctx context.Context, upload io.Reader) (Report, error) {
 	parsed, err := parseUpload(upload)
 	if err != nil {
@@ -40,8 +40,8 @@ func (s *Service) PreviewImport(ctx context.Context, upload io.Reader) (Report, 
 	return buildReport(parsed, changes), err
 }
 
-// Import applies the valid rows of upload in one transaction.
-func (s *Service) Import(ctx context.Context, actor user.User, upload io.Reader) (Report, error) {
+// ImportRoster applies the valid rows of upload in one transaction.
+func (s *Service) ImportRoster(ctx context.Context, actor user.User, upload io.Reader) (Report, error) {
 	parsed, err := parseUpload(upload)
 	if err != nil {
 		return Report{}, err
@@ -88,7 +88,7 @@ func (s *Service) applyPlan(ctx context.Context, actor user.User, changes plan, 
 	if err := s.announceChanges(ctx, changes.updates); err != nil {
 		return err
 	}
-	return s.Audit.Record(ctx, actor, audit.Entry{Action: ActionImported, Details: audit.Details{
+	return s.Audit.RecordEvent(ctx, actor, audit.Entry{Action: ActionImported, Details: audit.Details{
 		"createdCount":  len(changes.creations),
 		"updatedCount":  len(changes.updates),
 		"skippedCount":  skippedCount,

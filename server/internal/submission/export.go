@@ -35,7 +35,7 @@ func (s *Service) ExportCSV(ctx context.Context, actor user.User, filter Filter,
 		if err := s.DB.Session(ctx).Exec("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY").Error; err != nil {
 			return fmt.Errorf("set isolation level: %w", err)
 		}
-		query := filter.apply(s.selectReviewable(ctx, actor)).Joins(latestRevisionJoin).Session(&gorm.Session{})
+		query := filter.addConditions(s.selectReviewable(ctx, actor)).Joins(latestRevisionJoin).Session(&gorm.Session{})
 		layout, err := s.loadExportLayout(ctx, query)
 		if err != nil {
 			return err
@@ -46,14 +46,14 @@ func (s *Service) ExportCSV(ctx context.Context, actor user.User, filter Filter,
 
 func (s *Service) auditExport(ctx context.Context, actor user.User, filter Filter) error {
 	var rowCount int64
-	if err := filter.apply(s.selectReviewable(ctx, actor)).Count(&rowCount).Error; err != nil {
+	if err := filter.addConditions(s.selectReviewable(ctx, actor)).Count(&rowCount).Error; err != nil {
 		return fmt.Errorf("count submissions to export: %w", err)
 	}
 	entry := audit.Entry{Action: ActionExported, Details: audit.Details{"rowCount": rowCount}}
 	if filter.FormID != nil {
 		entry.TargetID = *filter.FormID
 	}
-	return s.Audit.Record(ctx, actor, entry)
+	return s.Audit.RecordEvent(ctx, actor, entry)
 }
 
 func (s *Service) loadExportLayout(ctx context.Context, query *gorm.DB) (exportLayout, error) {

@@ -18,7 +18,7 @@ import (
 func (s *Service) openForEditing(
 	ctx context.Context, actor user.User, id uuid.UUID, input DraftInput,
 ) (Submission, form.Version, error) {
-	targetForm, err := s.Forms.Get(ctx, input.FormID)
+	targetForm, err := s.Forms.GetForm(ctx, input.FormID)
 	if err != nil {
 		return Submission{}, form.Version{}, err
 	}
@@ -37,23 +37,23 @@ func (s *Service) openForEditing(
 	return current, version, err
 }
 
-// lockOrCreate returns the editable submission with blank.ID, and inserts blank if there is none.
-func (s *Service) lockOrCreate(ctx context.Context, blank Submission) (Submission, error) {
-	current, err := s.lockSubmission(ctx, blank.ID)
+// lockOrCreate returns the editable submission with initial.ID, and inserts initial if there is none.
+func (s *Service) lockOrCreate(ctx context.Context, initial Submission) (Submission, error) {
+	current, err := s.lockSubmission(ctx, initial.ID)
 	switch {
 	case err != nil:
 		return Submission{}, err
-	case blank.ID == uuid.Nil:
+	case initial.ID == uuid.Nil:
 		return Submission{}, apperror.InvalidField("id", "invalid", "value must not be the nil UUID")
 	case current.ID == uuid.Nil:
-		blank.Status = StatusDraft
-		if err := s.DB.Session(ctx).Create(&blank).Error; err != nil {
-			return Submission{}, fmt.Errorf("insert submission %s: %w", blank.ID, err)
+		initial.Status = StatusDraft
+		if err := s.DB.Session(ctx).Create(&initial).Error; err != nil {
+			return Submission{}, fmt.Errorf("insert submission %s: %w", initial.ID, err)
 		}
-		return blank, nil
-	case current.UserID != blank.UserID:
+		return initial, nil
+	case current.UserID != initial.UserID:
 		return Submission{}, ErrNotFound
-	case current.FormID != blank.FormID:
+	case current.FormID != initial.FormID:
 		return Submission{}, apperror.InvalidField("formId", "invalid", "submission belongs to form %s", current.FormID)
 	case !slices.Contains(editableStatuses, current.Status):
 		return Submission{}, ErrAlreadySubmitted

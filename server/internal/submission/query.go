@@ -35,7 +35,7 @@ var ownerOrder = paging.Order[Submission, time.Time]{
 
 // ListOwn returns a page of actor's submissions. Empty statuses match every status.
 func (s *Service) ListOwn(ctx context.Context, actor user.User, statuses []Status, cursor string) (paging.Page[Detail], error) {
-	query := s.selectOwn(ctx, actor).Select(ownerColumns).Joins(ownerJoin).Scopes(Filter{Statuses: statuses}.apply)
+	query := s.selectOwn(ctx, actor).Select(ownerColumns).Joins(ownerJoin).Scopes(Filter{Statuses: statuses}.addConditions)
 	page, err := ownerOrder.FindPage(query, cursor)
 	if err != nil {
 		return paging.Page[Detail]{}, err
@@ -76,7 +76,7 @@ func (s *Service) viewSubmitted(ctx context.Context, actor user.User, query *gor
 	if err != nil || detail.UserID == actor.ID {
 		return detail, err
 	}
-	if err := s.Audit.Record(ctx, actor, audit.Entry{Action: ActionViewed, TargetID: id, SubjectID: detail.UserID}); err != nil {
+	if err := s.Audit.RecordEvent(ctx, actor, audit.Entry{Action: ActionViewed, TargetID: id, SubjectID: detail.UserID}); err != nil {
 		return Detail{}, err
 	}
 	return detail, nil

@@ -20,8 +20,8 @@ type ReviewInput struct {
 	RevisionNumber *int
 }
 
-// Review applies input to a submission of a form that actor reviews, and notifies its owner.
-func (s *Service) Review(ctx context.Context, actor user.User, id uuid.UUID, input ReviewInput) (Detail, error) {
+// ReviewSubmission applies input to a submission of a form that actor reviews, and notifies its owner.
+func (s *Service) ReviewSubmission(ctx context.Context, actor user.User, id uuid.UUID, input ReviewInput) (Detail, error) {
 	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		current, err := s.findReviewable(ctx, actor, id)
 		if err != nil {
@@ -36,7 +36,7 @@ func (s *Service) Review(ctx context.Context, actor user.User, id uuid.UUID, inp
 			return err
 		}
 		entry := audit.Entry{Action: ActionReviewed, TargetID: id, SubjectID: current.UserID}
-		if err := s.Audit.Record(ctx, actor, entry); err != nil {
+		if err := s.Audit.RecordEvent(ctx, actor, entry); err != nil {
 			return err
 		}
 		return s.notifyOwner(ctx, actor, current, input.Status)

@@ -52,7 +52,7 @@ func (s *Service) ListForReview(
 			return paging.Cursor[time.Time]{Key: *row.SubmittedAt, ID: row.ID}
 		},
 	}
-	query := s.selectReviewable(ctx, actor).Scopes(filter.apply).
+	query := s.selectReviewable(ctx, actor).Scopes(filter.addConditions).
 		Select(submittedColumns + ", form_versions.title AS form_title").
 		Joins(ownerJoin).Joins(latestRevisionJoin).
 		Joins("JOIN form_versions ON form_versions.form_id = forms.id AND form_versions.number = submission_revisions.form_version")
@@ -62,7 +62,7 @@ func (s *Service) ListForReview(
 // GetSummary describes the submissions that await actor's decision.
 func (s *Service) GetSummary(ctx context.Context, actor user.User) (Summary, error) {
 	var summary Summary
-	err := s.selectReviewable(ctx, actor).Scopes(Filter{Statuses: waitingStatuses}.apply).
+	err := s.selectReviewable(ctx, actor).Scopes(Filter{Statuses: waitingStatuses}.addConditions).
 		Select("count(*) AS waiting_count, min(submissions.submitted_at) AS oldest_submitted_at").Scan(&summary).Error
 	if err != nil {
 		return Summary{}, fmt.Errorf("count waiting submissions: %w", err)
@@ -70,7 +70,7 @@ func (s *Service) GetSummary(ctx context.Context, actor user.User) (Summary, err
 	return summary, nil
 }
 
-func (f Filter) apply(query *gorm.DB) *gorm.DB {
+func (f Filter) addConditions(query *gorm.DB) *gorm.DB {
 	if f.FormID != nil {
 		query = query.Where("submissions.form_id = ?", *f.FormID)
 	}

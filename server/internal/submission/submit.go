@@ -19,9 +19,9 @@ type SubmitInput struct {
 	FieldSignatures map[string]signature.Input
 }
 
-// Submit validates input and stores it as the next revision of actor's submission with id, which
+// SubmitForm validates input and stores it as the next revision of actor's submission with id, which
 // is a draft, is returned, or does not exist yet.
-func (s *Service) Submit(ctx context.Context, actor user.User, id uuid.UUID, input SubmitInput) (Detail, error) {
+func (s *Service) SubmitForm(ctx context.Context, actor user.User, id uuid.UUID, input SubmitInput) (Detail, error) {
 	err := s.DB.RunInTransaction(ctx, func(ctx context.Context) error {
 		current, version, err := s.openForEditing(ctx, actor, id, input.DraftInput)
 		if err != nil {

@@ -33,7 +33,7 @@ func IsStorable(value string) bool {
 	return utf8.ValidString(value) && !strings.ContainsRune(value, 0)
 }
 
-// CountCharacters returns the number of code points in value after Normalize. The app counts alike.
+// CountCharacters returns the number of code points in value after Normalize. The app uses the same rule.
 func CountCharacters(value string) int {
 	return utf8.RuneCountInString(Normalize(value))
 }

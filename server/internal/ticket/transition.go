@@ -79,7 +79,7 @@ func (s *Service) applyTransition(ctx context.Context, actor user.User, current 
 	}
 	if !current.isOwnedBy(actor) {
 		entry := audit.Entry{Action: change.auditAction, TargetID: current.ID, SubjectID: current.UserID}
-		if err := s.Audit.Record(ctx, actor, entry); err != nil {
+		if err := s.Audit.RecordEvent(ctx, actor, entry); err != nil {
 			return Ticket{}, err
 		}
 	}

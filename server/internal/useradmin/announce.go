@@ -36,7 +36,7 @@ func (s *Service) announceTransition(ctx context.Context, actor user.User, chang
 // recordEntries appends entries to the audit log and refreshes the admins' screens.
 func (s *Service) recordEntries(ctx context.Context, actor user.User, entries []audit.Entry) error {
 	for _, entry := range entries {
-		if err := s.Audit.Record(ctx, actor, entry); err != nil {
+		if err := s.Audit.RecordEvent(ctx, actor, entry); err != nil {
 			return err
 		}
 	}
@@ -72,7 +72,7 @@ func (t transition) listMembershipEntries() []audit.Entry {
 	return entries
 }
 
-// getNotification returns the one notification that t warrants. kind is "" if there is none.
+// getNotification returns the one notification that t requires. kind is "" if there is none.
 func (t transition) getNotification() (kind notification.Kind, route string) {
 	switch {
 	case !t.previous.IsAdmin() && t.next.IsAdmin():

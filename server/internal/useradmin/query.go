@@ -55,7 +55,7 @@ type Summary struct {
 
 // ListUsers returns a page of the accounts that match filter, ordered by name.
 func (s *Service) ListUsers(ctx context.Context, filter Filter, cursor string) (paging.Page[profile.Profile], error) {
-	page, err := nameOrder.FindPage(s.DB.Session(ctx).Select(user.Columns).Scopes(filter.apply), cursor)
+	page, err := nameOrder.FindPage(s.DB.Session(ctx).Select(user.Columns).Scopes(filter.addConditions), cursor)
 	if err != nil {
 		return paging.Page[profile.Profile]{}, err
 	}
@@ -85,7 +85,7 @@ func (s *Service) GetSummary(ctx context.Context) (Summary, error) {
 	return summary, nil
 }
 
-func (f Filter) apply(query *gorm.DB) *gorm.DB {
+func (f Filter) addConditions(query *gorm.DB) *gorm.DB {
 	if f.Role != "" {
 		query = query.Where("users.role = ?", f.Role)
 	}

@@ -63,7 +63,7 @@ func (s *Service) RevokeSessions(ctx context.Context, actor user.User, userID uu
 		if err := s.Auth.RevokeUserSessions(ctx, userID); err != nil {
 			return err
 		}
-		return s.Audit.Record(ctx, actor, audit.Entry{Action: ActionSessionsRevoked, SubjectID: userID})
+		return s.Audit.RecordEvent(ctx, actor, audit.Entry{Action: ActionSessionsRevoked, SubjectID: userID})
 	})
 }
 

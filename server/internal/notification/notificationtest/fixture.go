@@ -46,12 +46,12 @@ func (f *Fixture) StartReplica(options ...apitest.Option) *Fixture {
 	return &Fixture{Fixture: f.Fixture.StartReplica(options...), Gateway: f.Gateway, t: f.t}
 }
 
-// DrainOutbox returns when every lane has run its available jobs. A job that failed becomes
+// DrainOutbox returns when every queue has run its available jobs. A job that failed becomes
 // available again only when the test advances the clock.
 func (f *Fixture) DrainOutbox() {
 	f.t.Helper()
 	require.EventuallyWithT(f.t, func(collect *assert.CollectT) {
-		f.App.Outbox.WakeLanes()
+		f.App.Outbox.WakeQueues()
 		var jobs []outbox.Job
 		query := f.DB.Session(f.t.Context()).Limit(1).Find(&jobs, "available_at <= ?", f.Clock.Now())
 		require.NoError(collect, query.Error)

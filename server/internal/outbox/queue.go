@@ -11,7 +11,7 @@ import (
 	"riverpost/server/internal/database"
 )
 
-// Channel is the PostgreSQL channel on which Enqueue sends the name of the lane.
+// Channel is the PostgreSQL channel on which Enqueue sends the name of the queue.
 const Channel = "outbox"
 
 const insertBatchSize = 5000
@@ -19,7 +19,7 @@ const insertBatchSize = 5000
 // Job is one unit of pending work.
 type Job struct {
 	ID           int64
-	Lane         string
+	Queue        string
 	Payload      string
 	FailureCount int
 	AvailableAt  time.Time `gorm:"autoCreateTime"`
@@ -29,12 +29,12 @@ type Job struct {
 // TableName implements GORM's schema.Tabler.
 func (Job) TableName() string { return "outbox_jobs" }
 
-// Lane names a queue of jobs with one handler. Lanes run independently, so a slow or failing lane
+// Queue names the jobs that share one handler. Queues run independently, so a slow or failing queue
 // delays no other. Payload is stored as JSON, and must contain ids rather than personal data.
-type Lane[Payload any] string
+type Queue[Payload any] string
 
 // Enqueue adds one job per payload, in the transaction that ctx carries.
-func (l Lane[Payload]) Enqueue(ctx context.Context, db *database.DB, payloads ...Payload) error {
+func (l Queue[Payload]) Enqueue(ctx context.Context, db *database.DB, payloads ...Payload) error {
 	if len(payloads) == 0 {
 		return nil
 	}
@@ -42,21 +42,21 @@ func (l Lane[Payload]) Enqueue(ctx context.Context, db *database.DB, payloads ..
 	for index, payload := range payloads {
 		encoded, err := json.Marshal(payload)
 		if err != nil {
-			return fmt.Errorf("encode payload for lane %q: %w", l, err)
+			return fmt.Errorf("encode payload for queue %q: %w", l, err)
 		}
-		jobs[index] = Job{Lane: string(l), Payload: string(encoded)}
+		jobs[index] = Job{Queue: string(l), Payload: string(encoded)}
 	}
 	if err := db.Session(ctx).CreateInBatches(jobs, insertBatchSize).Error; err != nil {
-		return fmt.Errorf("insert jobs for lane %q: %w", l, err)
+		return fmt.Errorf("insert jobs for queue %q: %w", l, err)
 	}
 	return db.Notify(ctx, Channel, string(l))
 }
 
-// Register sets the handler of the lane; call it before Worker.Run. The context of handle carries
+// Register sets the handler of the queue; call it before Worker.Run. The context of handle carries
 // the job's transaction, so its database writes happen once. Its other effects happen at least once.
 // A returned error is logged, and the job is retried with backoff.
-func (l Lane[Payload]) Register(worker *Worker, handle func(ctx context.Context, payload Payload) error) {
-	worker.addLane(string(l), func(ctx context.Context, job Job) error {
+func (l Queue[Payload]) Register(worker *Worker, handle func(ctx context.Context, payload Payload) error) {
+	worker.addQueue(string(l), func(ctx context.Context, job Job) error {
 		var payload Payload
 		if err := json.Unmarshal([]byte(job.Payload), &payload); err != nil {
 			return fmt.Errorf("decode payload: %w", err)

@@ -15,6 +15,43 @@ info:
     `allowEmptyValue`, as true.
 security:
   - bearerAuth: []
+tags:
+  - name: Operations
+    description: Health checks for process supervisors and load balancers.
+  - name: Account
+    description: Sign-in, sessions and the caller's profile.
+  - name: Community
+    description: The community's settings and the admin summary.
+  - name: Feed
+    description: Published items and likes.
+  - name: Items
+    description: Writing, scheduling and publishing items.
+  - name: Emergencies
+    description: Emergency updates and check-ins.
+  - name: Files
+    description: Uploads and downloads.
+  - name: Notifications
+    description: Devices, live connections and the Inbox.
+  - name: Forms
+    description: Forms and their versions.
+  - name: Submissions
+    description: Drafts, submissions and their review.
+  - name: Documents
+    description: Documents that are sent for authorization, and the responses.
+  - name: Records
+    description: Printable records of submissions and document responses.
+  - name: Tickets
+    description: Support tickets.
+  - name: Admin threads
+    description: Messages and approval requests between admins.
+  - name: Users
+    description: Accounts, group memberships and the roster import.
+  - name: Groups
+    description: The groups that content is addressed to.
+  - name: Privacy
+    description: Download and deletion of personal data.
+  - name: Audit
+    description: The audit log.
 paths:
   /healthz:
     get:
@@ -27,10 +64,8 @@ paths:
           description: The process is running.
           content:
             application/json:
-              schema:
-                $ref: '#/components/schemas/Health'
-        default:
-          $ref: '#/components/responses/Error'
+              schema: {$ref: '#/components/schemas/Health'}
+        default: {$ref: '#/components/responses/Error'}
   /readyz:
     get:
       operationId: getReadiness
@@ -42,10 +77,8 @@ paths:
           description: The server can handle requests.
           content:
             application/json:
-              schema:
-                $ref: '#/components/schemas/Health'
-        default:
-          $ref: '#/components/responses/Error'
+              schema: {$ref: '#/components/schemas/Health'}
+        default: {$ref: '#/components/responses/Error'}
   /auth/code:
     post:
       operationId: sendSignInCode
@@ -70,8 +103,7 @@ paths:
       responses:
         '204':
           description: The mail server accepted the message.
-        default:
-          $ref: '#/components/responses/Error'
+        default: {$ref: '#/components/responses/Error'}
   /auth/verify:
     post:
       operationId: verifySignInCode
@@ -102,10 +134,8 @@ paths:
           description: The new session.
           content:
             application/json:
-              schema:
-                $ref: '#/components/schemas/Session'
-        default:
-          $ref: '#/components/responses/Error'
+              schema: {$ref: '#/components/schemas/Session'}
+        default: {$ref: '#/components/responses/Error'}
   /auth/session:
     delete:
       operationId: deleteSession
@@ -114,8 +144,7 @@ paths:
       responses:
         '204':
           description: The token is revoked.
-        default:
-          $ref: '#/components/responses/Error'
+        default: {$ref: '#/components/responses/Error'}
   /me:
     get:
       operationId: getMe
@@ -126,10 +155,8 @@ paths:
           description: The signed-in user.
           content:
             application/json:
-              schema:
-                $ref: '#/components/schemas/User'
-        default:
-          $ref: '#/components/responses/Error'
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
     patch:
       operationId: updateMe
       summary: Change the signed-in user's name or phone number
@@ -153,10 +180,8 @@ paths:
           description: The updated user.
           content:
             application/json:
-              schema:
-                $ref: '#/components/schemas/User'
-        default:
-          $ref: '#/components/responses/Error'
+              schema: {$ref: '#/components/schemas/User'}
+        default: {$ref: '#/components/responses/Error'}
   /community:
     get:
       operationId: getCommunity
@@ -168,10 +193,8 @@ paths:
           description: The settings.
           content:
             application/json:
-              schema:
-                $ref: '#/components/schemas/Community'
-        default:
-          $ref: '#/components/responses/Error'
+              schema: {$ref: '#/components/schemas/Community'}
+        default: {$ref: '#/components/responses/Error'}
   /admin/community:
     patch:
       operationId: updateCommunity
@@ -196,17 +219,14 @@ paths:
                   type: string
                   maxLength: 40
                   description: An empty string removes the number.
-                membershipPolicy:
-                  $ref: '#/components/schemas/MembershipPolicy'
+                membershipPolicy: {$ref: '#/components/schemas/MembershipPolicy'}
       responses:
         '200':
           description: The updated settings.
           content:
             application/json:
-              schema:
-                $ref: '#/components/schemas/Community'
-        default:
-          $ref: '#/components/responses/Error'
+              schema: {$ref: '#/components/schemas/Community'}
+        default: {$ref: '#/components/responses/Error'}
   /feed:
     get:
       operationId: getFeed
@@ -214,7 +234,7 @@ paths:
       description: >-
         Unexpired emergencies are in pinnedItems of the first page, whatever the
         category, and not in items. A search pins nothing and lists them in items.
-      tags: [feed]
+      tags: [Feed]
       security: [{}, {bearerAuth: []}]
       parameters:
         - name: category
@@ -233,7 +253,7 @@ paths:
     get:
       operationId: listItems
       summary: Get several items with their full text, for reading offline
-      tags: [feed]
+      tags: [Feed]
       security: [{}, {bearerAuth: []}]
       parameters:
         - name: ids
@@ -262,7 +282,7 @@ paths:
     get:
       operationId: getItem
       summary: Get a published item that the caller can see
-      tags: [feed]
+      tags: [Feed]
       security: [{}, {bearerAuth: []}]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -279,7 +299,7 @@ paths:
     put:
       operationId: likeItem
       summary: Like an item
-      tags: [feed]
+      tags: [Feed]
       responses:
         '204':
           description: The caller likes the item.
@@ -287,7 +307,7 @@ paths:
     delete:
       operationId: unlikeItem
       summary: Remove the caller's like from an item
-      tags: [feed]
+      tags: [Feed]
       responses:
         '204':
           description: The caller does not like the item.
@@ -296,7 +316,7 @@ paths:
     get:
       operationId: listLikedItems
       summary: List the caller's liked items, newest like first
-      tags: [feed]
+      tags: [Feed]
       parameters:
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -318,7 +338,7 @@ paths:
     get:
       operationId: listAdminItems
       summary: List items of any audience, latest publishAt first
-      tags: [posts]
+      tags: [Items]
       parameters:
         - name: status
           in: query
@@ -343,7 +363,7 @@ paths:
       operationId: createItem
       summary: Save a new item as a draft, schedule it or publish it
       description: Scheduling and publishing fail with community_not_set_up until the community is set up.
-      tags: [posts]
+      tags: [Items]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -364,7 +384,7 @@ paths:
     get:
       operationId: getAdminItem
       summary: Get an item of any status for editing
-      tags: [posts]
+      tags: [Items]
       responses:
         '200':
           description: The item.
@@ -378,7 +398,7 @@ paths:
       description: >-
         An item that has been published cannot become a draft or be scheduled
         again (invalid_item_status).
-      tags: [posts]
+      tags: [Items]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -396,7 +416,7 @@ paths:
     delete:
       operationId: deleteItem
       summary: Delete a draft or a scheduled item
-      tags: [posts]
+      tags: [Items]
       responses:
         '204':
           description: The item is deleted.
@@ -405,7 +425,7 @@ paths:
     post:
       operationId: archiveItem
       summary: Remove a published item from the feed
-      tags: [posts]
+      tags: [Items]
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -416,7 +436,7 @@ paths:
     post:
       operationId: restoreItem
       summary: Return an archived item to the feed at its original publishAt, without notifying
-      tags: [posts]
+      tags: [Items]
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -427,7 +447,7 @@ paths:
     get:
       operationId: getRecipientCount
       summary: Count the accounts that an item with this audience notifies
-      tags: [posts]
+      tags: [Items]
       parameters:
         - name: audience
           in: query
@@ -455,7 +475,7 @@ paths:
     get:
       operationId: listGroups
       summary: List all groups by name
-      tags: [groups]
+      tags: [Groups]
       responses:
         '200':
           description: Every group, in one page.
@@ -474,7 +494,7 @@ paths:
       operationId: createGroup
       summary: Create a group
       description: Names are unique regardless of letter case (group_name_taken).
-      tags: [groups]
+      tags: [Groups]
       requestBody:
         required: true
         content:
@@ -493,7 +513,7 @@ paths:
     put:
       operationId: updateGroup
       summary: Replace a group's name and description
-      tags: [groups]
+      tags: [Groups]
       requestBody:
         required: true
         content:
@@ -510,7 +530,7 @@ paths:
       operationId: deleteGroup
       summary: Delete a group and its memberships
       description: A group in the audience of an item or a form cannot be deleted (group_in_use).
-      tags: [groups]
+      tags: [Groups]
       responses:
         '204':
           description: The group is deleted.
@@ -544,10 +564,8 @@ paths:
           description: The stored file.
           content:
             application/json:
-              schema:
-                $ref: '#/components/schemas/File'
-        default:
-          $ref: '#/components/responses/Error'
+              schema: {$ref: '#/components/schemas/File'}
+        default: {$ref: '#/components/responses/Error'}
   /files/{id}:
     get:
       operationId: downloadFile
@@ -561,8 +579,7 @@ paths:
         - $ref: '#/components/parameters/Id'
         - name: variant
           in: query
-          schema:
-            $ref: '#/components/schemas/FileVariant'
+          schema: {$ref: '#/components/schemas/FileVariant'}
       responses:
         '200':
           description: The content, as application/pdf, image/jpeg or image/png.
@@ -571,8 +588,7 @@ paths:
               schema:
                 type: string
                 format: binary
-        default:
-          $ref: '#/components/responses/Error'
+        default: {$ref: '#/components/responses/Error'}
   /files/{id}/metadata:
     get:
       operationId: getFileMetadata
@@ -586,10 +602,8 @@ paths:
           description: The file.
           content:
             application/json:
-              schema:
-                $ref: '#/components/schemas/File'
-        default:
-          $ref: '#/components/responses/Error'
+              schema: {$ref: '#/components/schemas/File'}
+        default: {$ref: '#/components/responses/Error'}
   /devices:
     put:
       operationId: registerDevice
@@ -598,7 +612,7 @@ paths:
         The token is bound to the caller's session and is deleted with it. A
         visitor's device receives public items. Without a token in the request,
         the server issues one.
-      tags: [notifications]
+      tags: [Notifications]
       security: [{}, {bearerAuth: []}]
       requestBody:
         required: true
@@ -616,7 +630,7 @@ paths:
     post:
       operationId: unregisterDevice
       summary: Delete a device token and close its connections
-      tags: [notifications]
+      tags: [Notifications]
       security: []
       requestBody:
         required: true
@@ -638,7 +652,7 @@ paths:
       description: >-
         At most 50 unread pushes of the last 72 hours. The client discards the
         ids that it has already shown.
-      tags: [notifications]
+      tags: [Notifications]
       security: []
       parameters:
         - $ref: '#/components/parameters/DeviceTokenHeader'
@@ -660,7 +674,7 @@ paths:
       operationId: openWebSocket
       summary: Receive pushes and refresh events over a WebSocket
       description: Each text message from the server is a LiveFrame. The client sends no messages.
-      tags: [notifications]
+      tags: [Notifications]
       security: []
       parameters:
         - name: Sec-WebSocket-Protocol
@@ -679,7 +693,7 @@ paths:
       description: >-
         For networks that block WebSockets. The data of each message is a
         LiveFrame. An event named end precedes the end of the response.
-      tags: [notifications]
+      tags: [Notifications]
       security: []
       parameters:
         - $ref: '#/components/parameters/DeviceTokenHeader'
@@ -695,7 +709,7 @@ paths:
       operationId: listNotifications
       summary: List the caller's Inbox, newest first
       description: Entries about items that the caller can no longer see are omitted.
-      tags: [notifications]
+      tags: [Notifications]
       parameters:
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -709,7 +723,7 @@ paths:
     post:
       operationId: markNotificationsRead
       summary: Mark Inbox entries as read
-      tags: [notifications]
+      tags: [Notifications]
       requestBody:
         required: true
         content:
@@ -731,7 +745,7 @@ paths:
     get:
       operationId: listTickets
       summary: List the caller's support tickets
-      tags: [support]
+      tags: [Tickets]
       parameters:
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -744,7 +758,7 @@ paths:
     post:
       operationId: createTicket
       summary: Open a support ticket
-      tags: [support]
+      tags: [Tickets]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -766,7 +780,7 @@ paths:
       operationId: getTicket
       summary: Get a ticket and one page of its messages
       description: Only the ticket's owner and admins can read it.
-      tags: [support]
+      tags: [Tickets]
       parameters:
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -785,7 +799,7 @@ paths:
       description: >-
         The owner's reply sets the state to open, and another admin's reply sets it
         to answered. A closed ticket fails with ticket_closed.
-      tags: [support]
+      tags: [Tickets]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -807,7 +821,7 @@ paths:
       operationId: closeTicket
       summary: Close a ticket, as its owner or an admin
       description: A closed ticket fails with ticket_closed.
-      tags: [support]
+      tags: [Tickets]
       responses:
         '200':
           description: The closed ticket.
@@ -822,7 +836,7 @@ paths:
       operationId: markTicketRead
       summary: Record that the owner has read a ticket
       description: It has no effect for an admin who is not the owner.
-      tags: [support]
+      tags: [Tickets]
       requestBody:
         required: true
         content:
@@ -836,7 +850,7 @@ paths:
     get:
       operationId: listDeskTickets
       summary: List every user's tickets
-      tags: [support]
+      tags: [Tickets]
       parameters:
         - name: state
           in: query
@@ -854,7 +868,7 @@ paths:
     get:
       operationId: listAdminThreads
       summary: List the threads of which the caller is a member
-      tags: [admin messages]
+      tags: [Admin threads]
       parameters:
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -874,7 +888,7 @@ paths:
     post:
       operationId: createAdminThread
       summary: Start a thread with other admins
-      tags: [admin messages]
+      tags: [Admin threads]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -900,7 +914,7 @@ paths:
       operationId: getAdminThread
       summary: Get a thread and one page of its messages
       description: Only the thread's members can read it.
-      tags: [admin messages]
+      tags: [Admin threads]
       parameters:
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -916,7 +930,7 @@ paths:
     post:
       operationId: addAdminMessage
       summary: Add a message or an approval request to a thread
-      tags: [admin messages]
+      tags: [Admin threads]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -944,7 +958,7 @@ paths:
       description: >-
         The request's author gets 403 own_approval_request. A message whose approval
         is not requested, as after another decision, gets 409 approval_not_requested.
-      tags: [admin messages]
+      tags: [Admin threads]
       requestBody:
         required: true
         content:
@@ -963,7 +977,7 @@ paths:
     post:
       operationId: markAdminThreadRead
       summary: Record that the caller has read a thread
-      tags: [admin messages]
+      tags: [Admin threads]
       requestBody:
         required: true
         content:
@@ -979,7 +993,7 @@ paths:
       operationId: listForms
       summary: List the open forms that the caller can see, by title
       description: Each form is complete, so that it can be filled in offline.
-      tags: [forms]
+      tags: [Forms]
       security: [{}, {bearerAuth: []}]
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -1001,7 +1015,7 @@ paths:
     get:
       operationId: getForm
       summary: Get the current version of a form, open or closed
-      tags: [forms]
+      tags: [Forms]
       security: [{}, {bearerAuth: []}]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -1016,7 +1030,7 @@ paths:
     get:
       operationId: getFormAvailability
       summary: Report whether the caller can fill in a form that an item links to, or why not
-      tags: [forms]
+      tags: [Forms]
       security: [{}, {bearerAuth: []}]
       parameters:
         - $ref: '#/components/parameters/Id'
@@ -1031,7 +1045,7 @@ paths:
     get:
       operationId: listAdminForms
       summary: List forms of any audience, by title
-      tags: [forms]
+      tags: [Forms]
       parameters:
         - name: open
           in: query
@@ -1059,7 +1073,7 @@ paths:
     post:
       operationId: createForm
       summary: Create a form
-      tags: [forms]
+      tags: [Forms]
       requestBody:
         required: true
         content:
@@ -1078,7 +1092,7 @@ paths:
     get:
       operationId: getAdminForm
       summary: Get a form for editing
-      tags: [forms]
+      tags: [Forms]
       responses:
         '200':
           description: The form.
@@ -1093,7 +1107,7 @@ paths:
         A change to title, description, fields or requiresSignature creates a new
         version. Only a reviewer changes the reviewers, unless no active reviewer
         remains (reviewer_required).
-      tags: [forms]
+      tags: [Forms]
       requestBody:
         required: true
         content:
@@ -1111,7 +1125,7 @@ paths:
     get:
       operationId: listSubmissions
       summary: List the caller's drafts and submissions, latest change first
-      tags: [submissions]
+      tags: [Submissions]
       parameters:
         - $ref: '#/components/parameters/SubmissionStatuses'
         - $ref: '#/components/parameters/Cursor'
@@ -1135,7 +1149,7 @@ paths:
     get:
       operationId: getSubmission
       summary: Get one of the caller's drafts or submissions
-      tags: [submissions]
+      tags: [Submissions]
       responses:
         '200':
           description: The submission.
@@ -1151,7 +1165,7 @@ paths:
         signatures. If another device has saved since baseDraftVersion, that copy
         stays and this one becomes a new draft, so the response has another id.
         Error codes: form_closed, form_not_found and already_submitted.
-      tags: [submissions]
+      tags: [Submissions]
       requestBody:
         required: true
         content:
@@ -1168,7 +1182,7 @@ paths:
       operationId: deleteDraft
       summary: Delete a draft, or discard the edits to a returned submission
       description: An unknown id succeeds. Any other status fails with already_submitted.
-      tags: [submissions]
+      tags: [Submissions]
       responses:
         '204':
           description: The draft does not exist any more.
@@ -1181,7 +1195,7 @@ paths:
         No earlier draft is needed. A returned submission can be resubmitted after
         its form has closed. Field errors name answers.<key> or signaturePath.
         Error codes: form_closed, form_not_found and already_submitted.
-      tags: [submissions]
+      tags: [Submissions]
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -1201,7 +1215,7 @@ paths:
     get:
       operationId: listSubmissionsForReview
       summary: List the submissions of the forms that the caller reviews
-      tags: [review]
+      tags: [Submissions]
       parameters:
         - $ref: '#/components/parameters/SubmissionFormId'
         - $ref: '#/components/parameters/SubmissionStatuses'
@@ -1230,7 +1244,7 @@ paths:
       operationId: exportSubmissions
       summary: Export the filtered submissions as CSV
       description: The export is recorded in the audit log.
-      tags: [review]
+      tags: [Submissions]
       parameters:
         - $ref: '#/components/parameters/SubmissionFormId'
         - $ref: '#/components/parameters/SubmissionStatuses'
@@ -1249,7 +1263,7 @@ paths:
       operationId: getSubmissionForReview
       summary: Get a submission of a form that the caller reviews
       description: The view is recorded in the audit log.
-      tags: [review]
+      tags: [Submissions]
       responses:
         '200':
           description: The submission, without the member's unsent edits.
@@ -1261,7 +1275,7 @@ paths:
       operationId: reviewSubmission
       summary: Set a submission's status, add a comment, or both
       description: An illegal transition or an outdated revisionNumber fails with invalid_submission_status.
-      tags: [review]
+      tags: [Submissions]
       requestBody:
         required: true
         content:
@@ -1498,7 +1512,7 @@ paths:
     get:
       operationId: getOwnCheckIn
       summary: Get the caller's answer to an emergency's check-in
-      tags: [emergencies]
+      tags: [Emergencies]
       responses:
         '200':
           description: checkIn is absent if the caller has not answered.
@@ -1516,7 +1530,7 @@ paths:
         An answer is accepted after the emergency has ended too, because it may have
         waited offline. It fails with 409 check_in_not_requested, or with 409
         check_in_superseded if the stored answer has a later answeredAt.
-      tags: [emergencies]
+      tags: [Emergencies]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -1535,7 +1549,7 @@ paths:
     get:
       operationId: listEmergencies
       summary: List the published emergencies of any audience, latest expiresAt first
-      tags: [emergencies]
+      tags: [Emergencies]
       parameters:
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -1556,7 +1570,7 @@ paths:
     get:
       operationId: getEmergency
       summary: Get a published emergency with its updates and check-in counts
-      tags: [emergencies]
+      tags: [Emergencies]
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -1573,7 +1587,7 @@ paths:
       description: >-
         An extension pins an expired emergency again. After an all-clear, every
         kind fails with 409 emergency_ended.
-      tags: [emergencies]
+      tags: [Emergencies]
       parameters:
         - $ref: '#/components/parameters/Id'
         - $ref: '#/components/parameters/IdempotencyKey'
@@ -1594,7 +1608,7 @@ paths:
       operationId: listRespondents
       summary: List the emergency's audience, and anyone else who has answered
       description: With status need_help the oldest answer is first. Otherwise the order is by name.
-      tags: [emergencies]
+      tags: [Emergencies]
       parameters:
         - $ref: '#/components/parameters/Id'
         - name: status
@@ -1623,7 +1637,7 @@ paths:
       operationId: exportCheckIns
       summary: Export the check-in list as CSV
       description: The export is recorded in the audit log.
-      tags: [emergencies]
+      tags: [Emergencies]
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -1637,7 +1651,7 @@ paths:
     put:
       operationId: recordCheckIn
       summary: Record an answer that a person gave by phone or in person
-      tags: [emergencies]
+      tags: [Emergencies]
       parameters:
         - $ref: '#/components/parameters/Id'
         - name: userId
@@ -1663,7 +1677,7 @@ paths:
       description: >-
         It fails with 409 emergency_not_active after the expiry, and with 409
         check_in_reminded_recently within 5 minutes of the previous reminder.
-      tags: [emergencies]
+      tags: [Emergencies]
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -1682,7 +1696,7 @@ paths:
     get:
       operationId: listUsers
       summary: List accounts by name
-      description: Each word of query must occur in the name or the email address.
+      description: The query matches the name and the email address.
       tags: [Users]
       parameters:
         - name: role
@@ -1886,7 +1900,7 @@ paths:
         roster_encrypted_workbook, roster_invalid_workbook,
         roster_multiple_sheets, roster_missing_header, roster_empty and
         roster_invalid_quote (with a field error for rows.{rowNumber}).
-      tags: [Roster]
+      tags: [Users]
       parameters:
         - name: dryRun
           in: query
@@ -2072,8 +2086,7 @@ components:
         internal_error; or 503 database_unavailable or timeout.
       content:
         application/json:
-          schema:
-            $ref: '#/components/schemas/ApiError'
+          schema: {$ref: '#/components/schemas/ApiError'}
     DataArchive:
       description: A ZIP archive of index.html, data.json and the files that both refer to.
       content:
@@ -2093,8 +2106,7 @@ components:
         fieldErrors:
           type: array
           x-go-type-skip-optional-pointer: true
-          items:
-            $ref: '#/components/schemas/FieldError'
+          items: {$ref: '#/components/schemas/FieldError'}
     FieldError:
       type: object
       required: [field, code, message]
@@ -2125,8 +2137,7 @@ components:
         token:
           type: string
           description: The bearer token. It expires after 90 days without use.
-        user:
-          $ref: '#/components/schemas/User'
+        user: {$ref: '#/components/schemas/User'}
     Role:
       type: string
       enum: [member, admin]
@@ -2165,8 +2176,7 @@ components:
           description: Empty until the user or an admin enters a name.
         phone:
           type: string
-        role:
-          $ref: '#/components/schemas/Role'
+        role: {$ref: '#/components/schemas/Role'}
         groupIds:
           type: array
           items:
@@ -2174,8 +2184,7 @@ components:
             format: uuid
         groups:
           type: array
-          items:
-            $ref: '#/components/schemas/GroupReference'
+          items: {$ref: '#/components/schemas/GroupReference'}
         isApprovalPending:
           type: boolean
           description: True while the account sees only public content because it awaits approval.
@@ -2206,8 +2215,7 @@ components:
           description: An IANA name, such as America/Vancouver.
         officePhone:
           type: string
-        membershipPolicy:
-          $ref: '#/components/schemas/MembershipPolicy'
+        membershipPolicy: {$ref: '#/components/schemas/MembershipPolicy'}
         isSetUp:
           type: boolean
     Audience:
@@ -2435,8 +2443,7 @@ components:
         id:
           type: string
           format: uuid
-        path:
-          $ref: '#/components/schemas/FilePath'
+        path: {$ref: '#/components/schemas/FilePath'}
         mime:
           type: string
           description: application/pdf, image/jpeg or image/png.

@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"riverpost/server/internal/apitest"
+	"riverpost/server/internal/file/filetest"
 	"riverpost/server/internal/item/itemtest"
 	"riverpost/server/internal/openapi"
 )
@@ -65,6 +66,14 @@ func TestPDFCannotBeAnImage(t *testing.T) {
 	agenda := uploadPDF(f.admin, "Agenda.pdf")
 
 	f.postItem(fields{"imagePaths": []string{agenda.Path}}).RequireFieldError("imagePaths", "unsupported_file_type")
+}
+
+func TestPNGCannotBeAnAttachment(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	poster := f.admin.UploadFile("Poster.png", filetest.CreatePNG(t, 8, 8))
+
+	f.postItem(fields{"attachmentIds": []any{poster.ID}}).RequireFieldError("attachmentIds", "unsupported_file_type")
 }
 
 func TestPrefetchReturnsTheFullContentOfEachItem(t *testing.T) {

@@ -108,6 +108,16 @@ func TestScheduledItemIsHiddenBeforeItsTime(t *testing.T) {
 	assertVisibility(t, f.SignInMember(), scheduled, false)
 }
 
+func TestPublishedItemIsHiddenBeforeItsPublishAt(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	published := f.createItemWithFiles(t)
+
+	f.Clock.Set(published.PublishAt.Add(-time.Second))
+
+	assertVisibility(t, f.Visitor, published, false)
+}
+
 func TestArchivedItemIsHiddenFromItsGroup(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)

@@ -61,7 +61,7 @@ func createTemplate(ctx context.Context, connection dbadmin.Connection, name str
 	return connection.RenameDatabase(ctx, temporaryName, name)
 }
 
-// dropStaleDatabases drops the templates, and the databases of interrupted tests, from before yesterday.
+// dropStaleDatabases drops the templates and test databases from before yesterday.
 func dropStaleDatabases(ctx context.Context, connection dbadmin.Connection) error {
 	rows, err := connection.Query(ctx,
 		"SELECT datname FROM pg_database WHERE datname ~ $1 AND datname < $2 AND pg_has_role(datdba, 'USAGE')",

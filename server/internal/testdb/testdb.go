@@ -34,41 +34,32 @@ func Open(t testing.TB, url string, clk clock.Clock) *database.DB {
 	return db
 }
 
-// Create returns the URL of a migrated database that exists until the test ends.
-func Create(t testing.TB) string {
+// Create returns the URL of a migrated database that only this test uses until it ends.
+func Create(t testing.TB) (url string) {
 	t.Helper()
-	reserveSlot(t)
+	slotID := reserveSlot(t)
 	templateName, err := getTemplateName()
 	require.NoError(t, err)
-	return cloneDatabase(t, templateName)
+
+	name := templateName + "_" + slotID
+	require.NoError(t, dbadmin.WithConnection(t.Context(), func(connection dbadmin.Connection) error {
+		url = connection.BuildURL(name)
+		return resetDatabase(t.Context(), connection, name, templateName)
+	}))
+	return url
 }
 
 // CreateEmpty returns the URL of a database without tables that exists until the test ends.
-func CreateEmpty(t testing.TB) string {
+func CreateEmpty(t testing.TB) (url string) {
 	t.Helper()
 	reserveSlot(t)
-	return cloneDatabase(t, "template0")
-}
-
-// reserveSlot holds a slot until the test ends. A test must call t.Parallel before it, or it would
-// hold the slot while it is paused.
-func reserveSlot(t testing.TB) {
-	t.Helper()
-	slot, err := acquireSlot()
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, slot.Unlock()) })
-}
-
-func cloneDatabase(t testing.TB, templateName string) string {
-	t.Helper()
 	// The test's context is cancelled before its cleanup functions run.
 	ctx := context.WithoutCancel(t.Context())
-	name := buildDatabaseName(time.Now(), strings.ToLower(rand.Text()))
 
-	var url string
+	name := buildDatabaseName(time.Now(), strings.ToLower(rand.Text()))
 	require.NoError(t, dbadmin.WithConnection(ctx, func(connection dbadmin.Connection) error {
 		url = connection.BuildURL(name)
-		return connection.CreateDatabase(ctx, name, templateName)
+		return connection.CreateDatabase(ctx, name, "template0")
 	}))
 	t.Cleanup(func() {
 		require.NoError(t, dbadmin.WithConnection(ctx, func(connection dbadmin.Connection) error {

@@ -11,6 +11,10 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'react-redux',
 ];
 
+// These render nothing and reach native modules only through src/services.
+const PLATFORM_INDEPENDENT_TESTS =
+  '<rootDir>/src/(api|drafts|forms|queue|runtime|store|utils)/';
+
 const createPlatformProject = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
@@ -28,7 +32,13 @@ const createPlatformProject = platform => ({
 process.env.TZ = 'America/Vancouver';
 
 module.exports = {
-  projects: ['ios', 'android'].map(createPlatformProject),
+  projects: [
+    createPlatformProject('ios'),
+    {
+      ...createPlatformProject('android'),
+      testPathIgnorePatterns: [PLATFORM_INDEPENDENT_TESTS],
+    },
+  ],
   // The default is one worker on two cores.
   ...(process.env.CI && {maxWorkers: '100%'}),
   testTimeout: 60_000,

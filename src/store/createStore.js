@@ -35,4 +35,14 @@ const rootReducer = (state, action) =>
     action,
   );
 
-export const createStore = () => configureStore({reducer: rootReducer});
+export const createStore = () =>
+  configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        // Immer already freezes the state.
+        immutableCheck: false,
+        // On a busy machine, the check would warn about its own duration.
+        serializableCheck: {warnAfter: Infinity},
+      }),
+  });

@@ -80,6 +80,16 @@ describe('start', () => {
   });
 });
 
+test('the session token is stored only in the keychain', async () => {
+  const {storage} = app.services;
+
+  const values = await Promise.all(
+    (await storage.getAllKeys()).map(storage.getItem),
+  );
+
+  expect(values.join()).not.toContain(getSession().token);
+});
+
 test('a role change on the server reaches the session', async () => {
   server.on('GET /me', {...mary, role: 'admin'});
 

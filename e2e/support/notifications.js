@@ -7,6 +7,3 @@ export const waitForLiveConnection = (page, connectionCount = 1) =>
 
 export const getBanner = (page, title) =>
   page.getByRole('button', {name: `Open notification: ${title}`});
-
-export const dismissBanner = page =>
-  page.getByRole('button', {name: 'Dismiss notification'}).click();

@@ -12,14 +12,14 @@ const ConfirmedAction = ({
   renderTrigger,
   onConfirm,
   successMessage,
+  getSuccessMessage = () => successMessage,
   ...dialogProps
 }) => {
   const showToast = useToast();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const {isPending, handlePress} = useAsyncPress(async () => {
     try {
-      await onConfirm();
-      showToast(successMessage);
+      showToast(getSuccessMessage(await onConfirm()));
     } catch (error) {
       showToast(getErrorMessage(error), {tone: 'danger'});
     }

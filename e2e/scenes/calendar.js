@@ -9,7 +9,7 @@ const createScene = (name, {permission, expectedText}) => ({
       title: 'Elders’ lunch and language circle ᑕᓂᓯ',
       body: 'Soup and bannock at noon, then stories. Rides are free.',
       audience: 'public',
-      eventStart: set(addDays(new Date(), 9), {hours: 20, minutes: 0}),
+      eventStart: set(addDays(new Date(), 9), {hours: 12, minutes: 0}),
       eventLocation: 'Community hall',
     });
     const page = await openApp({route: `/items/${item.id}`});

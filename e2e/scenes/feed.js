@@ -28,7 +28,7 @@ const JOB_BODY = `Full time at the health centre, with housing.
 const publishEvent = async admin => {
   const photo = await admin.upload(await createPhotoFile());
   const agenda = await admin.upload(await createPdfFile());
-  const eventStart = set(addDays(new Date(), 15), {hours: 19, minutes: 0});
+  const eventStart = set(addDays(new Date(), 15), {hours: 11, minutes: 0});
   return publishItem(admin, {
     category: 'event',
     title: 'Winter wellness gathering',

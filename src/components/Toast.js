@@ -1,6 +1,6 @@
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useStyles} from '../context/ThemeContext';
+import {useStyles, useTheme} from '../context/ThemeContext';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {getToneIcon} from '../theme/tones';
 import AppText from './AppText';
@@ -8,10 +8,15 @@ import Icon from './Icon';
 
 // Clears the tab bar or a one-button footer.
 const BOTTOM_OFFSET = 88;
+// With large text, a footer's buttons wrap onto a second row.
+const LARGE_TEXT_BOTTOM_OFFSET = 164;
 
 const Toast = ({toast}) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const bottomOffset = useTheme().isLargeText
+    ? LARGE_TEXT_BOTTOM_OFFSET
+    : BOTTOM_OFFSET;
   useAnnouncement(toast?.message);
 
   return (
@@ -23,7 +28,7 @@ const Toast = ({toast}) => {
           style={[
             styles.toast,
             toast.tone === 'danger' && styles.danger,
-            {marginBottom: insets.bottom + BOTTOM_OFFSET},
+            {marginBottom: insets.bottom + bottomOffset},
           ]}>
           <Icon
             isScalable

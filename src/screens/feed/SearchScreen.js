@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
@@ -18,7 +19,7 @@ const SearchScreen = () => {
   const showsResults = searchText !== '' && (isOnline || query.isSuccess);
 
   const emptyState = (
-    <>
+    <View>
       <EmptyState
         icon="magnify-close"
         tone="neutral"
@@ -26,7 +27,7 @@ const SearchScreen = () => {
         message={`Nothing matches “${searchText}”. Check the spelling or try another word.`}
       />
       <CategoryLinks />
-    </>
+    </View>
   );
 
   return (

@@ -132,8 +132,8 @@ export default [
     name: 'crash',
     open: async ({openApp}) => {
       const page = await openApp();
-      // React logs the render error, which would fail the scene.
       await page.evaluate(() => {
+        // eslint-disable-next-line no-console -- React logs the render error that this scene provokes.
         console.error = () => {};
       });
       await page.route('**/items/malformed', route =>

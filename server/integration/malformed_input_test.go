@@ -1,6 +1,7 @@
 package integration
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
@@ -50,9 +51,19 @@ func TestMalformedParametersCauseNoServerError(t *testing.T) {
 	assertNoServerError(t, listParameterMutations)
 }
 
+// The mutations run in parallel shards, because together they are the longest test of the server.
 func TestMalformedFieldsCauseNoServerError(t *testing.T) {
 	t.Parallel()
-	assertNoServerError(t, listFieldMutations)
+	const shardCount = 4
+	for shardIndex := range shardCount {
+		t.Run(fmt.Sprint("shard ", shardIndex), func(t *testing.T) {
+			t.Parallel()
+			assertNoServerError(t, func(operation apitest.Operation, valid request) []mutation[request] {
+				mutations := listFieldMutations(operation, valid)
+				return mutations[len(mutations)*shardIndex/shardCount : len(mutations)*(shardIndex+1)/shardCount]
+			})
+		})
+	}
 }
 
 func TestMalformedBodiesAndUploadsCauseNoServerError(t *testing.T) {

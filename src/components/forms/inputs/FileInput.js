@@ -48,7 +48,7 @@ const FileInput = ({
       <RemoveAnswerDialog
         isVisible={isRemoving}
         subject="attachment"
-        message="A photo that you took for this form is not saved anywhere else."
+        message="If it’s a photo you took for this form, there is no other copy."
         onConfirm={() => onChange(null)}
         onClose={() => setIsRemoving(false)}
       />

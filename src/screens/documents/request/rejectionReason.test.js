@@ -1,11 +1,15 @@
 import {screen} from '@testing-library/react-native';
-import {renderRequests, REQUEST_LINK} from '../../../../dev/testing/documents';
+import {
+  chooseResponse,
+  renderRequests,
+  REQUEST_LINK,
+} from '../../../../dev/testing/documents';
 import {typeAnswer} from '../../../../dev/testing/forms';
 import {pressButton} from '../../../../dev/testing/interactions';
 
 const rejectWithReason = async reason => {
   await renderRequests({route: REQUEST_LINK});
-  await pressButton('Reject');
+  await chooseResponse('Reject');
   await typeAnswer('Reason', reason);
   await pressButton('Reject');
 };
@@ -21,5 +25,5 @@ test('a reason of 4 characters is refused', async () => {
 test('a reason of 5 characters is accepted', async () => {
   await rejectWithReason('Wrong');
 
-  expect(await screen.findByText('Sign here')).toBeOnTheScreen();
+  expect(await screen.findByText('Sign your rejection')).toBeOnTheScreen();
 });

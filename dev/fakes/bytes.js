@@ -2,7 +2,7 @@ const decodeLatin1 = bytes =>
   Array.from(bytes, byte => String.fromCharCode(byte)).join('');
 
 /** Converts UTF-8 text or any array of bytes to a Uint8Array. */
-export const toBytes = content =>
+export const convertToBytes = content =>
   typeof content === 'string'
     ? new TextEncoder().encode(content)
     : Uint8Array.from(content);
@@ -11,7 +11,7 @@ export const toBytes = content =>
 export const parseBytes = (content, encoding) =>
   encoding === 'base64'
     ? Uint8Array.from(atob(content), character => character.charCodeAt(0))
-    : toBytes(content);
+    : convertToBytes(content);
 
 /** Converts bytes to a string in one of react-native-fs's encodings. */
 export const formatBytes = (bytes, encoding) => {

@@ -1,7 +1,7 @@
 import {getParentPath} from '../../src/services/filePaths';
 
 /** Converts a file: URI to a path, and returns any other value unchanged. */
-const toPath = uri =>
+const parsePath = uri =>
   uri.startsWith('file://') ? decodeURIComponent(uri.slice(7)) : uri;
 
 /**
@@ -10,7 +10,7 @@ const toPath = uri =>
  */
 const createFakeDisk = store => {
   const getEntry = uri => {
-    const entry = store.get(toPath(uri));
+    const entry = store.get(parsePath(uri));
     if (!entry) {
       throw new Error(`ENOENT: no such file or directory, open '${uri}'`);
     }
@@ -46,7 +46,7 @@ const createFakeDisk = store => {
       listDescendants(path).filter(key => getParentPath(key) === path),
     removeEntry: async uri => {
       getEntry(uri);
-      const paths = [toPath(uri), ...listDescendants(toPath(uri))];
+      const paths = [parsePath(uri), ...listDescendants(parsePath(uri))];
       await Promise.all(paths.map(path => store.delete(path)));
     },
   };

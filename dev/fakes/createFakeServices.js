@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import createServices from '../../src/services/createServices';
-import {toFileUri} from '../../src/services/filePaths';
+import {buildFileUri} from '../../src/services/filePaths';
 import createFakeModules from './createFakeModules';
 import createFakePushGateway from './createFakePushGateway';
 import {createFakePdf} from './modules/fakePdf';
@@ -26,7 +26,7 @@ const createFakeServices = ({
     store: new Map(),
     host: {
       chooseFiles: async () => fileSelections.shift() ?? [],
-      createFileUri: (disk, path) => toFileUri(path),
+      createFileUri: (disk, path) => buildFileUri(path),
       createPdfComponent: createFakePdf,
       download: async ({url, headers}) => handleDownload({url, headers}),
       renderSvg: (svgInstance, callback) => callback(ONE_PIXEL_PNG),

@@ -1,4 +1,4 @@
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
 import {createFakeServer} from './fakeServer';
 import {createTestFile} from './files';
 import {confirmDialog, pressButton} from './interactions';
@@ -81,9 +81,6 @@ export const renderForm = ({
       ...handlers,
     }),
   });
-
-export const typeAnswer = async (label, text) =>
-  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 export const attachLetter = async controls => {
   controls.selectFiles([{name: 'Letter.pdf', content: '%PDF-1.7'}]);

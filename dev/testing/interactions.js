@@ -2,17 +2,21 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {TEST_SIGN_IN_CODE} from './fakeServer';
 
-export const pressButton = async name =>
-  fireEventAsync.press(await screen.findByRole('button', {name}));
+export const pressControl = async (role, name) =>
+  fireEventAsync.press(await screen.findByRole(role, {name}));
+
+export const pressButton = name => pressControl('button', name);
+
+export const fillField = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 /** Completes the email step of the sign-in screen. */
 export const requestCode = async email => {
-  await fireEventAsync.changeText(await screen.findByLabelText('Email'), email);
+  await fillField('Email', email);
   await pressButton('Send my code');
 };
 
-export const enterCode = async code =>
-  fireEventAsync.changeText(await screen.findByLabelText('6-digit code'), code);
+export const enterCode = code => fillField('6-digit code', code);
 
 /** Signs in, on the open sign-in screen, a user whom the fake server knows. */
 export const signInAs = async user => {

@@ -1,4 +1,3 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
 import {createFakeServer} from './fakeServer';
 import {pressButton} from './interactions';
 import {createTestItem} from './items';
@@ -38,12 +37,6 @@ export const createPostServer = (items = []) =>
 
 export const renderAsAdmin = (route, server = createPostServer()) =>
   renderApp({server, route, user: createTestUser({role: 'admin'})});
-
-export const fillField = async (label, text) =>
-  fireEventAsync.changeText(await screen.findByLabelText(label), text);
-
-export const pressControl = async (role, name) =>
-  fireEventAsync.press(await screen.findByRole(role, {name}));
 
 /** `localTime` has the form YYYY-MM-DD or YYYY-MM-DDTHH:mm. */
 export const pickDate = async (label, localTime) => {

@@ -1,4 +1,4 @@
-import {formatLongDate, toDateOnly} from '../utils/dates';
+import {formatLongDate, formatDateOnly} from '../utils/dates';
 import PickerField from './PickerField';
 
 /** value and onChange use YYYY-MM-DD, so no time zone can shift the day. */
@@ -8,7 +8,7 @@ const DateField = props => (
     icon="calendar"
     placeholder="Choose a date"
     formatValue={formatLongDate}
-    serializeDate={toDateOnly}
+    serializeDate={formatDateOnly}
     {...props}
   />
 );

@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import {toSafeFileName} from '../services/filePaths';
+import {sanitizeFileName} from '../services/filePaths';
 
 const getDraftDirectory = (fileService, {userId, draftId}) =>
   `${fileService.getStorageDirectory(userId)}/drafts/${draftId}`;
@@ -7,7 +7,7 @@ const getDraftDirectory = (fileService, {userId, draftId}) =>
 /** Copies a temporary file to where it lasts as long as the draft does. */
 export const storeDraftFile = async (fileService, owner, localFile) => {
   const directory = `${getDraftDirectory(fileService, owner)}/${uuid.v4()}`;
-  const path = `${directory}/${toSafeFileName(localFile.name)}`;
+  const path = `${directory}/${sanitizeFileName(localFile.name)}`;
   await fileService.copyFile(localFile.path, path);
   return {...localFile, path};
 };

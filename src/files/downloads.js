@@ -1,4 +1,4 @@
-import {getFileName, toSafeFileName} from '../services/filePaths';
+import {getFileName, sanitizeFileName} from '../services/filePaths';
 
 // A download is `<file id>/<file name>` and its record `<file id>.json`. The
 // record is written last, so an interrupted copy is never listed.
@@ -21,7 +21,7 @@ export const saveDownload = async (
   {file, title, sourcePath},
 ) => {
   const {directory, recordPath} = getDownloadPaths(files, userId, file.path);
-  const localPath = `${directory}/${toSafeFileName(file.fileName)}`;
+  const localPath = `${directory}/${sanitizeFileName(file.fileName)}`;
   await files.copyFile(sourcePath, localPath);
   const savedAt = new Date().toISOString();
   await files.writeText(

@@ -16,7 +16,7 @@ import print from 'react-native-print';
 import share from 'react-native-share';
 import EventSource from 'react-native-sse';
 import createServices from './createServices';
-import {toFileUri} from './filePaths';
+import {buildFileUri} from './filePaths';
 
 export const nativeModules = {
   asyncStorage,
@@ -39,9 +39,9 @@ export const nativeModules = {
   WebSocket,
   // React Native's Image and FormData read a local file through its URI.
   fileReferences: {
-    createUri: toFileUri,
+    createUri: buildFileUri,
     createFormDataPart: (absolutePath, {name, type}) => ({
-      uri: toFileUri(absolutePath),
+      uri: buildFileUri(absolutePath),
       name,
       type,
     }),

@@ -21,7 +21,7 @@ const replaceReservedCharacter = character =>
   character < ' ' || RESERVED_CHARACTERS.includes(character) ? '_' : character;
 
 /** Returns `name` as one valid path segment, keeping its extension. */
-export const toSafeFileName = name => {
+export const sanitizeFileName = name => {
   const validName = Array.from(name.normalize('NFC'), replaceReservedCharacter)
     .join('')
     .trim();
@@ -35,5 +35,5 @@ export const getFileName = path => path.slice(path.lastIndexOf('/') + 1);
 
 export const getParentPath = path => path.slice(0, path.lastIndexOf('/'));
 
-export const toFileUri = absolutePath =>
+export const buildFileUri = absolutePath =>
   `file://${absolutePath.split('/').map(encodeURIComponent).join('/')}`;

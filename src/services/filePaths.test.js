@@ -1,4 +1,4 @@
-import {toFileUri, toSafeFileName} from './filePaths';
+import {buildFileUri, sanitizeFileName} from './filePaths';
 
 test.each([
   ['syllabics, accents and spaces', 'ᐊᓂᔑ résumé 2.pdf', 'ᐊᓂᔑ résumé 2.pdf'],
@@ -9,17 +9,17 @@ test.each([
   ['only an extension', '.pdf', 'file.pdf'],
   ['no characters', '', 'file'],
 ])('a name with %s becomes a valid file name', (_, name, expectedName) => {
-  expect(toSafeFileName(name)).toBe(expectedName);
+  expect(sanitizeFileName(name)).toBe(expectedName);
 });
 
 test('a long name is truncated by bytes and keeps its extension', () => {
-  expect(toSafeFileName(`${'ᐊ'.repeat(120)}.ics`)).toBe(
+  expect(sanitizeFileName(`${'ᐊ'.repeat(120)}.ics`)).toBe(
     `${'ᐊ'.repeat(65)}.ics`,
   );
 });
 
 test('a file URI percent-encodes each path segment', () => {
-  expect(toFileUri('/files/100% #1.pdf')).toBe(
+  expect(buildFileUri('/files/100% #1.pdf')).toBe(
     'file:///files/100%25%20%231.pdf',
   );
 });

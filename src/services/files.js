@@ -1,10 +1,10 @@
 import uuid from 'react-native-uuid';
-import {getFileName, getParentPath, toSafeFileName} from './filePaths';
+import {getFileName, getParentPath, sanitizeFileName} from './filePaths';
 import runDownload from './runDownload';
 
 const VISITOR_DIRECTORY_NAME = 'visitor';
 
-const toFileInfo = (path, stats) => ({
+const createFileInfo = (path, stats) => ({
   name: getFileName(path),
   path,
   sizeBytes: stats.size,
@@ -73,7 +73,7 @@ const createFilesService = ({fileSystem, fileReferences}) => {
 
   const getFileInfo = async path =>
     (await hasPath(path))
-      ? toFileInfo(path, await fileSystem.stat(getAbsolutePath(path)))
+      ? createFileInfo(path, await fileSystem.stat(getAbsolutePath(path)))
       : null;
 
   const listFiles = async directoryPath => {
@@ -82,7 +82,7 @@ const createFilesService = ({fileSystem, fileReferences}) => {
     }
     const entries = await fileSystem.readDir(getAbsolutePath(directoryPath));
     return entries.map(entry =>
-      toFileInfo(`${directoryPath}/${entry.name}`, entry),
+      createFileInfo(`${directoryPath}/${entry.name}`, entry),
     );
   };
 
@@ -108,7 +108,7 @@ const createFilesService = ({fileSystem, fileReferences}) => {
       `storage/${userId ?? VISITOR_DIRECTORY_NAME}`,
     getCacheDirectory: userId => `cache/${userId ?? VISITOR_DIRECTORY_NAME}`,
     createTemporaryPath: fileName =>
-      `temporary/${uuid.v4()}/${toSafeFileName(fileName)}`,
+      `temporary/${uuid.v4()}/${sanitizeFileName(fileName)}`,
     removeTemporaryFiles: () => removePath('temporary'),
     getAbsolutePath,
     importFile,

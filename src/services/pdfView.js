@@ -2,7 +2,7 @@ const FIT_WIDTH = 0;
 const MAX_SCALE = 4;
 
 // Both platforms report "Password required or incorrect password."
-const toErrorCode = error =>
+const getErrorCode = error =>
   error.message.startsWith('Password required')
     ? 'password_protected'
     : 'damaged';
@@ -32,7 +32,7 @@ const createPdfView = Pdf => {
       onLoadComplete={pageCount => onLoad?.({pageCount})}
       onPageChanged={pageNumber => onPageChange?.(pageNumber)}
       onScaleChanged={onScaleChange}
-      onError={error => onError?.({code: toErrorCode(error)})}
+      onError={error => onError?.({code: getErrorCode(error)})}
     />
   );
 

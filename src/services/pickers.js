@@ -2,7 +2,7 @@ import createDocumentPicker from './documentPicker';
 import createPhotoPicker from './photoPicker';
 import ServiceError from './ServiceError';
 
-const withServiceError = pick => async options => {
+const mapPickerErrors = pick => async options => {
   try {
     return await pick(options);
   } catch (cause) {
@@ -18,10 +18,10 @@ const createPickersService = (modules, files) => {
   const documentPicker = createDocumentPicker(modules.fileSystem, files);
 
   return {
-    takePhoto: withServiceError(photoPicker.takePhoto),
-    pickPhotos: withServiceError(photoPicker.pickPhotos),
-    pickDocument: withServiceError(documentPicker.pickDocument),
-    pickSpreadsheet: withServiceError(documentPicker.pickSpreadsheet),
+    takePhoto: mapPickerErrors(photoPicker.takePhoto),
+    pickPhotos: mapPickerErrors(photoPicker.pickPhotos),
+    pickDocument: mapPickerErrors(documentPicker.pickDocument),
+    pickSpreadsheet: mapPickerErrors(documentPicker.pickSpreadsheet),
   };
 };
 

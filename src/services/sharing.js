@@ -1,4 +1,4 @@
-import {getFileName, getParentPath, toFileUri} from './filePaths';
+import {getFileName, getParentPath, buildFileUri} from './filePaths';
 
 /** The system share sheet, over react-native-share. Cancelling resolves. */
 const createSharingService = ({share, blobUtil}, files) => {
@@ -9,7 +9,7 @@ const createSharingService = ({share, blobUtil}, files) => {
     await blobUtil.fs.mkdir(getParentPath(copyPath));
     await blobUtil.fs.cp(files.getAbsolutePath(path), copyPath);
     await share.open({
-      url: toFileUri(copyPath),
+      url: buildFileUri(copyPath),
       type: mime,
       failOnCancel: false,
     });

@@ -30,7 +30,7 @@ const createSystemNotificationsService = (notifyKit, device) => {
     sound: 'default',
   };
 
-  const toPermission = ({authorizationStatus}) => {
+  const parsePermission = ({authorizationStatus}) => {
     if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
       return 'undetermined';
     }
@@ -40,7 +40,7 @@ const createSystemNotificationsService = (notifyKit, device) => {
   };
 
   const getPermission = async () =>
-    toPermission(await notifee.getNotificationSettings());
+    parsePermission(await notifee.getNotificationSettings());
 
   // On Android the library parses every text as HTML.
   const formatText = text =>
@@ -79,7 +79,7 @@ const createSystemNotificationsService = (notifyKit, device) => {
   return {
     getPermission,
     requestPermission: async () =>
-      toPermission(await notifee.requestPermission()),
+      parsePermission(await notifee.requestPermission()),
     displayNotification,
     subscribeToPresses: observeNotificationPresses(notifyKit),
     cancelAllNotifications: () => notifee.cancelAllNotifications(),

@@ -27,7 +27,7 @@ const getDayOffset = (value, now) =>
   differenceInCalendarDays(parseDate(value), now);
 
 /** "2027-02-03" */
-export const toDateOnly = value => formatPattern(value, 'yyyy-MM-dd');
+export const formatDateOnly = value => formatPattern(value, 'yyyy-MM-dd');
 
 /** Returns the YYYY-MM-DD date at instant in the IANA zone timeZone. */
 export const getDateInTimeZone = (instant, timeZone) => {

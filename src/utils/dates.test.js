@@ -7,7 +7,7 @@ import {
   formatRelativeTime,
   getDateInTimeZone,
   parseDate,
-  toDateOnly,
+  formatDateOnly,
 } from './dates';
 
 const NOW = new Date(2027, 0, 8, 9, 41);
@@ -27,7 +27,7 @@ test('any date-only value survives parsing and serializing', () => {
 
   fc.assert(
     fc.property(dateOnlyValues, value => {
-      expect(toDateOnly(parseDate(value))).toBe(value);
+      expect(formatDateOnly(parseDate(value))).toBe(value);
     }),
     {seed: 1},
   );

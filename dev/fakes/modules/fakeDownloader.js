@@ -1,4 +1,4 @@
-import {toBytes} from '../bytes';
+import {convertToBytes} from '../bytes';
 
 /** The download functions of the react-native-fs fake. */
 export const createFakeDownloader = ({disk, deviceState, host}) => {
@@ -16,7 +16,7 @@ export const createFakeDownloader = ({disk, deviceState, host}) => {
     if (response.status < 200 || response.status > 299) {
       return result;
     }
-    const bytes = toBytes(response.content);
+    const bytes = convertToBytes(response.content);
     progress({bytesWritten: bytes.length, contentLength: bytes.length});
     await disk.writeBytes(toFile, bytes);
     return {...result, bytesWritten: bytes.length};

@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 import {getFileName} from '../../../src/services/filePaths';
-import {formatBytes, parseBytes, toBytes} from '../bytes';
+import {formatBytes, parseBytes, convertToBytes} from '../bytes';
 import {createFakeDownloader} from './fakeDownloader';
 
 export const DIRECTORIES = {
@@ -44,7 +44,7 @@ export const createFakeFileSystem = context => {
     }
     const uri = `${PICKED_FILE_SCHEMES[platform]}://${uuid.v4()}`;
     pathsByPickedUri.set(uri, `/Downloads/${file.name}`);
-    await disk.createFile(resolvePath(uri), toBytes(file.content));
+    await disk.createFile(resolvePath(uri), convertToBytes(file.content));
     return [uri];
   };
 

@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
-import {getFileName, toFileUri} from '../../../src/services/filePaths';
-import {toBytes} from '../bytes';
+import {getFileName, buildFileUri} from '../../../src/services/filePaths';
+import {convertToBytes} from '../bytes';
 import {DIRECTORIES} from './fakeFileSystem';
 
 const writeCachedImage = async ({platform, disk}, bytes) => {
@@ -14,8 +14,8 @@ export const createFakeImagePicker = context => {
   const {platform, deviceState, host} = context;
 
   const createAsset = async file => {
-    const path = await writeCachedImage(context, toBytes(file.content));
-    return {uri: toFileUri(path), fileName: getFileName(path)};
+    const path = await writeCachedImage(context, convertToBytes(file.content));
+    return {uri: buildFileUri(path), fileName: getFileName(path)};
   };
 
   const launchImageLibrary = async ({selectionLimit = 1}) => {
@@ -52,6 +52,6 @@ export const createFakeImageResizer = context => ({
       quality: quality / 100,
     });
     const path = await writeCachedImage(context, bytes);
-    return {path, uri: toFileUri(path), size: bytes.length};
+    return {path, uri: buildFileUri(path), size: bytes.length};
   },
 });

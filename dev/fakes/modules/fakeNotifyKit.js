@@ -11,7 +11,7 @@ const AUTHORIZATION_STATUSES = {
   granted: CONSTANTS.AuthorizationStatus.AUTHORIZED,
 };
 
-const toSettings = permission => ({
+const createSettings = permission => ({
   authorizationStatus: AUTHORIZATION_STATUSES[permission],
 });
 
@@ -75,7 +75,7 @@ export const createFakeNotifyKit = ({platform, deviceState}) => {
       return initialNotification;
     },
     getNotificationSettings: async () =>
-      toSettings(deviceState.getState().permissions.notifications),
+      createSettings(deviceState.getState().permissions.notifications),
     onBackgroundEvent: observer => {
       observers.background = observer;
     },
@@ -83,7 +83,7 @@ export const createFakeNotifyKit = ({platform, deviceState}) => {
       observers.foreground = observer;
     },
     requestPermission: async () =>
-      toSettings(deviceState.requestPermission('notifications')),
+      createSettings(deviceState.requestPermission('notifications')),
   };
 
   return {notifyKit: {...CONSTANTS, default: notifee}, pressNotification};

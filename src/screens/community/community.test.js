@@ -4,12 +4,12 @@ import {
   createFakeServer,
   createHttpError,
 } from '../../../dev/testing/fakeServer';
-import {pressButton} from '../../../dev/testing/interactions';
 import {
   fillField,
+  pressButton,
   pressControl,
-  renderAsAdmin,
-} from '../../../dev/testing/posts';
+} from '../../../dev/testing/interactions';
+import {renderAsAdmin} from '../../../dev/testing/posts';
 import {createTestUser, renderScreen} from '../../../dev/testing/render';
 import CommunitySetup from './CommunitySetup';
 import {getDeviceTimeZone} from './timeZones';

@@ -5,7 +5,7 @@ import {
   formatClockTime,
   formatWeekdayDate,
   parseDate,
-  toDateOnly,
+  formatDateOnly,
 } from '../../utils/dates';
 
 /** closesAt and today are YYYY-MM-DD; a job is open through its closing day. */
@@ -13,7 +13,7 @@ export const isJobClosed = (closesAt, today) => closesAt < today;
 
 /** An event is past from the day after its last day; today is YYYY-MM-DD. */
 export const isPastEvent = ({eventStart, eventEnd}, today) =>
-  Boolean(eventStart) && toDateOnly(eventEnd ?? eventStart) < today;
+  Boolean(eventStart) && formatDateOnly(eventEnd ?? eventStart) < today;
 
 /** "Closes Jan 29", "Closes today" or "Closed Jan 5" */
 export const formatJobClosing = (

@@ -1,14 +1,17 @@
 import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 import {createHttpError} from '../../../dev/testing/fakeServer';
-import {confirmDialog, pressButton} from '../../../dev/testing/interactions';
+import {
+  confirmDialog,
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/interactions';
 import {
   createPostServer,
   createTestAdminItem,
   ELDERS,
-  fillField,
   pickDate,
-  pressControl,
   renderAsAdmin,
 } from '../../../dev/testing/posts';
 

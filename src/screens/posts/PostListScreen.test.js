@@ -1,11 +1,14 @@
 import {screen} from '@testing-library/react-native';
-import {confirmDialog, pressButton} from '../../../dev/testing/interactions';
+import {
+  confirmDialog,
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/interactions';
 import {
   createPostServer,
   createTestAdminItem,
   ELDERS,
-  fillField,
-  pressControl,
   renderAsAdmin,
 } from '../../../dev/testing/posts';
 

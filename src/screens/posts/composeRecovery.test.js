@@ -3,12 +3,12 @@ import {createHttpError} from '../../../dev/testing/fakeServer';
 import {
   advanceSeconds,
   confirmDialog,
+  fillField,
   pressButton,
 } from '../../../dev/testing/interactions';
 import {
   createPostServer,
   createTestAdminItem,
-  fillField,
   renderAsAdmin,
 } from '../../../dev/testing/posts';
 import {renderApp} from '../../../dev/testing/render';

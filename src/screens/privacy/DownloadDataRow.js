@@ -1,6 +1,6 @@
 import ActionRow from '../../components/ActionRow';
 import {useShareExport} from '../../hooks/useShareExport';
-import {toDateOnly} from '../../utils/dates';
+import {formatDateOnly} from '../../utils/dates';
 import {getPersonName} from '../../utils/people';
 
 /** Downloads the archive that request describes, and opens the share sheet. */
@@ -10,7 +10,7 @@ const DownloadDataRow = ({person, request, title, subtitle}) => {
   const handlePress = () =>
     shareExport({
       ...request,
-      fileName: `${getPersonName(person)} Riverpost ${toDateOnly(new Date())}.zip`,
+      fileName: `${getPersonName(person)} Riverpost ${formatDateOnly(new Date())}.zip`,
     });
 
   return (

@@ -5,10 +5,10 @@ import {
   failWith,
 } from '../../../../dev/testing/fakeServer';
 import {createTestFile} from '../../../../dev/testing/files';
-import {typeAnswer} from '../../../../dev/testing/forms';
 import {
   advanceSeconds,
   confirmDialog,
+  fillField,
   pressButton,
 } from '../../../../dev/testing/interactions';
 import {createTestUser, renderApp} from '../../../../dev/testing/render';
@@ -62,7 +62,7 @@ test('a chip filters the recipients by state', async () => {
 test('a search filters the recipients by name', async () => {
   const {server} = await renderTracking();
 
-  await typeAnswer('Search by name', 'Mary');
+  await fillField('Search by name', 'Mary');
   await advanceSeconds(1);
 
   expect(getLastFilter(server).query).toBe('Mary');

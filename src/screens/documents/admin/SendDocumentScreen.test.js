@@ -5,8 +5,12 @@ import {
   failWith,
   withholdResponse,
 } from '../../../../dev/testing/fakeServer';
-import {typeAnswer, UPLOADED_FILE} from '../../../../dev/testing/forms';
-import {confirmDialog, pressButton} from '../../../../dev/testing/interactions';
+import {UPLOADED_FILE} from '../../../../dev/testing/forms';
+import {
+  confirmDialog,
+  fillField,
+  pressButton,
+} from '../../../../dev/testing/interactions';
 import {createTestUser, renderScreen} from '../../../../dev/testing/render';
 import SendDocumentScreen from './SendDocumentScreen';
 
@@ -34,7 +38,7 @@ const addFile = async controls => {
 
 const fillForm = async controls => {
   await addFile(controls);
-  await typeAnswer('Title', 'Lease');
+  await fillField('Title', 'Lease');
   await fireEventAsync.press(screen.getByRole('checkbox', {name: 'Elders'}));
 };
 

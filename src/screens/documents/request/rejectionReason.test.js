@@ -4,13 +4,12 @@ import {
   renderRequests,
   REQUEST_LINK,
 } from '../../../../dev/testing/documents';
-import {typeAnswer} from '../../../../dev/testing/forms';
-import {pressButton} from '../../../../dev/testing/interactions';
+import {fillField, pressButton} from '../../../../dev/testing/interactions';
 
 const rejectWithReason = async reason => {
   await renderRequests({route: REQUEST_LINK});
   await chooseResponse('Reject');
-  await typeAnswer('Reason', reason);
+  await fillField('Reason', reason);
   await pressButton('Reject');
 };
 

@@ -9,10 +9,11 @@ import {
   restartOffline,
 } from '../../../../dev/testing/documents';
 import {createHttpError, failWith} from '../../../../dev/testing/fakeServer';
-import {setOnline, typeAnswer} from '../../../../dev/testing/forms';
+import {setOnline} from '../../../../dev/testing/forms';
 import {
   advanceSeconds,
   confirmDialog,
+  fillField,
   pressButton,
 } from '../../../../dev/testing/interactions';
 import {drawSignature} from '../../../../dev/testing/signature';
@@ -27,7 +28,7 @@ const queryButton = name => screen.queryByRole('button', {name});
 
 const enterReason = async reason => {
   await chooseResponse('Reject');
-  await typeAnswer('Reason', reason);
+  await fillField('Reason', reason);
   await pressButton('Reject');
 };
 
@@ -149,7 +150,7 @@ test('Discard returns to the open request', async () => {
 test('leaving with a typed reason asks first', async () => {
   await renderRequest();
   await chooseResponse('Reject');
-  await typeAnswer('Reason', 'Wrong date');
+  await fillField('Reason', 'Wrong date');
 
   await pressButton('Back');
 
@@ -159,7 +160,7 @@ test('leaving with a typed reason asks first', async () => {
 test('a typed reason is restored after a restart', async () => {
   const device = await renderRequest();
   await chooseResponse('Reject');
-  await typeAnswer('Reason', 'Wrong date');
+  await fillField('Reason', 'Wrong date');
 
   await restartOffline(device, REQUEST_LINK);
   await chooseResponse('Reject');
@@ -170,7 +171,7 @@ test('a typed reason is restored after a restart', async () => {
 test('a discarded reason is not restored', async () => {
   await renderRequest();
   await chooseResponse('Reject');
-  await typeAnswer('Reason', 'Wrong date');
+  await fillField('Reason', 'Wrong date');
   await pressButton('Back');
 
   await confirmDialog('Discard');

@@ -1,7 +1,7 @@
 import {createCheckInExportRequest} from '../../../api/checkIns';
 import Button from '../../../components/Button';
 import {useShareExport} from '../../../hooks/useShareExport';
-import {toDateOnly} from '../../../utils/dates';
+import {formatDateOnly} from '../../../utils/dates';
 
 const ExportButton = ({emergency}) => {
   const {shareExport, isExporting} = useShareExport();
@@ -9,7 +9,7 @@ const ExportButton = ({emergency}) => {
   const handlePress = () =>
     shareExport({
       ...createCheckInExportRequest(emergency.id),
-      fileName: `Check-in ${toDateOnly(new Date())} ${emergency.title}.csv`,
+      fileName: `Check-in ${formatDateOnly(new Date())} ${emergency.title}.csv`,
     });
 
   return (

@@ -14,7 +14,7 @@ import {
   WAITING_STATUSES,
 } from '../../../hooks/useAdminSubmissions';
 import {useShareExport} from '../../../hooks/useShareExport';
-import {toDateOnly} from '../../../utils/dates';
+import {formatDateOnly} from '../../../utils/dates';
 import FormFilter from './FormFilter';
 import SubmissionRow from './SubmissionRow';
 
@@ -55,7 +55,7 @@ const SubmissionReviewListScreen = ({navigation, route}) => {
   const handleExport = () =>
     shareExport({
       ...createExportRequest(filter),
-      fileName: `${form?.title ?? 'Submissions'} ${toDateOnly(new Date())}.csv`,
+      fileName: `${form?.title ?? 'Submissions'} ${formatDateOnly(new Date())}.csv`,
     });
 
   const renderItem = ({item}) => (

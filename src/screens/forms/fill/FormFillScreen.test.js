@@ -5,11 +5,11 @@ import {
   renderForm,
   SUBMIT_ROUTE,
   TEST_FORM,
-  typeAnswer,
 } from '../../../../dev/testing/forms';
 import {
   advanceSeconds,
   confirmDialog,
+  fillField,
   pressButton,
 } from '../../../../dev/testing/interactions';
 
@@ -45,7 +45,7 @@ test('a keystroke in a 100-field form re-renders one field, autosave included', 
     screen.getAllByLabelText(/^Question/).map(input => input.props);
   const initialProps = listInputProps();
 
-  await typeAnswer('Question 5', 'a');
+  await fillField('Question 5', 'a');
   await advanceSeconds(6);
 
   const renderedLabels = listInputProps()
@@ -56,7 +56,7 @@ test('a keystroke in a 100-field form re-renders one field, autosave included', 
 
 test('leaving a field shows its error', async () => {
   await renderForm();
-  await typeAnswer('Nights away', 'two');
+  await fillField('Nights away', 'two');
 
   await fireEventAsync(screen.getByLabelText('Nights away'), 'blur');
 
@@ -76,14 +76,14 @@ test('correcting an answer removes its error', async () => {
   await renderForm();
   await pressButton('Submit');
 
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
 
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
 test('progress counts a conditional field once it is shown', async () => {
   await renderForm();
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
 
   await toggleEscort();
 
@@ -92,9 +92,9 @@ test('progress counts a conditional field once it is shown', async () => {
 
 test('the answer of a field that is hidden again is not sent', async () => {
   const {server} = await renderForm();
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
   await toggleEscort();
-  await typeAnswer('Escort’s name', 'Sam Paul');
+  await fillField('Escort’s name', 'Sam Paul');
   await toggleEscort();
 
   await pressButton('Submit');
@@ -127,7 +127,7 @@ test('a draft of an older version is submitted as the current version', async ()
 
 test('a new version does not replace the questions while the member types', async () => {
   const device = await renderForm();
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
 
   await publishForm(device, {
     ...TEST_FORM,
@@ -151,7 +151,7 @@ test('a new version does not interrupt the choice of an attachment', async () =>
 
 test('a form that closes while the member types shows the answers read-only', async () => {
   const device = await renderForm();
-  await typeAnswer('Nights away', '14');
+  await fillField('Nights away', '14');
 
   await publishForm(device, {...TEST_FORM, open: false});
 

@@ -7,12 +7,12 @@ import {
   renderForm,
   SAVE_ROUTE,
   setOnline,
-  typeAnswer,
   UPLOADED_FILE,
 } from '../../../../dev/testing/forms';
 import {
   advanceSeconds,
   confirmDialog,
+  fillField,
   pressButton,
 } from '../../../../dev/testing/interactions';
 import {renderApp} from '../../../../dev/testing/render';
@@ -33,7 +33,7 @@ test('continuous typing is saved every 5 seconds', async () => {
   const {server} = await renderForm();
 
   for (let second = 1; second <= 10; second += 1) {
-    await typeAnswer('Nights away', String(second));
+    await fillField('Nights away', String(second));
     await advanceSeconds(1);
   }
 
@@ -45,7 +45,7 @@ test('continuous typing is saved every 5 seconds', async () => {
 
 test('backgrounding saves at once', async () => {
   const {server} = await renderForm();
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
 
   await moveAppToBackground();
 
@@ -54,7 +54,7 @@ test('backgrounding saves at once', async () => {
 
 test('leaving saves at once', async () => {
   const {server} = await renderForm();
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
 
   await pressButton('Back');
   await advanceSeconds(1);
@@ -74,9 +74,9 @@ test('a form that was only opened leaves no draft', async () => {
 
 test('deleting the open draft does not save its last change', async () => {
   const {server} = await renderForm();
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
   await advanceSeconds(5);
-  await typeAnswer('Nights away', '3');
+  await fillField('Nights away', '3');
 
   await pressButton('Delete draft of Medical travel request');
   await confirmDialog('Delete');
@@ -88,7 +88,7 @@ test('deleting the open draft does not save its last change', async () => {
 
 test('a save that storage refuses is shown', async () => {
   const {services} = await renderForm();
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
   jest
     .spyOn(services.storage, 'setItem')
     .mockRejectedValue(new Error('ENOSPC'));

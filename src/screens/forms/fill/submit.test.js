@@ -7,12 +7,12 @@ import {
   renderForm,
   setOnline,
   SUBMIT_ROUTE,
-  typeAnswer,
   UPLOADED_FILE,
 } from '../../../../dev/testing/forms';
 import {
   advanceSeconds,
   confirmDialog,
+  fillField,
   pressButton,
 } from '../../../../dev/testing/interactions';
 import {renderApp} from '../../../../dev/testing/render';
@@ -25,7 +25,7 @@ const submitWithRefusal = async refusal => {
   const device = await renderForm({
     handlers: {[SUBMIT_ROUTE]: failWith(refusal)},
   });
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
   await pressButton('Submit');
   await screen.findByText('Not sent');
   device.server.on(SUBMIT_ROUTE, acceptSubmit);
@@ -42,7 +42,7 @@ beforeEach(() => jest.useFakeTimers());
 
 test('an attachment that is already uploaded is not uploaded again', async () => {
   const {server, controls} = await renderForm();
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
   await attachLetter(controls);
 
   await pressButton('Submit');
@@ -55,7 +55,7 @@ test('an attachment that is already uploaded is not uploaded again', async () =>
 
 test('a queued form is not under Drafts', async () => {
   const device = await renderForm();
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
   await setOnline(device.controls, false);
   await pressButton('Submit');
 
@@ -66,7 +66,7 @@ test('a queued form is not under Drafts', async () => {
 
 test('a submit that storage refuses keeps the form open', async () => {
   const {services} = await renderForm();
-  await typeAnswer('Nights away', '2');
+  await fillField('Nights away', '2');
   jest
     .spyOn(services.storage, 'setItem')
     .mockRejectedValue(new Error('ENOSPC'));
@@ -88,7 +88,7 @@ test('Edit shows the server’s error on its question', async () => {
 test('an edited submit takes a new Idempotency-Key', async () => {
   const {server} = await submitWithRefusal(FIELD_REFUSAL);
   await pressButton('Edit');
-  await typeAnswer('Nights away', '3');
+  await fillField('Nights away', '3');
 
   await pressButton('Submit');
 
@@ -104,7 +104,7 @@ test('saving an edit moves a refused submit back to Drafts', async () => {
   await pressButton('Edit');
   await setOnline(device.controls, false);
 
-  await typeAnswer('Nights away', '3');
+  await fillField('Nights away', '3');
   await pressButton('Back');
   await advanceSeconds(1);
   await pressButton('Go to Drafts');

@@ -7,9 +7,10 @@ import {
 import {
   advanceSeconds,
   confirmDialog,
+  fillField,
   pressButton,
+  pressControl,
 } from '../../../../dev/testing/interactions';
-import {fillField, pressControl} from '../../../../dev/testing/posts';
 import {createTestUser, renderApp} from '../../../../dev/testing/render';
 import {
   createMessageHandler,

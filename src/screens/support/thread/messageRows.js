@@ -1,5 +1,5 @@
 import {getEntryContent} from '../../../queue/operations/supportOperations';
-import {formatClockTime, toDateOnly} from '../../../utils/dates';
+import {formatClockTime, formatDateOnly} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 
 /**
@@ -55,7 +55,8 @@ export const buildMessageRows = ({
       ),
       isFirstOfDay:
         !olderMessage ||
-        toDateOnly(olderMessage.createdAt) !== toDateOnly(message.createdAt),
+        formatDateOnly(olderMessage.createdAt) !==
+          formatDateOnly(message.createdAt),
     };
   });
 

@@ -7,9 +7,9 @@ import {
 import {createTestFile} from '../../../../dev/testing/files';
 import {
   advanceSeconds,
+  fillField,
   pressButton,
 } from '../../../../dev/testing/interactions';
-import {fillField} from '../../../../dev/testing/posts';
 import {createTestUser, renderApp} from '../../../../dev/testing/render';
 import {createTestTicket} from '../../../../dev/testing/threads';
 

@@ -3,7 +3,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import ErrorBoundary from './components/ErrorBoundary';
+import ErrorBoundary from './components/states/ErrorBoundary';
 import {RuntimeProvider} from './context/RuntimeContext';
 import {ServicesProvider} from './context/ServicesContext';
 import {ThemeProvider} from './context/ThemeContext';

@@ -1,7 +1,7 @@
 import {formatDayAndTime} from '../utils/dates';
 import {formatPeopleCount} from '../utils/people';
 import Button from './Button';
-import ConfirmedAction from './ConfirmedAction';
+import ConfirmedAction from './modals/ConfirmedAction';
 import Notice from './Notice';
 
 /** After a confirmation it calls onSend, which resolves to the number of people reminded. */

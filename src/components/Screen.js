@@ -3,9 +3,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ScrollPaddingContext} from '../context/ScrollPaddingContext';
 import {useStyles, useTheme} from '../context/ThemeContext';
 import {FLOATING_BUTTON_SIZE} from './FloatingButton';
+import StaleDataNotice from './offline/StaleDataNotice';
 import ScreenHeader from './ScreenHeader';
 import ScreenScrollView from './ScreenScrollView';
-import StaleDataNotice from './StaleDataNotice';
 
 /** The layout of every screen: header, safe areas, keyboard and offline state. */
 const Screen = ({

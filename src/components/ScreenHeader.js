@@ -5,7 +5,7 @@ import {useIsOnline} from '../hooks/useIsOnline';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Logo from './Logo';
-import OfflineBadge from './OfflineBadge';
+import OfflineBadge from './offline/OfflineBadge';
 
 // The actions move to a second line before the title gets narrower than this.
 const MIN_TITLE_WIDTH = 80;

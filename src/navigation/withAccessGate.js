@@ -1,5 +1,5 @@
-import AccessErrorState from '../components/AccessErrorState';
 import Screen from '../components/Screen';
+import AccessErrorState from '../components/states/AccessErrorState';
 import {useSession} from '../hooks/useSession';
 import SignInRequiredScreen from '../screens/fallback/SignInRequiredScreen';
 import {isTabRoute} from './tabs';

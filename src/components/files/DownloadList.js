@@ -4,11 +4,11 @@ import {useDownloads, useRemoveDownload} from '../../hooks/useDownloads';
 import {formatDayAndTime} from '../../utils/dates';
 import {formatFileSize} from '../../utils/fileSize';
 import {joinDetails} from '../../utils/text';
-import ConfirmedAction from '../ConfirmedAction';
-import EmptyState from '../EmptyState';
 import IconButton from '../IconButton';
-import ListRow from '../ListRow';
-import PagedList from '../PagedList';
+import ListRow from '../lists/ListRow';
+import PagedList from '../lists/PagedList';
+import ConfirmedAction from '../modals/ConfirmedAction';
+import EmptyState from '../states/EmptyState';
 
 const DownloadRow = ({download: {file, title, savedAt}}) => {
   const navigation = useNavigation();

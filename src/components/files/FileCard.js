@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStyles} from '../../context/ThemeContext';
 import {getCardStyle} from '../../theme/commonStyles';
 import IconButton from '../IconButton';
-import ListRow from '../ListRow';
+import ListRow from '../lists/ListRow';
 
 /** The card of one file. children appear below its row. */
 const FileCard = ({name, onRemove, children, ...rowProps}) => {

@@ -2,10 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {useStyles} from '../../context/ThemeContext';
 import {useFileProgress} from '../../hooks/useCachedFile';
 import AppText from '../AppText';
-import EmptyState from '../EmptyState';
-import ErrorState from '../ErrorState';
 import ProgressBar from '../ProgressBar';
 import ScreenScrollView from '../ScreenScrollView';
+import EmptyState from '../states/EmptyState';
+import ErrorState from '../states/ErrorState';
 
 const PERMANENT_FAILURES = {
   damaged: {

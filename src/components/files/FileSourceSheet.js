@@ -1,5 +1,5 @@
 import {useFilePicker} from '../../hooks/useFilePicker';
-import ActionSheet from '../ActionSheet';
+import ActionSheet from '../modals/ActionSheet';
 import PickerErrorDialog from './PickerErrorDialog';
 
 const ACTIONS_BY_SOURCE = {

@@ -1,8 +1,8 @@
 import {getErrorMessage} from '../../api/errorMessages';
 import {useServices} from '../../context/ServicesContext';
 import Button from '../Button';
-import ConfirmDialog from '../ConfirmDialog';
-import Dialog from '../Dialog';
+import ConfirmDialog from '../modals/ConfirmDialog';
+import Dialog from '../modals/Dialog';
 
 const PERMISSION_TEXT = {
   camera: {

@@ -3,8 +3,8 @@ import {isAnswered} from '../../forms/answerValidation';
 import {listShownFields} from '../../forms/conditions';
 import AppText from '../AppText';
 import Badge from '../Badge';
-import DetailRow from '../DetailRow';
-import ListSection from '../ListSection';
+import DetailRow from '../lists/DetailRow';
+import ListSection from '../lists/ListSection';
 import SignatureImage from '../signature/SignatureImage';
 import Attachment from './Attachment';
 

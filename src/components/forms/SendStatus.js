@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import EmptyState from '../EmptyState';
+import EmptyState from '../states/EmptyState';
 
 const getContent = ({status, subject, sentMessage}) =>
   ({

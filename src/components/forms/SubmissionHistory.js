@@ -5,7 +5,7 @@ import {formatDateTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import AppText from '../AppText';
 import IconTile from '../IconTile';
-import ListSection from '../ListSection';
+import ListSection from '../lists/ListSection';
 
 const COMMENT_EVENT = {
   label: 'Comment',

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useUsers} from '../../hooks/useAdminUsers';
-import EmptyState from '../EmptyState';
-import PagedList from '../PagedList';
-import SearchField from '../SearchField';
-import Sheet from '../Sheet';
+import SearchField from '../inputs/SearchField';
+import PagedList from '../lists/PagedList';
+import Sheet from '../modals/Sheet';
+import EmptyState from '../states/EmptyState';
 
 const NO_RESULTS_STATE = {
   icon: 'account-search-outline',

@@ -1,7 +1,7 @@
 import {getPersonName} from '../../utils/people';
 import {joinDetails} from '../../utils/text';
 import Avatar from '../Avatar';
-import ListRow from '../ListRow';
+import ListRow from '../lists/ListRow';
 
 /** A ListRow with the initials, name and email address of `person`, followed by `note`. */
 const PersonRow = ({person, note, tone, ...rowProps}) => (

@@ -1,7 +1,7 @@
 import {useSheetForm} from '../../hooks/useSheetForm';
-import FormTextField from '../FormTextField';
-import ListRow from '../ListRow';
-import Sheet from '../Sheet';
+import FormTextField from '../inputs/FormTextField';
+import ListRow from '../lists/ListRow';
+import Sheet from '../modals/Sheet';
 
 /** Shows one profile field, and edits it in a sheet that calls `onSave({[name]: text})`. */
 const ProfileFieldRow = ({

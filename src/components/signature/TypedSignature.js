@@ -3,7 +3,7 @@ import {Platform, StyleSheet, View} from 'react-native';
 import {Text as SvgText} from 'react-native-svg';
 import {SIGNATURE_COLORS} from '../../theme/signatureColors';
 import {countCodePoints} from '../../utils/text';
-import TextField from '../TextField';
+import TextField from '../inputs/TextField';
 import SignatureCanvas from './SignatureCanvas';
 
 const MAX_NAME_LENGTH = 80;

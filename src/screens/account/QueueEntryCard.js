@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import DiscardEntryButton from '../../components/DiscardEntryButton';
-import ListRow from '../../components/ListRow';
-import QueueEntryStatus from '../../components/QueueEntryStatus';
+import ListRow from '../../components/lists/ListRow';
+import DiscardEntryButton from '../../components/offline/DiscardEntryButton';
+import QueueEntryStatus from '../../components/offline/QueueEntryStatus';
 import {useStyles, useTheme} from '../../context/ThemeContext';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useOfflineQueue} from '../../hooks/useOfflineQueue';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import Button from '../../components/Button';
-import ConfirmDialog from '../../components/ConfirmDialog';
+import ConfirmDialog from '../../components/modals/ConfirmDialog';
 import Notice from '../../components/Notice';
 import {useRuntime} from '../../context/RuntimeContext';
 import {useAsyncPress} from '../../hooks/useAsyncPress';

@@ -1,6 +1,6 @@
 import {FlatList, StyleSheet} from 'react-native';
-import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
+import EmptyState from '../../components/states/EmptyState';
 import {useStyles} from '../../context/ThemeContext';
 import {useQueueEntries} from '../../hooks/useOfflineQueue';
 import {useOpenRoute} from '../../navigation/OpenRouteContext';

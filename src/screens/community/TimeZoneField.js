@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import Field from '../../components/Field';
-import ListRow from '../../components/ListRow';
-import ListSection from '../../components/ListSection';
-import OptionGroup from '../../components/OptionGroup';
-import Sheet from '../../components/Sheet';
+import Field from '../../components/inputs/Field';
+import OptionGroup from '../../components/inputs/OptionGroup';
+import ListRow from '../../components/lists/ListRow';
+import ListSection from '../../components/lists/ListSection';
+import Sheet from '../../components/modals/Sheet';
 import {listTimeZoneOptions} from './timeZones';
 
 const TimeZoneField = ({value, onChange, error}) => {

@@ -1,5 +1,5 @@
-import FormOptionGroup from '../../components/FormOptionGroup';
-import FormTextField from '../../components/FormTextField';
+import FormOptionGroup from '../../components/inputs/FormOptionGroup';
+import FormTextField from '../../components/inputs/FormTextField';
 
 const MAX_NOTE_LENGTH = 500;
 

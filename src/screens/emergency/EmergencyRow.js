@@ -1,5 +1,5 @@
 import Badge from '../../components/Badge';
-import ListRow from '../../components/ListRow';
+import ListRow from '../../components/lists/ListRow';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {formatCount} from '../../utils/text';
 import {getEmergencyState} from './emergencyState';

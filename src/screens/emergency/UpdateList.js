@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
-import ListSection from '../../components/ListSection';
+import ListSection from '../../components/lists/ListSection';
 import {useStyles} from '../../context/ThemeContext';
 import {formatDateTime, formatDayAndTime} from '../../utils/dates';
 import {UPDATE_KINDS} from './updateKinds';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import ActionSheet from '../../components/ActionSheet';
 import Button from '../../components/Button';
+import ActionSheet from '../../components/modals/ActionSheet';
 import {useServices} from '../../context/ServicesContext';
 import {useToast} from '../../context/ToastContext';
 import {useCalendarEvent} from '../../hooks/useCalendarEvent';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import ListRow from '../../components/ListRow';
-import ListSection from '../../components/ListSection';
+import ListRow from '../../components/lists/ListRow';
+import ListSection from '../../components/lists/ListSection';
 import {CATEGORIES} from '../../utils/categories';
 
 /** One row for each category, which opens the feed filtered by it. */

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/states/EmptyState';
 import {useSession} from '../../hooks/useSession';
 import {getCategory} from '../../utils/categories';
 

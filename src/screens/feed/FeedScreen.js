@@ -1,6 +1,6 @@
 import {Fragment} from 'react';
-import ChipGroup from '../../components/ChipGroup';
 import IconButton from '../../components/IconButton';
+import ChipGroup from '../../components/inputs/ChipGroup';
 import Screen from '../../components/Screen';
 import {useCommunity} from '../../hooks/useCommunity';
 import {useFeed} from '../../hooks/useFeed';

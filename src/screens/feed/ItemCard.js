@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Divider from '../../components/Divider';
-import QueueStatus from '../../components/QueueStatus';
+import QueueStatus from '../../components/offline/QueueStatus';
 import Touchable from '../../components/Touchable';
 import {useStyles} from '../../context/ThemeContext';
 import {LIKE_OPERATION} from '../../queue/operations/feedOperations';

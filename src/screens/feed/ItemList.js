@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import PagedList from '../../components/PagedList';
+import PagedList from '../../components/lists/PagedList';
 import {useCommunityDate} from '../../hooks/useCommunityDate';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useNewItems} from '../../hooks/useNewItems';

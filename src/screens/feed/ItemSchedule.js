@@ -1,5 +1,5 @@
-import ListRow from '../../components/ListRow';
-import ListSection from '../../components/ListSection';
+import ListRow from '../../components/lists/ListRow';
+import ListSection from '../../components/lists/ListSection';
 import {useCommunityDate} from '../../hooks/useCommunityDate';
 import {formatWeekdayDate} from '../../utils/dates';
 import {

@@ -1,5 +1,5 @@
-import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
+import EmptyState from '../../components/states/EmptyState';
 import {useCommunity} from '../../hooks/useCommunity';
 import {useLikedItems} from '../../hooks/useLikes';
 import ItemList from './ItemList';

@@ -1,5 +1,5 @@
 import Badge from '../../components/Badge';
-import ListRow from '../../components/ListRow';
+import ListRow from '../../components/lists/ListRow';
 import {useTheme} from '../../context/ThemeContext';
 import {useGroups} from '../../hooks/useGroups';
 import {formatAudience} from '../../utils/audience';

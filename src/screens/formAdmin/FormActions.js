@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {getErrorMessage} from '../../api/errorMessages';
-import ActionSheet from '../../components/ActionSheet';
+import ActionSheet from '../../components/modals/ActionSheet';
 import {useToast} from '../../context/ToastContext';
 import {useUpdateForm} from '../../hooks/useAdminForms';
 import {createFormInput, getFormValues} from './builder/formValues';

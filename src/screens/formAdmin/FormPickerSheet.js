@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import EmptyState from '../../components/EmptyState';
-import PagedList from '../../components/PagedList';
-import SearchField from '../../components/SearchField';
-import Sheet from '../../components/Sheet';
+import SearchField from '../../components/inputs/SearchField';
+import PagedList from '../../components/lists/PagedList';
+import Sheet from '../../components/modals/Sheet';
+import EmptyState from '../../components/states/EmptyState';
 import {useAdminForms} from '../../hooks/useAdminForms';
 import AdminFormRow from './AdminFormRow';
 

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
-import Field from '../../components/Field';
 import IconButton from '../../components/IconButton';
-import ListRow from '../../components/ListRow';
-import ListSection from '../../components/ListSection';
+import Field from '../../components/inputs/Field';
+import ListRow from '../../components/lists/ListRow';
+import ListSection from '../../components/lists/ListSection';
 import Notice from '../../components/Notice';
 import {useAdminForm} from '../../hooks/useAdminForms';
 import {useGroups} from '../../hooks/useGroups';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
-import ConfirmDialog from '../../components/ConfirmDialog';
 import IconButton from '../../components/IconButton';
+import ConfirmDialog from '../../components/modals/ConfirmDialog';
 import {useToast} from '../../context/ToastContext';
 import {draftDeleted} from '../../store/draftsSlice';
 

@@ -1,4 +1,4 @@
-import ListRow from '../../components/ListRow';
+import ListRow from '../../components/lists/ListRow';
 import NewBadge from '../../components/NewBadge';
 import {formatTimeOrDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';

@@ -1,5 +1,5 @@
 import {useWatch} from 'react-hook-form';
-import ConfirmDialog from '../../components/ConfirmDialog';
+import ConfirmDialog from '../../components/modals/ConfirmDialog';
 import {useRecipientCount} from '../../hooks/useAdminItems';
 import {useGroups} from '../../hooks/useGroups';
 import {formatAudience} from '../../utils/audience';

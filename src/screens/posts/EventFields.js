@@ -1,6 +1,6 @@
 import {useWatch} from 'react-hook-form';
-import FormDateTimeField from '../../components/FormDateTimeField';
-import FormTextField from '../../components/FormTextField';
+import FormDateTimeField from '../../components/inputs/FormDateTimeField';
+import FormTextField from '../../components/inputs/FormTextField';
 import {parseDate} from '../../utils/dates';
 import {
   EVENT_END_RULES,

@@ -1,4 +1,4 @@
-import FormDateField from '../../components/FormDateField';
+import FormDateField from '../../components/inputs/FormDateField';
 
 const JobFields = ({control}) => (
   <FormDateField

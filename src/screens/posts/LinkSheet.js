@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
 import Button from '../../components/Button';
-import FormTextField from '../../components/FormTextField';
-import Sheet from '../../components/Sheet';
+import FormTextField from '../../components/inputs/FormTextField';
+import Sheet from '../../components/modals/Sheet';
 import {parseLinkUrl} from './linkUrl';
 
 const ADDRESS_RULES = {

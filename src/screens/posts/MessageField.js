@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import IconButton from '../../components/IconButton';
-import TextField from '../../components/TextField';
+import TextField from '../../components/inputs/TextField';
 import {useStyles} from '../../context/ThemeContext';
 import LinkSheet from './LinkSheet';
 import {insertLink, toggleBold, toggleBulletList} from './markdownEditing';

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {getErrorMessage} from '../../api/errorMessages';
-import ActionSheet from '../../components/ActionSheet';
-import ConfirmDialog from '../../components/ConfirmDialog';
+import ActionSheet from '../../components/modals/ActionSheet';
+import ConfirmDialog from '../../components/modals/ConfirmDialog';
 import {useToast} from '../../context/ToastContext';
 import {
   useArchiveItem,

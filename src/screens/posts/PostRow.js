@@ -1,5 +1,5 @@
 import IconButton from '../../components/IconButton';
-import ListRow from '../../components/ListRow';
+import ListRow from '../../components/lists/ListRow';
 import {formatAudience} from '../../utils/audience';
 import {getCategory} from '../../utils/categories';
 import {joinDetails} from '../../utils/text';

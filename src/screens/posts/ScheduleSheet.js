@@ -1,8 +1,8 @@
 import {startOfToday} from 'date-fns/startOfToday';
 import {useForm} from 'react-hook-form';
 import Button from '../../components/Button';
-import FormDateTimeField from '../../components/FormDateTimeField';
-import Sheet from '../../components/Sheet';
+import FormDateTimeField from '../../components/inputs/FormDateTimeField';
+import Sheet from '../../components/modals/Sheet';
 import {useActionAfterClose} from '../../hooks/useActionAfterClose';
 import {PUBLISH_AT_RULES} from './postRules';
 

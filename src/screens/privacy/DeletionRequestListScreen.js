@@ -1,7 +1,7 @@
-import EmptyState from '../../components/EmptyState';
-import PagedList from '../../components/PagedList';
+import PagedList from '../../components/lists/PagedList';
 import PersonRow from '../../components/people/PersonRow';
 import Screen from '../../components/Screen';
+import EmptyState from '../../components/states/EmptyState';
 import {useDeletionRequests} from '../../hooks/usePrivacy';
 import {formatLongDate} from '../../utils/dates';
 

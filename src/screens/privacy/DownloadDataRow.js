@@ -1,4 +1,4 @@
-import ActionRow from '../../components/ActionRow';
+import ActionRow from '../../components/lists/ActionRow';
 import {useShareExport} from '../../hooks/useShareExport';
 import {formatDateOnly} from '../../utils/dates';
 import {getPersonName} from '../../utils/people';

@@ -1,5 +1,5 @@
-import Field from '../../Field';
-import OptionRow from '../../OptionRow';
+import Field from '../../inputs/Field';
+import OptionRow from '../../inputs/OptionRow';
 
 const CheckboxInput = ({fieldProps, value, onChange}) => {
   const {label, help, error, isRequired} = fieldProps;

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import Button from '../../Button';
-import OptionGroup from '../../OptionGroup';
+import OptionGroup from '../../inputs/OptionGroup';
 
 const ChoiceInput = ({field, fieldProps, value, onChange}) => {
   const isMultiple = field.type === 'multichoice';

@@ -1,4 +1,4 @@
-import DateField from '../../DateField';
+import DateField from '../../inputs/DateField';
 
 const DateInput = ({field, fieldProps, value, onChange}) => (
   <DateField

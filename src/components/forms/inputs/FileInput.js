@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useToast} from '../../../context/ToastContext';
-import Field from '../../Field';
+import Field from '../../inputs/Field';
 import AddFileButton from '../AddFileButton';
 import DraftAttachment from '../DraftAttachment';
 import RemoveAnswerDialog from './RemoveAnswerDialog';

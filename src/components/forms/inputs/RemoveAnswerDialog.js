@@ -1,4 +1,4 @@
-import ConfirmDialog from '../../ConfirmDialog';
+import ConfirmDialog from '../../modals/ConfirmDialog';
 
 /** `subject` is the user's word for the answer, such as "signature". */
 const RemoveAnswerDialog = ({subject, ...dialogProps}) => (

@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import {getMaxLength} from '../../../forms/answerValidation';
-import TextField from '../../TextField';
+import TextField from '../../inputs/TextField';
 
 // The decimal pad of iOS has no minus sign and no return key.
 const NUMBER_KEYBOARD_TYPE =

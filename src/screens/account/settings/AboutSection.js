@@ -1,7 +1,7 @@
 import {privacyPolicyUrl} from '../../../../app.json';
-import CallOfficeRow from '../../../components/CallOfficeRow';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
+import CallOfficeRow from '../../../components/lists/CallOfficeRow';
+import ListRow from '../../../components/lists/ListRow';
+import ListSection from '../../../components/lists/ListSection';
 import {useServices} from '../../../context/ServicesContext';
 import {useOpenUrl} from '../../../hooks/useOpenUrl';
 

@@ -1,5 +1,5 @@
-import ListSection from '../../../components/ListSection';
-import SwitchRow from '../../../components/SwitchRow';
+import SwitchRow from '../../../components/inputs/SwitchRow';
+import ListSection from '../../../components/lists/ListSection';
 import {useTheme} from '../../../context/ThemeContext';
 import {
   usePreferences,

@@ -1,5 +1,5 @@
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
+import ListRow from '../../../components/lists/ListRow';
+import ListSection from '../../../components/lists/ListSection';
 import ProfileFieldRow from '../../../components/people/ProfileFieldRow';
 import {useUpdateProfile} from '../../../hooks/useAccount';
 import {NAME_FIELD_PROPS} from '../../../utils/profileFields';

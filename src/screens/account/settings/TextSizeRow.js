@@ -1,6 +1,6 @@
 import {AccessibilityInfo} from 'react-native';
 import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
 
 const TEXT_SCALES = [1, 1.15, 1.3, 1.5, 1.75, 2];
 

@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import Button from '../../../components/Button';
-import TextField from '../../../components/TextField';
+import TextField from '../../../components/inputs/TextField';
 import {useStyles, useTheme} from '../../../context/ThemeContext';
 import {useSignIn} from '../../../hooks/useAccount';
 import SignInError from './SignInError';

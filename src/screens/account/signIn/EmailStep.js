@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import Button from '../../../components/Button';
-import FormTextField from '../../../components/FormTextField';
+import FormTextField from '../../../components/inputs/FormTextField';
 import Notice from '../../../components/Notice';
 import {useRuntime} from '../../../context/RuntimeContext';
 import {useRequestSignInCode} from '../../../hooks/useAccount';

@@ -1,5 +1,5 @@
 import Button from '../../../components/Button';
-import FormTextField from '../../../components/FormTextField';
+import FormTextField from '../../../components/inputs/FormTextField';
 import {useUpdateProfile} from '../../../hooks/useAccount';
 import {NAME_FIELD_PROPS} from '../../../utils/profileFields';
 import SignInError from './SignInError';

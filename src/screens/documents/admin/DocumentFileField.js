@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
-import Field from '../../../components/Field';
 import UploadRow from '../../../components/files/UploadRow';
 import AddFileButton from '../../../components/forms/AddFileButton';
+import Field from '../../../components/inputs/Field';
 import {PDF_MIME} from '../../../files/fileTypes';
 
 const MIME_TYPES = [PDF_MIME, 'image/jpeg'];

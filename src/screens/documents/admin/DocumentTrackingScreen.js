@@ -1,12 +1,12 @@
 import {useState} from 'react';
-import ChipGroup from '../../../components/ChipGroup';
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
-import QueryView from '../../../components/QueryView';
+import ChipGroup from '../../../components/inputs/ChipGroup';
+import SearchField from '../../../components/inputs/SearchField';
+import PagedList from '../../../components/lists/PagedList';
 import RemindButton from '../../../components/RemindButton';
 import Screen from '../../../components/Screen';
-import SearchField from '../../../components/SearchField';
-import Skeleton from '../../../components/Skeleton';
+import EmptyState from '../../../components/states/EmptyState';
+import QueryView from '../../../components/states/QueryView';
+import Skeleton from '../../../components/states/Skeleton';
 import Toolbar from '../../../components/Toolbar';
 import {
   useSendDocumentReminder,

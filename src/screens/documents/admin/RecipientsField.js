@@ -1,6 +1,6 @@
-import Field from '../../../components/Field';
-import GroupChips from '../../../components/GroupChips';
-import OptionGroup from '../../../components/OptionGroup';
+import Field from '../../../components/inputs/Field';
+import GroupChips from '../../../components/inputs/GroupChips';
+import OptionGroup from '../../../components/inputs/OptionGroup';
 import PeoplePicker from '../../../components/people/PeoplePicker';
 import {RECIPIENT_SCOPES} from './sendValues';
 

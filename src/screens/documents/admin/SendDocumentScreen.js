@@ -1,12 +1,12 @@
 import {useMemo, useRef} from 'react';
 import Button from '../../../components/Button';
-import ConfirmDialog from '../../../components/ConfirmDialog';
-import FormDateField from '../../../components/FormDateField';
-import FormField from '../../../components/FormField';
-import FormTextField from '../../../components/FormTextField';
+import FormDateField from '../../../components/inputs/FormDateField';
+import FormField from '../../../components/inputs/FormField';
+import FormTextField from '../../../components/inputs/FormTextField';
+import ConfirmDialog from '../../../components/modals/ConfirmDialog';
+import UnsavedChangesGuard from '../../../components/modals/UnsavedChangesGuard';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
-import UnsavedChangesGuard from '../../../components/UnsavedChangesGuard';
 import {useCommunityDate} from '../../../hooks/useCommunityDate';
 import {useGroups} from '../../../hooks/useGroups';
 import {parseDate} from '../../../utils/dates';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
+import ListRow from '../../../components/lists/ListRow';
+import ListSection from '../../../components/lists/ListSection';
 import ResponseCounts from '../../../components/ResponseCounts';
 import {getFileType} from '../../../files/fileTypes';
 import {BADGES_BY_STATE, REPLACED_BADGE} from '../requestStatus';

@@ -1,6 +1,6 @@
 import DownloadList from '../../../components/files/DownloadList';
+import SegmentedControl from '../../../components/inputs/SegmentedControl';
 import Screen from '../../../components/Screen';
-import SegmentedControl from '../../../components/SegmentedControl';
 import Toolbar from '../../../components/Toolbar';
 import {useDocumentRequests} from '../../../hooks/useDocumentRequests';
 import {useSession} from '../../../hooks/useSession';

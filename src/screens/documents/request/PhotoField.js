@@ -1,6 +1,6 @@
-import Field from '../../../components/Field';
 import AddFileButton from '../../../components/forms/AddFileButton';
 import Attachment from '../../../components/forms/Attachment';
+import Field from '../../../components/inputs/Field';
 
 /** value and onChange use a local file, which the offline queue uploads. */
 const PhotoField = ({value, onChange}) => (

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import Button from '../../../components/Button';
 import DocumentView from '../../../components/files/DocumentView';
-import QueueEntryStatus from '../../../components/QueueEntryStatus';
+import QueueEntryStatus from '../../../components/offline/QueueEntryStatus';
 import {useQueueEntry} from '../../../hooks/useOfflineQueue';
 import {DOCUMENT_RESPONSE_OPERATION} from '../../../queue/operations/documentsOperations';
 import RequestNotice from './RequestNotice';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import ActionSheet from '../../../components/ActionSheet';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
+import ActionSheet from '../../../components/modals/ActionSheet';
 import {useTheme} from '../../../context/ThemeContext';
 import {BADGES_BY_STATE} from '../requestStatus';
 

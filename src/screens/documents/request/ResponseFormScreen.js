@@ -1,8 +1,8 @@
 import {useRef, useState} from 'react';
 import Button from '../../../components/Button';
-import FormTextField from '../../../components/FormTextField';
+import FormTextField from '../../../components/inputs/FormTextField';
+import UnsavedChangesGuard from '../../../components/modals/UnsavedChangesGuard';
 import Screen from '../../../components/Screen';
-import UnsavedChangesGuard from '../../../components/UnsavedChangesGuard';
 import {countCodePoints} from '../../../utils/text';
 import {requireText} from '../../../utils/validation';
 import PhotoField from './PhotoField';

@@ -1,6 +1,6 @@
 import {getErrorMessage} from '../../../api/errorMessages';
 import Notice from '../../../components/Notice';
-import QueueStatus from '../../../components/QueueStatus';
+import QueueStatus from '../../../components/offline/QueueStatus';
 import {useOfflineQueue, useQueueEntry} from '../../../hooks/useOfflineQueue';
 import {CHECK_IN_OPERATION} from '../../../queue/operations/emergencyOperations';
 

@@ -1,6 +1,6 @@
 import {AccessibilityInfo} from 'react-native';
 import {getErrorMessage} from '../../../api/errorMessages';
-import Sheet from '../../../components/Sheet';
+import Sheet from '../../../components/modals/Sheet';
 import {useToast} from '../../../context/ToastContext';
 import {useCheckIn} from '../../../hooks/useCheckIn';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import IconButton from '../../../components/IconButton';
-import QueryView from '../../../components/QueryView';
+import SearchField from '../../../components/inputs/SearchField';
+import SegmentedControl from '../../../components/inputs/SegmentedControl';
 import RemindButton from '../../../components/RemindButton';
 import Screen from '../../../components/Screen';
-import SearchField from '../../../components/SearchField';
-import SegmentedControl from '../../../components/SegmentedControl';
-import Skeleton from '../../../components/Skeleton';
+import QueryView from '../../../components/states/QueryView';
+import Skeleton from '../../../components/states/Skeleton';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {
   useEmergency,

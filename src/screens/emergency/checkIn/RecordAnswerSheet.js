@@ -1,6 +1,6 @@
 import {useImperativeHandle, useState} from 'react';
 import AppText from '../../../components/AppText';
-import Sheet from '../../../components/Sheet';
+import Sheet from '../../../components/modals/Sheet';
 import {useRecordCheckIn} from '../../../hooks/useEmergencies';
 import {useSheetForm} from '../../../hooks/useSheetForm';
 import {getPersonName} from '../../../utils/people';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import ChipGroup from '../../../components/ChipGroup';
-import DateTimeField from '../../../components/DateTimeField';
+import ChipGroup from '../../../components/inputs/ChipGroup';
+import DateTimeField from '../../../components/inputs/DateTimeField';
 import {formatDateTime} from '../../../utils/dates';
 import {createExtensionRules, listExtensionOptions} from './extension';
 

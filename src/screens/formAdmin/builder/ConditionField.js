@@ -1,7 +1,7 @@
-import Field from '../../../components/Field';
-import ListSection from '../../../components/ListSection';
-import OptionGroup from '../../../components/OptionGroup';
-import SwitchRow from '../../../components/SwitchRow';
+import Field from '../../../components/inputs/Field';
+import OptionGroup from '../../../components/inputs/OptionGroup';
+import SwitchRow from '../../../components/inputs/SwitchRow';
+import ListSection from '../../../components/lists/ListSection';
 import {listConditionSources, listConditionValues} from './conditions';
 
 /** Edits a field's showIf, which is null for a field that is always shown. */

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import QueryFallback from '../../../components/QueryFallback';
 import Screen from '../../../components/Screen';
-import Skeleton from '../../../components/Skeleton';
+import QueryFallback from '../../../components/states/QueryFallback';
+import Skeleton from '../../../components/states/Skeleton';
 import {useAdminForm} from '../../../hooks/useAdminForms';
 import FormEditor from './FormEditor';
 

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
-import Field from '../../../components/Field';
 import IconButton from '../../../components/IconButton';
-import TextField from '../../../components/TextField';
+import Field from '../../../components/inputs/Field';
+import TextField from '../../../components/inputs/TextField';
 import {MAX_OPTION_COUNT, MAX_OPTION_LENGTH} from './fieldRules';
 import {BLANK_OPTION} from './questionValues';
 

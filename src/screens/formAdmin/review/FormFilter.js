@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import FilterRow from '../../../components/FilterRow';
-import ListSection from '../../../components/ListSection';
+import FilterRow from '../../../components/lists/FilterRow';
+import ListSection from '../../../components/lists/ListSection';
 import FormPickerSheet from '../FormPickerSheet';
 
 /** `form` is undefined while the form with `formId` loads. */

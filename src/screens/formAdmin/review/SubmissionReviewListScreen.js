@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {createExportRequest} from '../../../api/adminSubmissions';
 import Button from '../../../components/Button';
-import ChipGroup from '../../../components/ChipGroup';
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
+import ChipGroup from '../../../components/inputs/ChipGroup';
+import SearchField from '../../../components/inputs/SearchField';
+import PagedList from '../../../components/lists/PagedList';
 import Screen from '../../../components/Screen';
-import SearchField from '../../../components/SearchField';
+import EmptyState from '../../../components/states/EmptyState';
 import {SUBMISSION_STATUSES} from '../../../forms/submissionStatus';
 import {useAdminForm} from '../../../hooks/useAdminForms';
 import {

@@ -1,5 +1,5 @@
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
+import PagedList from '../../../components/lists/PagedList';
+import EmptyState from '../../../components/states/EmptyState';
 import {useDeviceTime} from '../../../hooks/useDeviceTime';
 import {useDrafts} from '../../../hooks/useDrafts';
 import {useAvailableForms} from '../../../hooks/useForms';

@@ -1,6 +1,6 @@
+import SegmentedControl from '../../../components/inputs/SegmentedControl';
 import Screen from '../../../components/Screen';
 import ScreenScrollView from '../../../components/ScreenScrollView';
-import SegmentedControl from '../../../components/SegmentedControl';
 import Toolbar from '../../../components/Toolbar';
 import {useCommunity} from '../../../hooks/useCommunity';
 import {useObsoleteDraftRemoval} from '../../../hooks/useDrafts';

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import ChipGroup from '../../../components/ChipGroup';
-import FilterRow from '../../../components/FilterRow';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Sheet from '../../../components/Sheet';
+import ChipGroup from '../../../components/inputs/ChipGroup';
+import FilterRow from '../../../components/lists/FilterRow';
+import ListRow from '../../../components/lists/ListRow';
+import ListSection from '../../../components/lists/ListSection';
+import Sheet from '../../../components/modals/Sheet';
 import {ACTION_CATEGORIES} from './actionLabels';
 import {formatGenericLabel} from './describeEvent';
 

@@ -1,9 +1,9 @@
 import {isToday} from 'date-fns/isToday';
 import {useState} from 'react';
-import EmptyState from '../../../components/EmptyState';
-import ListSection from '../../../components/ListSection';
-import PagedList from '../../../components/PagedList';
+import ListSection from '../../../components/lists/ListSection';
+import PagedList from '../../../components/lists/PagedList';
 import Screen from '../../../components/Screen';
+import EmptyState from '../../../components/states/EmptyState';
 import {useAuditEvents} from '../../../hooks/useAuditEvents';
 import {formatWeekdayDate, parseDate} from '../../../utils/dates';
 import ActionFilter from './ActionFilter';

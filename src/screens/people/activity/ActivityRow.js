@@ -1,5 +1,5 @@
 import AppText from '../../../components/AppText';
-import ListRow from '../../../components/ListRow';
+import ListRow from '../../../components/lists/ListRow';
 import {formatClockTime} from '../../../utils/dates';
 import {joinDetails} from '../../../utils/text';
 import {describeEvent} from './describeEvent';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import FilterRow from '../../../components/FilterRow';
+import FilterRow from '../../../components/lists/FilterRow';
 import PeopleSheet from '../../../components/people/PeopleSheet';
 import PersonRow from '../../../components/people/PersonRow';
 import {useUser} from '../../../hooks/useAdminUsers';

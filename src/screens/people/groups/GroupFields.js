@@ -1,4 +1,4 @@
-import FormTextField from '../../../components/FormTextField';
+import FormTextField from '../../../components/inputs/FormTextField';
 import {requireText} from '../../../utils/validation';
 
 const MAX_NAME_LENGTH = 60;

@@ -1,5 +1,5 @@
-import ConfirmedAction from '../../../components/ConfirmedAction';
 import IconButton from '../../../components/IconButton';
+import ConfirmedAction from '../../../components/modals/ConfirmedAction';
 import {useRemoveGroupMember} from '../../../hooks/useGroups';
 import {getPersonName} from '../../../utils/people';
 import AccountRow from '../users/AccountRow';

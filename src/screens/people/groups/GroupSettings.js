@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import ConfirmedRow from '../../../components/ConfirmedRow';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
-import Sheet from '../../../components/Sheet';
+import ConfirmedRow from '../../../components/lists/ConfirmedRow';
+import ListRow from '../../../components/lists/ListRow';
+import ListSection from '../../../components/lists/ListSection';
+import Sheet from '../../../components/modals/Sheet';
 import {useDeleteGroup, useUpdateGroup} from '../../../hooks/useGroups';
 import {useSheetForm} from '../../../hooks/useSheetForm';
 import GroupFields from './GroupFields';

@@ -1,4 +1,4 @@
-import ConfirmedAction from '../../../components/ConfirmedAction';
+import ConfirmedAction from '../../../components/modals/ConfirmedAction';
 import {useUpdateUser} from '../../../hooks/useAdminUsers';
 import {getPersonName} from '../../../utils/people';
 

@@ -1,5 +1,5 @@
-import Field from '../../../components/Field';
-import GroupChips from '../../../components/GroupChips';
+import Field from '../../../components/inputs/Field';
+import GroupChips from '../../../components/inputs/GroupChips';
 
 const GroupsField = ({value, onChange, ...fieldProps}) => (
   <Field {...fieldProps}>

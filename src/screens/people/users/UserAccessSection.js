@@ -1,5 +1,5 @@
-import ConfirmedRow from '../../../components/ConfirmedRow';
-import ListSection from '../../../components/ListSection';
+import ConfirmedRow from '../../../components/lists/ConfirmedRow';
+import ListSection from '../../../components/lists/ListSection';
 import {
   useRevokeUserSessions,
   useUpdateUser,

@@ -1,18 +1,18 @@
 import Button from '../../../components/Button';
-import ListRow from '../../../components/ListRow';
-import ListSection from '../../../components/ListSection';
+import ListRow from '../../../components/lists/ListRow';
+import ListSection from '../../../components/lists/ListSection';
 import Notice from '../../../components/Notice';
-import QueryView from '../../../components/QueryView';
 import Screen from '../../../components/Screen';
 import ScreenScrollView from '../../../components/ScreenScrollView';
+import QueryView from '../../../components/states/QueryView';
 import {useUser} from '../../../hooks/useAdminUsers';
 import {formatLongDate} from '../../../utils/dates';
 import {hasDisplayableData} from '../../../utils/queries';
 import ApprovalAction from './ApprovalAction';
 import UserAccessSection from './UserAccessSection';
-import {isAwaitingApproval} from './userStatus';
 import UserCard from './UserCard';
 import UserProfileSection from './UserProfileSection';
+import {isAwaitingApproval} from './userStatus';
 
 const renderApproveButton = ({onPress, isPending}) => (
   <Button

@@ -1,14 +1,14 @@
 import {useState} from 'react';
-import ChipGroup from '../../../components/ChipGroup';
-import EmptyState from '../../../components/EmptyState';
-import PagedList from '../../../components/PagedList';
-import SearchField from '../../../components/SearchField';
-import StaleDataNotice from '../../../components/StaleDataNotice';
+import ChipGroup from '../../../components/inputs/ChipGroup';
+import SearchField from '../../../components/inputs/SearchField';
+import PagedList from '../../../components/lists/PagedList';
+import StaleDataNotice from '../../../components/offline/StaleDataNotice';
+import EmptyState from '../../../components/states/EmptyState';
 import {useUsers} from '../../../hooks/useAdminUsers';
 import {useGroups} from '../../../hooks/useGroups';
+import AccountRow from './AccountRow';
 import PendingAccountRow from './PendingAccountRow';
 import {listFilterOptions} from './userFilters';
-import AccountRow from './AccountRow';
 
 const renderUser = ({item}) => <AccountRow user={item} />;
 

@@ -1,5 +1,5 @@
 import IconButton from '../../../components/IconButton';
-import ListSection from '../../../components/ListSection';
+import ListSection from '../../../components/lists/ListSection';
 import ProfileFieldRow from '../../../components/people/ProfileFieldRow';
 import {useUpdateUser} from '../../../hooks/useAdminUsers';
 import {usePhoneCall} from '../../../hooks/usePhoneCall';

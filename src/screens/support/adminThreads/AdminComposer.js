@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import Chip from '../../../components/Chip';
+import Chip from '../../../components/inputs/Chip';
 import {useStyles} from '../../../context/ThemeContext';
 import {ADMIN_MESSAGE_OPERATION} from '../../../queue/operations/supportOperations';
 import MessageComposer from '../thread/MessageComposer';

@@ -1,8 +1,8 @@
 import Badge from '../../../components/Badge';
-import EmptyState from '../../../components/EmptyState';
 import FloatingButton from '../../../components/FloatingButton';
-import PagedList from '../../../components/PagedList';
+import PagedList from '../../../components/lists/PagedList';
 import Screen from '../../../components/Screen';
+import EmptyState from '../../../components/states/EmptyState';
 import {useAdminThreads} from '../../../hooks/useAdminThreads';
 import ThreadCard from '../thread/ThreadCard';
 import {

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {verticalScale} from 'react-native-size-matters';
-import AppTextInput from '../../../components/AppTextInput';
-import Field from '../../../components/Field';
 import IconButton from '../../../components/IconButton';
+import AppTextInput from '../../../components/inputs/AppTextInput';
+import Field from '../../../components/inputs/Field';
 import {useStyles} from '../../../context/ThemeContext';
 import {useAsyncPress} from '../../../hooks/useAsyncPress';
 import {getHighlightStyle, getInputBoxStyle} from '../../../theme/commonStyles';

@@ -1,9 +1,9 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
-import PagedListFooter from '../../../components/PagedListFooter';
-import QueryView from '../../../components/QueryView';
-import QueueEntryStatus from '../../../components/QueueEntryStatus';
+import PagedListFooter from '../../../components/lists/PagedListFooter';
+import QueueEntryStatus from '../../../components/offline/QueueEntryStatus';
+import QueryView from '../../../components/states/QueryView';
 import {useStyles} from '../../../context/ThemeContext';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useIsOnline} from '../../../hooks/useIsOnline';

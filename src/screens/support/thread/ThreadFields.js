@@ -1,4 +1,4 @@
-import FormTextField from '../../../components/FormTextField';
+import FormTextField from '../../../components/inputs/FormTextField';
 import {requireText} from '../../../utils/validation';
 import {MAX_MESSAGE_LENGTH, MAX_SUBJECT_LENGTH} from './threadLimits';
 

@@ -1,5 +1,5 @@
 import Button from '../../../components/Button';
-import ConfirmedAction from '../../../components/ConfirmedAction';
+import ConfirmedAction from '../../../components/modals/ConfirmedAction';
 import {useCloseTicket} from '../../../hooks/useTickets';
 
 const renderButton = ({onPress, isPending}) => (

@@ -1,5 +1,5 @@
 import Button from '../../../components/Button';
-import Field from '../../../components/Field';
+import Field from '../../../components/inputs/Field';
 import Screen from '../../../components/Screen';
 import ThreadFields from '../thread/ThreadFields';
 import ScreenshotUpload from './ScreenshotUpload';

@@ -1,5 +1,5 @@
-import CallOfficeRow from '../../../components/CallOfficeRow';
-import ListSection from '../../../components/ListSection';
+import CallOfficeRow from '../../../components/lists/CallOfficeRow';
+import ListSection from '../../../components/lists/ListSection';
 import {useCommunity} from '../../../hooks/useCommunity';
 
 const OfficePhoneCard = () => {

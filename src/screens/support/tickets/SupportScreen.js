@@ -1,5 +1,5 @@
-import EmptyState from '../../../components/EmptyState';
 import Screen from '../../../components/Screen';
+import EmptyState from '../../../components/states/EmptyState';
 import {useRequireSignIn} from '../../../hooks/useRequireSignIn';
 import {useSession} from '../../../hooks/useSession';
 import OfficePhoneCard from './OfficePhoneCard';

@@ -1,5 +1,5 @@
 import {createFakeServer} from './fakeServer';
-import {pressButton} from './interactions';
+import {fillField, pressButton} from './interactions';
 import {createTestItem} from './items';
 import {createTestUser, renderApp} from './render';
 

@@ -18,6 +18,8 @@ const PLATFORM_INDEPENDENT_TESTS =
 const createPlatformProject = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
+  // Fixtures have fixed dates, so fake timers start at a fixed one too.
+  fakeTimers: {now: Date.parse('2027-01-08T20:00:00Z')},
   haste: {...preset.haste, defaultPlatform: platform},
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.js'],
